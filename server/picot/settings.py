@@ -1,0 +1,7 @@
+"""Server configuration, read from environment variables."""
+
+from pydantic_settings import BaseSettings
+
+
+class Settings(BaseSettings):
+    database_url: str
