@@ -1,0 +1,70 @@
+"""Session tokens. A token is a JWT that names a session row, so deleting the row ends the session."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import bindparam, delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from picot.accounts.models import UserRow
+from picot.accounts.service import serialize_user
+from picot.auth.models import AuthSessionRow, SignInMethod
+from picot.auth.schemas import SignInResult
+from picot.billing.plans import Plan, get_effective_plan
+from picot.clock import get_current_time
+from picot.context import AppContext
+from picot.settings import Settings
+
+SESSION_LIFETIME = timedelta(days=180)
+JWT_ALGORITHM = "HS256"
+
+SELECT_SESSION_USER = (
+    select(UserRow.id, UserRow.email, UserRow.plan, UserRow.plan_expires_at, UserRow.sync_sequence)
+    .join(AuthSessionRow)
+    .where(AuthSessionRow.id == bindparam("session_id"))
+)
+
+
+@dataclass(frozen=True)
+class Caller:
+    """The authenticated user, as read at the start of the request."""
+
+    session_id: UUID
+    user_id: UUID
+    email: str
+    plan: Plan
+    sync_sequence: int
+
+
+async def start_session(
+    session: AsyncSession, settings: Settings, user: UserRow, method: SignInMethod
+) -> SignInResult:
+    session_id = uuid4()
+    expires_at = get_current_time() + SESSION_LIFETIME
+    session.add(AuthSessionRow(id=session_id, user_id=user.id, method=method, expires_at=expires_at))
+    await session.commit()
+    claims = {"sid": str(session_id), "exp": expires_at}
+    token = jwt.encode(claims, settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+    return SignInResult(token=token, user=serialize_user(user))
+
+
+async def end_session(session: AsyncSession, session_id: UUID) -> None:
+    await session.execute(delete(AuthSessionRow).where(AuthSessionRow.id == session_id))
+    await session.commit()
+
+
+async def find_caller(context: AppContext, token: str) -> Caller | None:
+    """Returns None if `token` is invalid or expired, or its session has ended."""
+    try:
+        claims = jwt.decode(token, context.settings.secret_key.get_secret_value(), [JWT_ALGORITHM])
+    except jwt.InvalidTokenError:
+        return None
+    session_id = UUID(claims["sid"])
+    async with context.engine.connect() as connection:
+        user = (await connection.execute(SELECT_SESSION_USER, {"session_id": session_id})).one_or_none()
+    if user is None:
+        return None
+    plan = get_effective_plan(user.plan, user.plan_expires_at)
+    return Caller(session_id, user.id, user.email, plan, user.sync_sequence)
