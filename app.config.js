@@ -1,0 +1,53 @@
+const path = require('node:path');
+
+const LIGHT_BACKGROUND = '#F3F0EA';
+const DARK_BACKGROUND = '#191715';
+
+/** `projectRoot` is this directory for production builds and `dev/` for development. */
+module.exports = ({ projectRoot }) => {
+  const getAssetPath = (fileName) => path.relative(projectRoot, path.join(__dirname, 'assets', fileName));
+  return {
+    name: 'Picot',
+    slug: 'picot',
+    description: 'Design, weave, print and share bead patterns.',
+    version: '1.0.0',
+    scheme: 'picot',
+    platforms: ['ios', 'android', 'web'],
+    orientation: 'default',
+    userInterfaceStyle: 'automatic',
+    icon: getAssetPath('icon.png'),
+    ios: { bundleIdentifier: 'app.picot.editor', supportsTablet: true, config: { usesNonExemptEncryption: false } },
+    android: {
+      package: 'app.picot.editor',
+      adaptiveIcon: { foregroundImage: getAssetPath('adaptive-icon.png'), backgroundColor: LIGHT_BACKGROUND },
+      predictiveBackGestureEnabled: false,
+    },
+    web: { output: 'single', favicon: getAssetPath('favicon.png') },
+    plugins: [
+      'expo-router',
+      'expo-font',
+      'expo-image',
+      'expo-sqlite',
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: getAssetPath('splash-icon.png'),
+          imageWidth: 120,
+          backgroundColor: LIGHT_BACKGROUND,
+          dark: { backgroundColor: DARK_BACKGROUND },
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          photosPermission: 'Picot opens the photo you choose to turn it into a bead pattern or to trace it.',
+          cameraPermission: 'Picot uses the camera to photograph something you want to bead.',
+          microphonePermission: false,
+        },
+      ],
+    ],
+    experiments: { typedRoutes: projectRoot === __dirname, reactCompiler: true },
+    extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
+  };
+};
