@@ -1,0 +1,55 @@
+import type { Editor } from '../types';
+import { extractFragment, type FloatingFragment, getPlacedBounds, IDENTITY_PLACEMENT, stampFragment } from './fragment';
+import { selectCellRange, type Selection } from './selection';
+
+export function selectAll(editor: Editor): void {
+  const { layout } = editor.store.getState();
+  const range = { startRow: 0, startColumn: 0, endRow: layout.height - 1, endColumn: layout.width - 1 };
+  editor.selectTool('select');
+  editor.store.setState({ selection: selectCellRange(layout, range), floating: null });
+}
+
+export function deselectAll(editor: Editor): void {
+  editor.store.setState({ selection: null, floating: null });
+}
+
+/** Returns the floating fragment, or else the beads of `selection` as one. It does not change the editor. */
+export function liftSelection(editor: Editor, selection: Selection): FloatingFragment {
+  const { floating, layout, pattern } = editor.store.getState();
+  if (floating) return floating;
+  const { fragment, remainingCells } = extractFragment(layout, pattern.cells, selection);
+  return {
+    fragment,
+    placement: IDENTITY_PLACEMENT,
+    basePattern: { ...pattern, cells: remainingCells },
+    mirrorOrigin: null,
+    paste: null,
+  };
+}
+
+export function stampFloating(
+  editor: Editor,
+  floating: FloatingFragment,
+): { cells: Uint16Array; outsideCount: number } {
+  const cells = floating.basePattern.cells.slice();
+  const outsideCount = stampFragment(editor.store.getState().layout, cells, floating.fragment, floating.placement);
+  return { cells, outsideCount };
+}
+
+/** Writes `floating` into the pattern and keeps it movable. `cells` is its result from `stampFloating`. */
+export function commitFloating(
+  editor: Editor,
+  floating: FloatingFragment,
+  cells = stampFloating(editor, floating).cells,
+): void {
+  editor.applyEdit(() => ({ ...floating.basePattern, cells }), floating.paste?.mergeKey);
+  editor.store.setState({ floating, selection: getPlacedBounds(floating.fragment, floating.placement) });
+}
+
+/** Removes the selected beads. Under a floating fragment, the covered beads come back. */
+export function clearSelectedBeads(editor: Editor): void {
+  const { selection } = editor.store.getState();
+  if (!selection) return;
+  const { basePattern, paste } = liftSelection(editor, selection);
+  editor.applyEdit(() => paste?.previousPattern ?? basePattern, paste?.mergeKey);
+}

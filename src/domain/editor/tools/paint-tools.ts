@@ -1,0 +1,61 @@
+/** Pencil, eraser, fill and eyedropper. */
+import { isInsideOutline } from '../../grid/grid-layout';
+import { getCellIndex } from '../../grid/lattice';
+import { findCellAt, type GridPoint } from '../../grid/positions';
+import { type Cell, EMPTY_CELL } from '../../pattern/types';
+import { listSymmetricCells } from '../symmetry';
+import type { Editor, Pointer, ToolGesture } from '../types';
+import { fillRegion } from './flood-fill';
+import { createPaintBuffer } from './paint-buffer';
+import { isSameCell, traceLine } from './trace-line';
+
+export function beginStroke(editor: Editor, colorIndex: number): ToolGesture {
+  const { layout } = editor.store.getState();
+  const buffer = createPaintBuffer(editor, colorIndex);
+  let lastCell: Cell | null = null;
+  return {
+    movePointer(point) {
+      const cell = findCellAt(layout, point);
+      if (isSameCell(cell, lastCell)) return null;
+      traceLine(layout, lastCell ?? cell, cell).forEach(buffer.paintCell);
+      lastCell = cell;
+      return { cells: buffer.cells };
+    },
+    commitGesture: buffer.commitCells,
+  };
+}
+
+/** Fills on release, so that the first finger of a pinch does no work. */
+export function beginFill(editor: Editor, pointer: Pointer): ToolGesture {
+  return {
+    movePointer: () => null,
+    commitGesture() {
+      const { layout, symmetry, colorIndex } = editor.store.getState();
+      const buffer = createPaintBuffer(editor, colorIndex);
+      for (const cell of listSymmetricCells(layout, symmetry, findCellAt(layout, pointer))) {
+        fillRegion(layout, buffer.cells, cell, colorIndex);
+      }
+      buffer.commitCells();
+    },
+  };
+}
+
+/** Returns `EMPTY_CELL` if there is no bead at `point`. */
+export function getColorIndexAt(editor: Editor, point: GridPoint): number {
+  const { layout, visiblePattern } = editor.store.getState();
+  const cell = findCellAt(layout, point);
+  return isInsideOutline(layout, cell) ? visiblePattern.cells[getCellIndex(layout, cell)] : EMPTY_CELL;
+}
+
+export function beginColorPick(editor: Editor): ToolGesture {
+  let colorIndex = EMPTY_CELL;
+  return {
+    movePointer(point) {
+      colorIndex = getColorIndexAt(editor, point);
+      return null;
+    },
+    commitGesture() {
+      if (colorIndex !== EMPTY_CELL) editor.selectColor(colorIndex);
+    },
+  };
+}

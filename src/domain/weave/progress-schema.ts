@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+/** Rows are indexes into the steps of `buildWeaveSteps`. */
+export const weaveProgressSchema = z.object({
+  currentRow: z.int().min(0),
+  doneRows: z.array(z.int().min(0)),
+  /** Position within the current row. */
+  runIndex: z.int().min(0),
+});
+
+export type WeaveProgress = z.infer<typeof weaveProgressSchema>;
