@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZE, SPACING } from '@/lib/theme';
+
+import { Button } from './button';
+import type { IconComponent } from './icon';
+import { PicotMark } from './picot-mark';
+import { Text } from './text';
+
+interface EmptyStateProps {
+  title: string;
+  message: string;
+  /** Defaults to the logo. */
+  illustration?: ReactNode;
+  action?: { label: string; icon?: IconComponent; isBusy?: boolean; onPress: () => void };
+}
+
+/** Fills a screen that is empty or failed: an illustration, one sentence and one action. */
+export function EmptyState({ title, message, illustration, action }: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      {illustration ?? <PicotMark size={88} />}
+      <View style={styles.text}>
+        <Text role="heading" aria-level={2} variant="heading" align="center">
+          {title}
+        </Text>
+        <Text color="textMuted" align="center">
+          {message}
+        </Text>
+      </View>
+      {action && <Button {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.card, padding: SPACING.card },
+  text: { maxWidth: SIZE.maxDialogWidth, gap: SPACING.small },
+});

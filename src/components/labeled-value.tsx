@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/lib/theme';
+
+import { Text } from './text';
+
+/** One figure under its label. Several share a row in a card. */
+export function LabeledValue({ label, value }: { label: string; value: string }): ReactNode {
+  return (
+    <View style={styles.container}>
+      <Text variant="label">{label}</Text>
+      <Text variant="subheading">{value}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, flexShrink: 1, gap: SPACING.tiny },
+});

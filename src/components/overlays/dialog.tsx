@@ -1,0 +1,63 @@
+import { playHaptic } from '@/lib/haptics';
+
+import { Button, type ButtonVariant } from '../button';
+import { openOverlay } from './overlay-store';
+
+interface DialogText {
+  title: string;
+  message?: string;
+  cancelLabel?: string;
+}
+
+interface DialogChoice<Value> {
+  label: string;
+  value: Value;
+  variant?: ButtonVariant;
+}
+
+/** Resolves to the value of the chosen button, or to null if the user dismisses the dialog. */
+export function requestChoice<Value>({
+  choices,
+  cancelLabel = 'Cancel',
+  ...text
+}: DialogText & { choices: readonly DialogChoice<Value>[] }): Promise<Value | null> {
+  return new Promise((resolve) => {
+    openOverlay('dialog', {
+      ...text,
+      onClose: () => resolve(null),
+      renderContent: (close) => (
+        <>
+          {choices.map(({ label, value, variant }) => (
+            <Button
+              key={label}
+              label={label}
+              variant={variant}
+              onPress={() => {
+                if (variant === 'danger') playHaptic('warning');
+                resolve(value);
+                close();
+              }}
+            />
+          ))}
+          <Button label={cancelLabel} variant="secondary" onPress={close} />
+        </>
+      ),
+    });
+  });
+}
+
+export async function requestConfirmation({
+  confirmLabel,
+  isDestructive = false,
+  ...text
+}: DialogText & { confirmLabel: string; isDestructive?: boolean }): Promise<boolean> {
+  const choice = await requestChoice({
+    ...text,
+    choices: [{ label: confirmLabel, value: true, variant: isDestructive ? 'danger' : 'primary' }],
+  });
+  return choice === true;
+}
+
+export function showAlert(title: string, message: string): void {
+  void requestChoice({ title, message, choices: [], cancelLabel: 'OK' });
+}

@@ -1,0 +1,151 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { TIMING } from '@/lib/motion';
+import { RADIUS, SHADOW, SIZE, SPACING } from '@/lib/theme';
+import { useDismissRequest } from '@/lib/use-dismiss-request';
+
+import { IconButton } from '../icon-button';
+import { Text } from '../text';
+import { createStyles } from '../use-theme';
+import { useWindowClass } from '../use-window-class';
+import { closeOverlay, type Overlay } from './overlay-store';
+
+const ENTRY_DISTANCE = 48;
+const DISMISS_DISTANCE = 80;
+const WIDE_SHEET_WIDTH = 480;
+
+export function OverlayPanel({ overlay, isTopmost }: { overlay: Overlay; isTopmost: boolean }): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isWide } = useWindowClass();
+  const { id, title, message, presentation, isScrollable = true } = overlay;
+  const isDocked = presentation === 'sheet' && !isWide;
+  const entryProgress = useSharedValue(0);
+  const dragDistance = useSharedValue(0);
+  const closePanel = (): void => closeOverlay(id);
+
+  useDismissRequest(closePanel, isTopmost);
+  useEffect(() => entryProgress.set(withTiming(1, TIMING.long)), [entryProgress]);
+
+  const dragGesture = Gesture.Pan()
+    .enabled(isDocked)
+    .activeOffsetY(SPACING.small)
+    .onUpdate((event) => dragDistance.set(Math.max(event.translationY, 0)))
+    .onEnd((event) => {
+      if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(closePanel);
+      else dragDistance.set(withTiming(0, TIMING.medium));
+    });
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: entryProgress.get() }));
+  const motionStyle = useAnimatedStyle(() => ({
+    opacity: entryProgress.get(),
+    transform: [{ translateY: (1 - entryProgress.get()) * ENTRY_DISTANCE + dragDistance.get() }],
+  }));
+
+  const panelStyle = isDocked
+    ? styles.docked
+    : { maxWidth: presentation === 'sheet' ? WIDE_SHEET_WIDTH : SIZE.maxDialogWidth };
+  const contentStyle = [styles.content, isDocked && { paddingBottom: Math.max(insets.bottom, SPACING.card) }];
+  const content = overlay.renderContent(closePanel);
+  return (
+    <>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <Pressable accessible={false} tabIndex={-1} onPress={closePanel} style={StyleSheet.absoluteFill} />
+        <View
+          style={[isDocked ? styles.dockedFrame : styles.centeredFrame, { paddingTop: insets.top + SPACING.gutter }]}
+        >
+          <Animated.View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            onAccessibilityEscape={closePanel}
+            style={[styles.panel, panelStyle, motionStyle]}
+          >
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false} style={styles.header}>
+                {isDocked && <View style={styles.dragHandle} />}
+                <Text role="heading" aria-level={2} variant="heading" numberOfLines={3} style={styles.fill}>
+                  {title}
+                </Text>
+                {presentation === 'sheet' && (
+                  <IconButton
+                    icon={X}
+                    label="Close"
+                    color="textMuted"
+                    onPress={closePanel}
+                    style={styles.closeButton}
+                  />
+                )}
+              </View>
+            </GestureDetector>
+            {message ? (
+              <Text color="textMuted" style={styles.message}>
+                {message}
+              </Text>
+            ) : null}
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={contentStyle}
+              >
+                {content}
+              </ScrollView>
+            ) : (
+              <View style={[contentStyle, styles.shrinkable]}>{content}</View>
+            )}
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  shrinkable: { flexShrink: 1 },
+  scrim: { backgroundColor: colors.scrim },
+  dockedFrame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centeredFrame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.gutter,
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    width: '100%',
+    flexShrink: 1,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOW.raised,
+  },
+  docked: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.card,
+    paddingTop: SPACING.card + SPACING.tiny,
+    paddingBottom: SPACING.small,
+  },
+  dragHandle: {
+    position: 'absolute',
+    top: SPACING.small,
+    width: 36,
+    height: SPACING.tiny,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.border,
+  },
+  closeButton: { marginVertical: -SPACING.small, marginRight: -SPACING.small },
+  message: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.gap },
+  content: { gap: SPACING.gap, padding: SPACING.card, paddingTop: SPACING.tiny },
+}));

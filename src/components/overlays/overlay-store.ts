@@ -1,0 +1,50 @@
+/** The stack of open sheets and dialogs. `OverlayHost` renders it above every screen. */
+import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+
+export interface OverlayOptions {
+  title: string;
+  message?: string;
+  /** Renders outside the caller's tree, so content that changes keeps its own state or reads a store. */
+  renderContent: (close: () => void) => ReactNode;
+  /** Set to false if the content has its own list or scroll view. It then needs `flexShrink: 1`. */
+  isScrollable?: boolean;
+  /** Runs once, however the overlay closes. */
+  onClose?: () => void;
+}
+
+export interface Overlay extends OverlayOptions {
+  id: number;
+  presentation: 'sheet' | 'dialog';
+}
+
+export const useOverlayStore = create<{ overlays: Overlay[] }>(() => ({ overlays: [] }));
+
+let lastOverlayId = 0;
+
+export function openOverlay(presentation: Overlay['presentation'], options: OverlayOptions): void {
+  Keyboard.dismiss();
+  lastOverlayId += 1;
+  const overlay = { ...options, id: lastOverlayId, presentation };
+  useOverlayStore.setState(({ overlays }) => ({ overlays: [...overlays, overlay] }));
+}
+
+/** Opens a bottom sheet, which is a centered panel in a wide window. */
+export function openSheet(options: OverlayOptions): void {
+  openOverlay('sheet', options);
+}
+
+export function closeOverlay(id: number): void {
+  const { overlays } = useOverlayStore.getState();
+  useOverlayStore.setState({ overlays: overlays.filter((overlay) => overlay.id !== id) });
+  overlays.find((overlay) => overlay.id === id)?.onClose?.();
+}
+
+export function closeAllOverlays(): void {
+  for (const { id } of useOverlayStore.getState().overlays) closeOverlay(id);
+}
+
+export function useHasOverlay(): boolean {
+  return useOverlayStore(({ overlays }) => overlays.length > 0);
+}

@@ -1,0 +1,94 @@
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { DURATION_MS } from '@/lib/motion';
+import { RADIUS, SHADOW, SIZE, SPACING } from '@/lib/theme';
+
+import { Text } from '../text';
+import { Touchable } from '../touchable';
+import { createStyles } from '../use-theme';
+
+const MESSAGE_TIMEOUT_MS = 3000;
+const ACTION_TIMEOUT_MS = 7000;
+/** Clears the editor's two bars, and so any tab bar or footer. */
+const BOTTOM_CLEARANCE = 2 * SIZE.floatingBar + 2 * SPACING.gutter;
+
+interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(message: string, action?: Toast['action']): void {
+  useToastStore.setState({ toast: { message, action } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
+}
+
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(hideToast, toast.action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, action } = toast;
+  return (
+    <View style={[styles.frame, !action && styles.passive, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}>
+      <Animated.View entering={FadeIn.duration(DURATION_MS.medium)} style={styles.toast}>
+        <Text role="status" color="textInverse" numberOfLines={3} style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            label={action.label}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
+            style={styles.action}
+          >
+            <Text variant="button" color="textInverse">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: {
+    position: 'absolute',
+    left: SPACING.gutter,
+    right: SPACING.gutter,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  passive: { pointerEvents: 'none' },
+  toast: {
+    flexShrink: 1,
+    maxWidth: SIZE.maxDialogWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.text,
+    boxShadow: SHADOW.raised,
+  },
+  message: { flexShrink: 1, paddingVertical: SPACING.gap, paddingHorizontal: SPACING.gutter },
+  action: { minHeight: SIZE.target, justifyContent: 'center', paddingHorizontal: SPACING.gutter },
+}));

@@ -1,0 +1,55 @@
+import NativeSlider from '@react-native-community/slider';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZE } from '@/lib/theme';
+
+import { Text } from './text';
+import { useTheme } from './use-theme';
+
+interface SliderProps {
+  label: string;
+  /** `value` as the user reads it, such as "50%". */
+  valueText: string;
+  value: number;
+  min: number;
+  max: number;
+  step?: number;
+  onChange: (value: number) => void;
+  onRelease?: (value: number) => void;
+}
+
+export function Slider({ label, valueText, value, min, max, step = 1, onChange, onRelease }: SliderProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View>
+      <View aria-hidden style={styles.labels}>
+        <Text weight="medium">{label}</Text>
+        <Text color="textMuted">{valueText}</Text>
+      </View>
+      <NativeSlider
+        accessibilityLabel={label}
+        aria-valuemin={min}
+        aria-valuemax={max}
+        aria-valuenow={value}
+        aria-valuetext={valueText}
+        value={value}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        tapToSeek
+        onValueChange={onChange}
+        onSlidingComplete={onRelease}
+        minimumTrackTintColor={colors.accent}
+        maximumTrackTintColor={colors.borderStrong}
+        thumbTintColor={colors.accent}
+        style={styles.slider}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  labels: { flexDirection: 'row', justifyContent: 'space-between' },
+  slider: { height: SIZE.target },
+});

@@ -1,0 +1,93 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { SIZE, SPACING } from '@/lib/theme';
+
+import { getTextStyle, MAX_FONT_SCALE, Text, type TextVariant } from './text';
+import { createStyles, useTheme } from './use-theme';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  error?: string;
+  hint?: string;
+  variant?: TextVariant;
+  /** A control at the end of the field. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  variant = 'input',
+  trailing,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  // A line height shifts the text of a single-line input on iOS.
+  const { fontFamily, fontSize } = getTextStyle(variant);
+  return (
+    <View>
+      <Text variant="label" aria-hidden>
+        {label}
+      </Text>
+      <View style={[styles.underline, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.textMuted}
+          selectionColor={colors.accent}
+          {...props}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, { fontFamily, fontSize }]}
+        />
+        {trailing}
+      </View>
+      {error ? (
+        <Text role="alert" variant="caption" color="danger" style={styles.message}>
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" color="textMuted" style={styles.message}>
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  underline: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    paddingBottom: 1,
+    borderColor: colors.borderStrong,
+  },
+  focused: { borderBottomWidth: 2, paddingBottom: 0, borderColor: colors.accent },
+  invalid: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.target,
+    padding: 0,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  message: { marginTop: SPACING.tiny },
+}));

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, Platform, type TextStyle } from 'react-native';
+
+import { type ColorToken, FONT_FAMILY, TYPOGRAPHY } from '@/lib/theme';
+
+import { useTheme } from './use-theme';
+
+export type TextVariant = keyof typeof TYPOGRAPHY;
+type TextWeight = 'regular' | 'medium' | 'semibold';
+
+export const MAX_FONT_SCALE = 1.6;
+
+/** The fonts are Latin only. A phone falls back to its system font by itself; a browser needs it named. */
+const FALLBACK_FONTS = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
+
+export function getTextStyle(variant: TextVariant, weight?: TextWeight): TextStyle {
+  const { font, ...metrics } = TYPOGRAPHY[variant];
+  return { ...metrics, fontFamily: FONT_FAMILY[weight ?? font] + FALLBACK_FONTS };
+}
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+  weight?: TextWeight;
+  align?: TextStyle['textAlign'];
+}
+
+export function Text({ variant = 'body', color, weight, align, style, ...props }: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const colorToken = color ?? (variant === 'label' ? 'textMuted' : 'text');
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[getTextStyle(variant, weight), { color: colors[colorToken], textAlign: align }, style]}
+    />
+  );
+}

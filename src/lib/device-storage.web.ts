@@ -1,0 +1,6 @@
+import type { StateStorage } from 'zustand/middleware';
+
+export const plainStorage: StateStorage = localStorage;
+
+/** A browser has no keychain. Its storage is private to the origin. */
+export const secureStorage: StateStorage = localStorage;

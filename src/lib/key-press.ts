@@ -1,0 +1,10 @@
+export interface KeyPress {
+  /** Lowercase `KeyboardEvent.key`, such as "z", "arrowleft", "escape" or " ". */
+  key: string;
+  /** Control, or Command on a Mac. */
+  hasCommand: boolean;
+  hasShift: boolean;
+}
+
+/** Returns true if it handled the key, which suppresses the browser's default action. */
+export type KeyPressHandler = (keyPress: KeyPress) => boolean;

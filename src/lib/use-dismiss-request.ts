@@ -1,0 +1,23 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { useKeyPress } from './use-key-press';
+
+/** While `isEnabled`, Android's back button and the Escape key call `onDismiss` instead of navigating. */
+export function useDismissRequest(onDismiss: () => void, isEnabled: boolean): void {
+  const handleBackPress = useEffectEvent(() => {
+    onDismiss();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isEnabled || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, [isEnabled]);
+
+  useKeyPress(({ key }) => {
+    if (key === 'escape') onDismiss();
+    return key === 'escape';
+  }, isEnabled);
+}

@@ -1,0 +1,27 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import type { KeyPressHandler } from './key-press';
+
+/** Calls `handler` for each key press. In a text field it reports Escape only. */
+export function useKeyPress(handler: KeyPressHandler, isEnabled: boolean): void {
+  const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
+    const isTyping = event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement;
+    if ((isTyping && event.key !== 'Escape') || event.altKey) return;
+    const isHandled = handler({
+      key: event.key.toLowerCase(),
+      hasCommand: event.ctrlKey || event.metaKey,
+      hasShift: event.shiftKey,
+    });
+    if (isHandled) {
+      event.preventDefault();
+      event.stopPropagation();
+    }
+  });
+
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    const listener = (event: KeyboardEvent): void => handleKeyDown(event);
+    window.addEventListener('keydown', listener, { capture: true });
+    return () => window.removeEventListener('keydown', listener, { capture: true });
+  }, [isEnabled]);
+}

@@ -1,0 +1,23 @@
+import type { z } from 'zod';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+
+import { plainStorage } from '@/lib/device-storage';
+
+/**
+ * Creates a store that is saved on the device under `key`.
+ * Every field of `schema` needs `.catch(default)`, which supplies the initial value and replaces an invalid one.
+ */
+export function createPersistedStore<State extends object>(
+  key: string,
+  schema: z.ZodType<State>,
+  storage: StateStorage = plainStorage,
+): UseBoundStore<StoreApi<State>> {
+  return create<State>()(
+    persist(() => schema.parse({}), {
+      name: key,
+      storage: createJSONStorage(() => storage),
+      merge: (storedState, defaultState) => schema.safeParse(storedState).data ?? defaultState,
+    }),
+  );
+}

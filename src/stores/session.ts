@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+import { type Plan, PLANS } from '@/domain/plans/limits';
+import { secureStorage } from '@/lib/device-storage';
+
+import { createPersistedStore } from './create-persisted-store';
+
+const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  plan: z.enum(PLANS),
+  planExpiresAt: z.string().nullable(),
+  hasPassword: z.boolean(),
+});
+
+const sessionSchema = z.object({ token: z.string(), user: userSchema });
+
+export type User = z.infer<typeof userSchema>;
+export type Session = z.infer<typeof sessionSchema>;
+
+export const useSessionStore = createPersistedStore(
+  'picot.session',
+  z.object({
+    session: sessionSchema.nullable().catch(null),
+    /** Address of the account whose token the server refused. Sign-in explains it and fills it in. */
+    expiredEmail: z.string().nullable().catch(null),
+  }),
+  secureStorage,
+);
+
+export function getSessionToken(): string | null {
+  return useSessionStore.getState().session?.token ?? null;
+}
+
+export function startSession(session: Session): void {
+  useSessionStore.setState({ session, expiredEmail: null });
+}
+
+export function endSession(): void {
+  useSessionStore.setState({ session: null, expiredEmail: null });
+}
+
+/** Ends the session that `token` belongs to. A late refusal of an earlier token changes nothing. */
+export function expireSession(token: string): void {
+  const { session } = useSessionStore.getState();
+  if (session?.token === token) useSessionStore.setState({ session: null, expiredEmail: session.user.email });
+}
+
+/** Replaces the profile of the signed-in user. A late response for another account changes nothing. */
+export function updateUser(user: User): void {
+  const { session } = useSessionStore.getState();
+  if (session?.user.id === user.id) useSessionStore.setState({ session: { ...session, user } });
+}
+
+export function useUser(): User | null {
+  return useSessionStore((state) => state.session?.user ?? null);
+}
+
+/** An expired plan, like a signed-out visitor, counts as Free. */
+export function getEffectivePlan(user: User | undefined): Plan {
+  if (!user) return 'free';
+  return user.planExpiresAt !== null && Date.parse(user.planExpiresAt) <= Date.now() ? 'free' : user.plan;
+}
+
+export function usePlan(): Plan {
+  return useSessionStore((state) => getEffectivePlan(state.session?.user));
+}
