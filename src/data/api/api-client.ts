@@ -1,0 +1,30 @@
+import createClient, { type Client } from 'openapi-fetch';
+
+import type { paths } from './schema.generated';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export type ApiClient = Client<paths>;
+
+export type SendRequest = (request: Request, init: { signal: AbortSignal }) => Promise<Response>;
+
+interface ApiClientOptions {
+  baseUrl: string;
+  sendRequest: SendRequest;
+  getToken: () => string | null;
+  /** Receives the token that the server answered with 401. */
+  onUnauthorized: (token: string) => void;
+}
+
+export function createApiClient({ baseUrl, sendRequest, getToken, onUnauthorized }: ApiClientOptions): ApiClient {
+  return createClient<paths>({
+    baseUrl,
+    fetch: async (request) => {
+      const token = getToken();
+      if (token) request.headers.set('Authorization', `Bearer ${token}`);
+      const response = await sendRequest(request, { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
+      if (token && response.status === 401) onUnauthorized(token);
+      return response;
+    },
+  });
+}

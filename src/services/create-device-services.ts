@@ -1,0 +1,25 @@
+import { randomUUID } from 'expo-crypto';
+
+import { createApiClient } from '@/data/api/api-client';
+import { openSqliteConnection } from '@/data/database/open-sqlite-connection';
+import { expireSession, getSessionToken } from '@/stores/session';
+
+import type { Billing } from './billing';
+import { createDeviceConnectivity } from './device-connectivity';
+import type { Services } from './services';
+
+export function createDeviceServices(apiUrl: string, billing: Billing): Services {
+  return {
+    apiUrl,
+    api: createApiClient({
+      baseUrl: apiUrl,
+      sendRequest: (request, init) => fetch(request, init),
+      getToken: getSessionToken,
+      onUnauthorized: expireSession,
+    }),
+    billing,
+    connectivity: createDeviceConnectivity(),
+    openConnection: openSqliteConnection,
+    createId: randomUUID,
+  };
+}
