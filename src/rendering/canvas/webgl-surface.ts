@@ -1,0 +1,62 @@
+/**
+ * The browser's on-screen surface. Skia's own web view tags its sRGB pixels as Display P3, which oversaturates beads,
+ * keeps a GPU context for each resize, and fails while its screen is hidden.
+ */
+import { Skia, type SkPicture } from '@shopify/react-native-skia';
+import type { SkPicture as CanvasKitPicture, Surface } from 'canvaskit-wasm';
+
+import type { CanvasLayer } from './canvas-layer';
+
+export interface WebGlSurface {
+  drawLayers(layers: CanvasLayer[]): void;
+  dispose(): void;
+}
+
+function recordLayers(layers: CanvasLayer[]): CanvasKitPicture {
+  const recorder = Skia.PictureRecorder();
+  const canvas = recorder.beginRecording();
+  canvas.scale(devicePixelRatio, devicePixelRatio);
+  for (const layer of layers) layer.drawLayer(canvas);
+  // In a browser, each Skia object wraps a CanvasKit object.
+  const picture = recorder.finishRecordingAsPicture() as SkPicture & { ref: CanvasKitPicture };
+  recorder.dispose();
+  return picture.ref;
+}
+
+/** Renders on the CPU if the browser has no WebGL. */
+export function createWebGlSurface(element: HTMLCanvasElement): WebGlSurface {
+  const contextHandle = CanvasKit.GetWebGLContext(element);
+  const context = contextHandle ? CanvasKit.MakeWebGLContext(contextHandle) : null;
+  let surface: Surface | null = null;
+
+  function resizeSurface(width: number, height: number): void {
+    surface?.dispose();
+    element.width = width;
+    element.height = height;
+    surface = context
+      ? CanvasKit.MakeOnScreenGLSurface(context, width, height, CanvasKit.ColorSpace.SRGB)
+      : CanvasKit.MakeSWCanvasSurface(element);
+  }
+
+  return {
+    drawLayers(layers) {
+      const width = Math.round(element.clientWidth * devicePixelRatio);
+      const height = Math.round(element.clientHeight * devicePixelRatio);
+      if (width === 0 || height === 0) return;
+      if (!surface || element.width !== width || element.height !== height) resizeSurface(width, height);
+      const picture = recordLayers(layers);
+      surface?.getCanvas().clear(CanvasKit.TRANSPARENT);
+      surface?.getCanvas().drawPicture(picture);
+      surface?.flush();
+      picture.delete();
+    },
+    dispose() {
+      context?.releaseResourcesAndAbandonContext();
+      surface?.dispose();
+      if (!context) return;
+      context.delete();
+      element.getContext('webgl2')?.getExtension('WEBGL_lose_context')?.loseContext();
+      CanvasKit.deleteContext(contextHandle);
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import type { GridGeometry } from '@/domain/grid/grid-layout';
+import { clampNumber } from '@/domain/math';
+
+import { alignViewportToStart, getFitScale, type Viewport, type ViewportFrame } from '../viewport/viewport';
+
+/** The shorter side of a cell, in points. */
+const MIN_INITIAL_CELL_SIZE = 20;
+const MAX_INITIAL_CELL_SIZE = 34;
+const MAX_CELL_SIZE = 80;
+
+function getCellSize({ columnPitch, rowPitch }: GridGeometry): number {
+  return Math.min(columnPitch, rowPitch);
+}
+
+export function getMaxGridScale(geometry: GridGeometry): number {
+  return MAX_CELL_SIZE / getCellSize(geometry);
+}
+
+/** Fits the chart's width, as far as its beads stay large enough to tap. */
+export function getInitialGridViewport(geometry: GridGeometry, frame: ViewportFrame): Viewport {
+  const cellSize = getCellSize(geometry);
+  const widthScale = clampNumber(
+    frame.clearArea.width / frame.content.width,
+    MIN_INITIAL_CELL_SIZE / cellSize,
+    MAX_INITIAL_CELL_SIZE / cellSize,
+  );
+  return alignViewportToStart(frame, Math.max(widthScale, getFitScale(frame)));
+}

@@ -1,0 +1,84 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+import { useCallback, useMemo } from 'react';
+import { PixelRatio } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { useTheme } from '@/components/use-theme';
+import type { GridLayout } from '@/domain/grid/grid-layout';
+import type { Pattern } from '@/domain/pattern/types';
+import { applyOpacity } from '@/lib/theme';
+
+import { buildGridUniforms, drawGrid } from './draw-grid';
+import { createByteTexture, createCellTexture, createColorTexture, createSymbolTexture } from './grid-textures';
+import type { CanvasLayer } from '../canvas/canvas-layer';
+import { useSkiaResource } from '../canvas/use-skia-resource';
+import type { Viewport } from '../viewport/viewport';
+
+const OPAQUE = Uint8Array.of(255);
+const EMPTY_CELL_OPACITY = 0.75;
+
+/** Cells that replace those of the pattern during a gesture. */
+export interface DraftCellSource {
+  getCells(): Uint16Array | undefined;
+  subscribe(listener: () => void): () => void;
+}
+
+interface GridLayerOptions {
+  pattern: Pick<Pattern, 'cells' | 'colors'>;
+  layout: GridLayout;
+  viewport: SharedValue<Viewport>;
+  hasSymbols: boolean;
+  /** One byte for each cell, where 255 is opaque. */
+  cellOpacities?: Uint8Array;
+  draftCells?: DraftCellSource;
+}
+
+export function useGridLayer({
+  pattern,
+  layout,
+  viewport,
+  hasSymbols,
+  cellOpacities,
+  draftCells,
+}: GridLayerOptions): CanvasLayer {
+  const emptyCellColor = applyOpacity(useTheme().colors.borderStrong, EMPTY_CELL_OPACITY);
+  const { width } = layout;
+  const cells = useSkiaResource(
+    useCallback(
+      () => createCellTexture(draftCells?.getCells() ?? pattern.cells, width),
+      [draftCells, pattern.cells, width],
+    ),
+    draftCells?.subscribe,
+  );
+  const outline = useSkiaResource(useCallback(() => createByteTexture(layout.outline, layout.width), [layout]));
+  const opacities = useSkiaResource(
+    useCallback(
+      () => (cellOpacities ? createByteTexture(cellOpacities, width) : createByteTexture(OPAQUE, 1)),
+      [cellOpacities, width],
+    ),
+  );
+  const colors = useSkiaResource(useCallback(() => createColorTexture(pattern.colors), [pattern.colors]));
+  const symbols = useSkiaResource(
+    useCallback(() => createSymbolTexture(hasSymbols ? pattern.colors : []), [hasSymbols, pattern.colors]),
+  );
+
+  return useMemo(() => {
+    const uniforms = buildGridUniforms(layout, { emptyCellColor, hasSymbols });
+    const pixelRatio = PixelRatio.get();
+    const drawLayer = (canvas: SkCanvas): void => {
+      'worklet';
+      const [cellTexture, outlineTexture, opacityTexture] = [cells.get(), outline.get(), opacities.get()];
+      const [colorTexture, symbolTexture] = [colors.get(), symbols.get()];
+      if (!cellTexture || !outlineTexture || !opacityTexture || !colorTexture || !symbolTexture) return;
+      const textures = {
+        cells: cellTexture,
+        outline: outlineTexture,
+        opacities: opacityTexture,
+        colors: colorTexture,
+        symbols: symbolTexture,
+      };
+      drawGrid(canvas, uniforms, textures, viewport.get(), pixelRatio);
+    };
+    return { drawLayer, inputs: [viewport, cells, outline, opacities, colors, symbols] };
+  }, [layout, emptyCellColor, hasSymbols, viewport, cells, outline, opacities, colors, symbols]);
+}

@@ -1,0 +1,99 @@
+import { useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import type { GridPoint, GridRect } from '@/domain/grid/positions';
+import { TIMING } from '@/lib/motion';
+
+import {
+  alignViewport,
+  clampViewport,
+  fitViewport,
+  getClearCenter,
+  transformViewport,
+  type Viewport,
+  type ViewportFrame,
+} from './viewport';
+
+export interface CanvasInsets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+interface ViewportOptions {
+  content: GridRect;
+  /** Points at each edge of the canvas that rulers or controls cover. */
+  insets: CanvasInsets;
+  maxScale: number;
+  /** Defaults to fitting the content. */
+  getInitialViewport?: (frame: ViewportFrame) => Viewport;
+}
+
+export interface ViewportController {
+  viewport: SharedValue<Viewport>;
+  frame: ViewportFrame;
+  /** Zero until the canvas has been measured. */
+  size: { width: number; height: number };
+  handleLayout: (event: LayoutChangeEvent) => void;
+  fitContent: () => void;
+  centerPoint: (point: GridPoint) => void;
+  zoomBy: (zoomFactor: number) => void;
+}
+
+export function useViewport({
+  content,
+  insets,
+  maxScale,
+  getInitialViewport = fitViewport,
+}: ViewportOptions): ViewportController {
+  const viewport = useSharedValue<Viewport>({ x: 0, y: 0, scale: 1 });
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const previousFrame = useRef<ViewportFrame>(null);
+  const { top, right, bottom, left } = insets;
+  const { x, y, width, height } = content;
+  const frame = useMemo(
+    () => ({
+      content: { x, y, width, height },
+      clearArea: {
+        left,
+        top,
+        width: Math.max(size.width - left - right, 1),
+        height: Math.max(size.height - top - bottom, 1),
+      },
+      maxScale,
+    }),
+    [x, y, width, height, top, right, bottom, left, size, maxScale],
+  );
+
+  const applyFrame = useEffectEvent(() => {
+    if (size.width === 0) return;
+    if (previousFrame.current) {
+      const shiftX = getClearCenter(frame).screenX - getClearCenter(previousFrame.current).screenX;
+      viewport.set(clampViewport(frame, { ...viewport.get(), x: viewport.get().x + shiftX }));
+    } else {
+      viewport.set(getInitialViewport(frame));
+    }
+    previousFrame.current = frame;
+  });
+  useLayoutEffect(() => applyFrame(), [frame]);
+
+  return useMemo(() => {
+    const center = getClearCenter(frame);
+    const animateViewport = (target: Viewport): void => viewport.set(withTiming(target, TIMING.long));
+    return {
+      viewport,
+      frame,
+      size,
+      handleLayout({ nativeEvent: { layout } }) {
+        // A browser reports a size of zero while another screen covers this one.
+        const isChanged = layout.width !== size.width || layout.height !== size.height;
+        if (layout.width > 0 && layout.height > 0 && isChanged) setSize({ width: layout.width, height: layout.height });
+      },
+      fitContent: () => animateViewport(fitViewport(frame)),
+      centerPoint: (point) => animateViewport(alignViewport(frame, point, center, viewport.get().scale)),
+      zoomBy: (zoomFactor) => animateViewport(transformViewport(frame, viewport.get(), center, center, zoomFactor)),
+    };
+  }, [viewport, frame, size]);
+}
