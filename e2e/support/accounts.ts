@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+
+import type { BrowserContext } from '@playwright/test';
+
+import { encodePatternPayload } from '@/data/records/documents';
+import type { Pattern } from '@/domain/pattern/types';
+import type { Plan } from '@/domain/plans/limits';
+import type { Session } from '@/stores/session';
+
+import { API_URL } from './environment';
+
+export async function callApi(method: string, path: string, body?: unknown, session?: Session) {
+  const response = await fetch(`${API_URL}${path}`, {
+    method,
+    headers: { 'Content-Type': 'application/json', ...(session && { Authorization: `Bearer ${session.token}` }) },
+    body: JSON.stringify(body),
+  });
+  const text = await response.text();
+  if (!response.ok) throw new Error(`${method} ${path} returned ${response.status}: ${text}`);
+  return text ? JSON.parse(text) : null;
+}
+
+export function createEmail() {
+  return `artist-${randomUUID().slice(0, 8)}@picot.test`;
+}
+
+export function createAccount(plan: Plan, email = createEmail()): Promise<Session> {
+  return callApi('POST', '/dev/users', { email, plan });
+}
+
+/** Stores the pattern on the server, from which the app pulls it. Returns its id. */
+export async function seedPattern(session: Session, pattern: Pattern) {
+  const entityId = randomUUID();
+  const change = {
+    id: randomUUID(),
+    entity: 'pattern',
+    entityId,
+    op: 'upsert',
+    payload: encodePatternPayload(pattern),
+    baseVersion: 0,
+    force: false,
+    queuedAt: new Date().toISOString(),
+  };
+  await callApi('POST', '/sync/push', { changes: [change] }, session);
+  return entityId;
+}
+
+/** Makes the first page of `context` start signed in. */
+export function installSession(context: BrowserContext, session: Session) {
+  return context.addInitScript(
+    (value) => {
+      if (location.protocol === 'http:' && !localStorage.getItem('picot.session'))
+        localStorage.setItem('picot.session', value);
+    },
+    JSON.stringify({ state: { session }, version: 0 }),
+  );
+}

@@ -1,0 +1,5 @@
+/** The dev entry expects its API one port above its own. */
+export const WEB_PORT = Number(process.env.E2E_PORT ?? 8181);
+export const API_PORT = WEB_PORT + 1;
+export const WEB_URL = `http://127.0.0.1:${WEB_PORT}`;
+export const API_URL = `http://127.0.0.1:${API_PORT}`;

@@ -1,0 +1,3 @@
+export { SignedInLayout as default } from '@/features/shell';
+
+export const unstable_settings = { anchor: '(tabs)' };

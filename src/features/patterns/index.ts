@@ -1,0 +1,2 @@
+export { addPattern, usePatternRecord, usePatternSummaries } from './api';
+export { PatternLoader } from './components/pattern-loader';

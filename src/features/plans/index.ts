@@ -1,0 +1,2 @@
+export { checkGridSize, checkPaletteCount, checkPatternCount } from './plan-checks';
+export { showUpgradePrompt } from './upgrade-prompt';

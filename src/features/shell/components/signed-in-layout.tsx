@@ -1,0 +1,32 @@
+import { Redirect } from 'expo-router';
+import { type ReactNode, use } from 'react';
+
+import { EmptyState } from '@/components/empty-state';
+import { LoadingScreen } from '@/components/screen/loading-screen';
+import { Screen } from '@/components/screen/screen';
+import { DatabaseContext } from '@/services/database-context';
+
+import { ThemedStack } from './themed-stack';
+
+/** Renders its routes only when `useDatabase` can answer. */
+export function SignedInLayout(): ReactNode {
+  const state = use(DatabaseContext);
+  switch (state.status) {
+    case 'signedOut':
+      return <Redirect href="/sign-in" />;
+    case 'opening':
+      return <LoadingScreen />;
+    case 'failed':
+      return (
+        <Screen>
+          <EmptyState
+            title="Your patterns didn’t open"
+            message="Picot can’t reach its storage on this device. Free up some space or update the app, then try again."
+            action={{ label: 'Try again', onPress: state.retry }}
+          />
+        </Screen>
+      );
+    case 'ready':
+      return <ThemedStack key={state.database.userId} />;
+  }
+}

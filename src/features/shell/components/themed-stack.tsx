@@ -1,0 +1,9 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useTheme } from '@/components/use-theme';
+
+export function ThemedStack(): ReactNode {
+  const { colors } = useTheme();
+  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />;
+}

@@ -1,0 +1,4 @@
+export { ErrorScreen, NotFoundScreen } from './components/fallback-screens';
+export { RootLayout } from './components/root-layout';
+export { SignedInLayout } from './components/signed-in-layout';
+export { TabsLayout } from './components/tabs-layout';

@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestApp, pressControl } from '../../../test/test-app';
+
+test('a signed-out user lands on Sign in', async () => {
+  const app = await createTestApp({ plan: null });
+  await app.renderRoute('/');
+  expect(await screen.findByRole('heading', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('a signed-in app opens offline', async () => {
+  const app = await createTestApp();
+  app.setOnline(false);
+  await app.renderRoute('/');
+  expect(await screen.findByRole('heading', { name: 'Patterns' })).toBeOnTheScreen();
+});
+
+test('an unknown link leads back to Patterns', async () => {
+  const app = await createTestApp();
+  await app.renderRoute('/no-such-page');
+  await pressControl('Go to my patterns');
+  expect(await screen.findByRole('heading', { name: 'Patterns' })).toBeOnTheScreen();
+});
+
+test('a database that fails to open can be retried', async () => {
+  const app = await createTestApp();
+  jest.spyOn(app.connection, 'selectRows').mockRejectedValueOnce(new Error('disk I/O error'));
+  await app.renderRoute('/');
+  await pressControl('Try again');
+  expect(await screen.findByRole('heading', { name: 'Patterns' })).toBeOnTheScreen();
+});
