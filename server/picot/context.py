@@ -21,6 +21,8 @@ class AppContext:
         self.mailer = mailer
         self.receipt_verifier = receipt_verifier
         self.engine = create_engine(settings.database_url, settings.database_pool_size)
+        # Shares the pool of `engine`. A single SELECT on it saves the BEGIN and ROLLBACK round trips.
+        self.autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
         self.create_session = async_sessionmaker(self.engine, expire_on_commit=False)
         self.storage = FileStorage(settings.media_directory)
         self.change_listener = ChangeListener(settings.database_url)

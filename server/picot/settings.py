@@ -4,9 +4,10 @@ from pathlib import Path
 from typing import Literal
 from urllib.parse import urlsplit
 
-from pydantic import HttpUrl, PositiveInt, SecretStr, field_validator
+from pydantic import Field, HttpUrl, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings
 
+DEFAULT_POOL_SIZE = 10
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
 
@@ -21,7 +22,8 @@ class Settings(DatabaseSettings):
     media_directory: Path
     cors_origins: list[str] = []
     cors_origin_regex: str | None = None
-    database_pool_size: PositiveInt = 10
+    # The purge job holds two connections at once.
+    database_pool_size: int = Field(default=DEFAULT_POOL_SIZE, ge=2)
 
     code_requests_per_email: PositiveInt = 5
     code_requests_per_ip: PositiveInt = 30

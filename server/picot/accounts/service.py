@@ -10,6 +10,11 @@ from picot.billing.plans import Plan
 from picot.errors import ApiError, ErrorReason
 
 
+class AccountDeletedError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(ErrorReason.UNAUTHORIZED, "The account was deleted.")
+
+
 def serialize_user(user: UserRow) -> User:
     plan = user.effective_plan
     return User(
@@ -41,5 +46,5 @@ async def lock_user(session: AsyncSession, user_id: UUID) -> UserRow:
     """Serializes the transactions on one user's data, and excludes a concurrent account deletion."""
     user = await session.get(UserRow, user_id, with_for_update={"key_share": True}, populate_existing=True)
     if user is None:
-        raise ApiError(ErrorReason.UNAUTHORIZED, "The account was deleted.")
+        raise AccountDeletedError
     return user

@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 from uuid import UUID, uuid4
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -38,6 +40,11 @@ class Caller:
     sync_sequence: int
 
 
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), JWT_ALGORITHM)
+
+
 async def start_session(
     session: AsyncSession, settings: Settings, user: UserRow, method: SignInMethod
 ) -> SignInResult:
@@ -46,7 +53,7 @@ async def start_session(
     session.add(AuthSessionRow(id=session_id, user_id=user.id, method=method, expires_at=expires_at))
     await session.commit()
     claims = {"sid": str(session_id), "exp": expires_at}
-    token = jwt.encode(claims, settings.secret_key.get_secret_value(), JWT_ALGORITHM)
+    token = jwt.encode(claims, load_signing_key(settings.secret_key), JWT_ALGORITHM)
     return SignInResult(token=token, user=serialize_user(user))
 
 
@@ -58,11 +65,11 @@ async def end_session(session: AsyncSession, session_id: UUID) -> None:
 async def find_caller(context: AppContext, token: str) -> Caller | None:
     """Returns None if `token` is invalid or expired, or its session has ended."""
     try:
-        claims = jwt.decode(token, context.settings.secret_key.get_secret_value(), [JWT_ALGORITHM])
+        claims = jwt.decode(token, load_signing_key(context.settings.secret_key), [JWT_ALGORITHM])
     except jwt.InvalidTokenError:
         return None
     session_id = UUID(claims["sid"])
-    async with context.engine.connect() as connection:
+    async with context.autocommit_engine.connect() as connection:
         user = (await connection.execute(SELECT_SESSION_USER, {"session_id": session_id})).one_or_none()
     if user is None:
         return None

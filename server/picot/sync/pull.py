@@ -11,6 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from picot.accounts.models import UserRow
 from picot.accounts.service import lock_user
+from picot.auth.sessions import Caller
+from picot.context import AppContext
 from picot.sync.models import RecordRow
 from picot.sync.records import serialize_record
 from picot.sync.schemas import PullPage
@@ -53,6 +55,14 @@ def count_page_records(byte_counts: Sequence[int]) -> int:
         byte_count + RECORD_ENVELOPE_BYTES for byte_count in byte_counts[:MAX_PAGE_RECORD_COUNT]
     )
     return max(1, sum(total <= MAX_PAGE_BYTES for total in totals))
+
+
+async def pull_page(context: AppContext, caller: Caller, cursor: Cursor) -> PullPage:
+    # Most pulls find nothing new, which the authentication query has already established.
+    if cursor.sequence > 0 and cursor == Cursor(caller.sync_sequence):
+        return PullPage(records=[], cursor=str(cursor), has_more=False, is_full_pull=False)
+    async with context.create_session() as session:
+        return await load_page(session, caller.user_id, cursor)
 
 
 async def load_page(session: AsyncSession, user_id: UUID, cursor: Cursor) -> PullPage:

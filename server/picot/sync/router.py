@@ -6,7 +6,7 @@ from picot.auth.dependencies import CurrentCaller
 from picot.context import Context, DatabaseSession
 from picot.errors import STATUS_BY_REASON, ErrorBody
 from picot.sync.live import serve_connection
-from picot.sync.pull import CURSOR_PATTERN, Cursor, load_page
+from picot.sync.pull import CURSOR_PATTERN, Cursor, pull_page
 from picot.sync.push import apply_changes
 from picot.sync.schemas import PullPage, PushRequest, PushResult
 
@@ -16,11 +16,11 @@ router = APIRouter(tags=["sync"])
 @router.get("/sync")
 async def pull_changes(
     caller: CurrentCaller,
-    session: DatabaseSession,
+    context: Context,
     since: Annotated[str, Query(pattern=CURSOR_PATTERN, description="The last page's `cursor`.")] = "0",
 ) -> PullPage:
     """Returns the records changed after `since`, deleted ones included: at most 1 MB, or one record."""
-    return await load_page(session, caller.user_id, Cursor.parse(since))
+    return await pull_page(context, caller, Cursor.parse(since))
 
 
 @router.post(
