@@ -10,8 +10,9 @@ from sqlalchemy import make_url
 from dev.database import drop_database, prepare_database
 from dev.mailer import ConsoleMailer
 from dev.seed import EMAIL_BY_PLAN, PASSWORD, seed_users
-from dev.settings import load_dev_settings
+from dev.settings import DevSettings
 from picot.serving import add_server_arguments, run_server
+from picot.settings import exit_on_invalid_settings
 
 
 def main() -> None:
@@ -19,7 +20,8 @@ def main() -> None:
     add_server_arguments(parser)
     parser.add_argument("--reset", action="store_true", help="drop the database first")
     arguments = parser.parse_args()
-    settings = load_dev_settings()
+    with exit_on_invalid_settings():
+        settings = DevSettings()
 
     try:
         if arguments.reset:

@@ -3,14 +3,14 @@ from fastapi import FastAPI
 from dev.billing import FakeReceiptVerifier
 from dev.mailer import ConsoleMailer
 from dev.router import router
-from dev.settings import load_dev_settings
+from dev.settings import DevSettings
 from picot.app import create_app
 from picot.request_log import configure_logging
 
 
 def create_dev_app() -> FastAPI:
     configure_logging()
-    settings = load_dev_settings()
+    settings = DevSettings()
     app = create_app(settings, ConsoleMailer(settings), FakeReceiptVerifier())
     app.include_router(router)
     return app

@@ -15,12 +15,18 @@ from dev.database import SERVER_DIRECTORY
 
 LOOPBACK_HOST = "127.0.0.1"
 STARTUP_TIMEOUT_SECONDS = 120
+REQUEST_TIMEOUT_SECONDS = 30
 POLL_INTERVAL_SECONDS = 0.1
 
 
 def find_free_port() -> int:
     with socket.create_server((LOOPBACK_HOST, 0)) as listener:
         return int(listener.getsockname()[1])
+
+
+def create_http_client(base_url: str) -> httpx.Client:
+    """The client ignores proxy variables, because `base_url` is on the loopback interface."""
+    return httpx.Client(base_url=base_url, trust_env=False, timeout=REQUEST_TIMEOUT_SECONDS)
 
 
 @contextmanager
@@ -47,8 +53,8 @@ def spawn_server(
 def wait_until_ready(process: subprocess.Popen[bytes], base_url: str, log_path: Path) -> None:
     deadline = time.monotonic() + STARTUP_TIMEOUT_SECONDS
     while process.poll() is None and time.monotonic() < deadline:
-        with suppress(httpx.TransportError):
-            httpx.get(f"{base_url}/health", trust_env=False)
+        with suppress(httpx.TransportError), create_http_client(base_url) as client:
+            client.get("/health")
             return
         time.sleep(POLL_INTERVAL_SECONDS)
     raise RuntimeError(f"The server at {base_url} did not start:\n{log_path.read_text()}")

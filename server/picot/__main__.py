@@ -5,15 +5,13 @@ import sys
 from argparse import ArgumentParser
 from datetime import UTC, date, datetime, time
 
-from pydantic import ValidationError
-
 from picot.accounts.service import find_user
 from picot.billing.plans import Plan
 from picot.database import open_standalone_session
 from picot.production import ProductionSettings
 from picot.schemas import normalize_email
 from picot.serving import add_server_arguments, run_server
-from picot.settings import DatabaseSettings
+from picot.settings import DatabaseSettings, exit_on_invalid_settings
 
 
 def parse_expiry(text: str) -> datetime:
@@ -48,7 +46,7 @@ async def set_plan(email: str, plan: Plan, expires_at: datetime | None) -> None:
 
 def main() -> None:
     arguments = build_parser().parse_args()
-    try:
+    with exit_on_invalid_settings():
         if arguments.command == "serve":
             # Validates the environment once, before any worker starts.
             ProductionSettings()
@@ -57,9 +55,6 @@ def main() -> None:
             )
         else:
             asyncio.run(set_plan(arguments.email, Plan(arguments.plan), arguments.expires))
-    except ValidationError as error:
-        # Pydantic's own message quotes the input values, which include secrets.
-        sys.exit("\n".join(f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()))
 
 
 if __name__ == "__main__":

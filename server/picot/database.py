@@ -7,7 +7,7 @@ from datetime import datetime
 from typing import Annotated, Any, ClassVar
 from uuid import UUID
 
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, make_url
+from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -35,11 +35,12 @@ class Base(DeclarativeBase):
 
 def create_engine(database_url: str, pool_size: int = 1) -> AsyncEngine:
     return create_async_engine(
-        make_url(database_url).set(drivername="postgresql+asyncpg"),
+        "postgresql+asyncpg://",
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
-        connect_args={"timeout": CONNECT_TIMEOUT_SECONDS},
+        # asyncpg parses the URL itself, because SQLAlchemy does not translate libpq options such as sslmode.
+        connect_args={"dsn": database_url, "timeout": CONNECT_TIMEOUT_SECONDS},
         # Bound parameters include e-mail addresses and share codes, which must not reach a logged exception.
         hide_parameters=True,
     )

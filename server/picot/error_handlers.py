@@ -1,12 +1,17 @@
 """Converts exceptions to responses with the shared error body."""
 
+import logging
+
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
 from picot.errors import STATUS_BY_REASON, ApiError, ErrorBody, ErrorReason, convert_validation_error
+
+logger = logging.getLogger(__name__)
 
 REASON_BY_HTTP_STATUS = {404: ErrorReason.NOT_FOUND, 413: ErrorReason.PAYLOAD_TOO_LARGE}
 
@@ -39,3 +44,10 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_client_disconnect(_request: Request, _error: ClientDisconnect) -> JSONResponse:
         message = "The client disconnected before the request body was complete."
         return build_error_response(ErrorBody(reason=ErrorReason.INVALID_REQUEST, message=message))
+
+    @app.exception_handler(OSError)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_unavailable_storage(_request: Request, error: Exception) -> JSONResponse:
+        message = "The database or the media directory is unavailable."
+        logger.error("%s %r", message, error)
+        return build_error_response(ErrorBody(reason=ErrorReason.SERVICE_DOWN, message=message))

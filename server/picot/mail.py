@@ -1,5 +1,6 @@
 """Outgoing plain-text mail."""
 
+import asyncio
 import logging
 from dataclasses import dataclass
 from email.message import EmailMessage
@@ -40,16 +41,16 @@ class SmtpMailer:
 
     async def send_message(self, message: MailMessage) -> None:
         try:
-            await aiosmtplib.send(
-                self._build_mime_message(message),
-                hostname=self._settings.smtp_host,
-                port=self._settings.smtp_port,
-                username=self._settings.smtp_username,
-                password=self._settings.smtp_password.get_secret_value(),
-                use_tls=self._settings.smtp_security == "tls",
-                start_tls=self._settings.smtp_security == "starttls",
-                timeout=SMTP_TIMEOUT_SECONDS,
-            )
+            async with asyncio.timeout(SMTP_TIMEOUT_SECONDS):
+                await aiosmtplib.send(
+                    self._build_mime_message(message),
+                    hostname=self._settings.smtp_host,
+                    port=self._settings.smtp_port,
+                    username=self._settings.smtp_username,
+                    password=self._settings.smtp_password.get_secret_value(),
+                    use_tls=self._settings.smtp_security == "tls",
+                    start_tls=self._settings.smtp_security == "starttls",
+                )
         except (aiosmtplib.SMTPException, OSError) as error:
             # SMTP replies quote the recipient, so only the exception type is logged.
             logger.error("SMTP delivery failed: %s", type(error).__name__)

@@ -1,26 +1,34 @@
 """Server configuration, read from environment variables."""
 
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+from email.utils import parseaddr
 from pathlib import Path
-from typing import Literal
+from typing import Annotated, Literal
 from urllib.parse import urlsplit
 
-from pydantic import Field, HttpUrl, PositiveInt, SecretStr, field_validator
-from pydantic_settings import BaseSettings
+from pydantic import Field, HttpUrl, PositiveInt, SecretStr, ValidationError, field_validator
+from pydantic_settings import BaseSettings, NoDecode
+
+from picot.schemas import normalize_email
 
 DEFAULT_POOL_SIZE = 10
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
 
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://")]
+
 
 class DatabaseSettings(BaseSettings):
-    database_url: str
+    database_url: DatabaseUrl
 
 
 class Settings(DatabaseSettings):
     secret_key: SecretStr
     web_app_url: HttpUrl
     media_directory: Path
-    cors_origins: list[str] = []
+    cors_origins: Annotated[list[HttpUrl], NoDecode] = []
     cors_origin_regex: str | None = None
     # The purge job holds two connections at once.
     database_pool_size: int = Field(default=DEFAULT_POOL_SIZE, ge=2)
@@ -43,11 +51,15 @@ class Settings(DatabaseSettings):
             )
         return secret_key
 
+    @field_validator("cors_origins", mode="before")
+    @classmethod
+    def split_origins(cls, origins: object) -> object:
+        return origins.replace(",", " ").split() if isinstance(origins, str) else origins
+
     @property
     def allowed_origins(self) -> list[str]:
-        """The origin of `web_app_url`, followed by `cors_origins`."""
-        url = urlsplit(str(self.web_app_url))
-        return [f"{url.scheme}://{url.netloc}", *(origin.rstrip("/") for origin in self.cors_origins)]
+        urls = [urlsplit(str(url)) for url in (self.web_app_url, *self.cors_origins)]
+        return [f"{url.scheme}://{url.netloc}" for url in urls]
 
 
 class SmtpSettings(BaseSettings):
@@ -57,3 +69,19 @@ class SmtpSettings(BaseSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
     smtp_sender: str
+
+    @field_validator("smtp_sender")
+    @classmethod
+    def check_sender_address(cls, sender: str) -> str:
+        _display_name, address = parseaddr(sender)
+        normalize_email(address)
+        return sender
+
+
+@contextmanager
+def exit_on_invalid_settings() -> Iterator[None]:
+    """Exits with one line per invalid variable. Pydantic's own message would quote the secrets."""
+    try:
+        yield
+    except ValidationError as error:
+        sys.exit("\n".join(f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()))

@@ -36,11 +36,16 @@ async def add_entry(
     shared_pattern = await load_shared_pattern(session, rate_limits, caller, code)
     if shared_pattern.share_id != share_id:
         raise ShareUnavailableError
-    if not shared_pattern.is_owner:
+    if shared_pattern.is_owner:
+        return
+    try:
         await session.execute(
             insert(LibraryEntryRow).values(user_id=caller.user_id, share_id=share_id).on_conflict_do_nothing()
         )
-        await session.commit()
+    except IntegrityError as error:
+        # One of the two accounts was deleted after the look-up.
+        raise ShareUnavailableError from error
+    await session.commit()
 
 
 async def remove_entry(session: AsyncSession, caller: Caller, share_id: UUID) -> None:

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from picot.accounts.service import lock_user
 from picot.errors import ApiError, ErrorReason
 from picot.media.models import MediaRow
 from picot.media.storage import FileStorage
@@ -27,6 +28,7 @@ async def store_media(
     session: AsyncSession, storage: FileStorage, owner_id: UUID, key: UUID, content: bytes
 ) -> None:
     values = {"content_type": await asyncio.to_thread(detect_content_type, content), "orphaned_at": None}
+    await lock_user(session, owner_id)
     result = await session.execute(
         insert(MediaRow)
         .values(owner_id=owner_id, key=key, **values)

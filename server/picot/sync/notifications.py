@@ -52,7 +52,11 @@ class ChangeListener:
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen_until_disconnect(self) -> None:
-        connection = await asyncpg.connect(self._database_url, command_timeout=KEEPALIVE_INTERVAL_SECONDS)
+        connection = await asyncpg.connect(
+            self._database_url,
+            command_timeout=KEEPALIVE_INTERVAL_SECONDS,
+            server_settings={"application_name": "picot-listener"},
+        )
         try:
             disconnected = asyncio.Event()
             connection.add_termination_listener(lambda _connection: disconnected.set())
