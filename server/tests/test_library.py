@@ -1,3 +1,4 @@
+from picot.shares.lookup import load_shared_pattern
 from tests.support import build_edit, get_error
 
 
@@ -83,3 +84,16 @@ async def test_revoked_share_is_not_listed(user, other_user, invite):
     await user.delete(f"/shares/{invite['id']}")
 
     assert await list_share_ids(other_user) == []
+
+
+async def test_share_whose_owner_is_deleted_during_the_save_is_unavailable(
+    user, other_user, share, monkeypatch
+):
+    async def load_and_delete_owner(*arguments):
+        shared_pattern = await load_shared_pattern(*arguments)
+        await user.delete("/account")
+        return shared_pattern
+
+    monkeypatch.setattr("picot.library.service.load_shared_pattern", load_and_delete_owner)
+
+    assert get_error(await other_user.save_share(share)) == (404, "share_unavailable")
