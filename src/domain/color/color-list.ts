@@ -28,3 +28,42 @@ export function createColor(colors: readonly Color[], draft: ColorDraft): Color 
 export function mapColorsByIndex(colors: readonly Color[]): Map<number, Color> {
   return new Map(colors.map((color) => [color.index, color]));
 }
+
+/** Two colors of one hex are different beads if their shop codes differ. */
+export function findMatchingColor(colors: readonly Color[], source: Color): Color | undefined {
+  const matches = colors.filter((color) => color.hex === source.hex && color.productCode === source.productCode);
+  return (
+    matches.find((color) => color.index === source.index) ??
+    matches.find((color) => color.name === source.name) ??
+    matches[0]
+  );
+}
+
+/** Replaces the color of the same index, or appends `color`. Another color that holds its symbol gets a free one. */
+export function upsertColor(colors: readonly Color[], color: Color): Color[] {
+  const previous = colors.find(({ index }) => index === color.index);
+  const updatedColors = colors.map((other) => {
+    if (other === previous) return color;
+    return other.symbol === color.symbol ? { ...other, symbol: previous?.symbol ?? findUnusedSymbol(colors) } : other;
+  });
+  return previous ? updatedColors : [...updatedColors, color];
+}
+
+/** Appends a copy of each of `sourceColors` that `colors` lacks, up to `MAX_COLOR_COUNT`. */
+export function appendColors(colors: readonly Color[], sourceColors: readonly Color[]): Color[] {
+  const mergedColors = [...colors];
+  for (const source of sourceColors) {
+    const color = findMatchingColor(colors, source) ? null : createColor(mergedColors, source);
+    if (color) mergedColors.push(color);
+  }
+  return mergedColors;
+}
+
+/** Returns a copy of `items` with the item at `sourcePosition` moved to `targetPosition`. */
+export function moveItem<Item>(items: readonly Item[], sourcePosition: number, targetPosition: number): Item[] {
+  'worklet';
+  const movedItems = items.slice();
+  const [item] = movedItems.splice(sourcePosition, 1);
+  movedItems.splice(targetPosition, 0, item);
+  return movedItems;
+}
