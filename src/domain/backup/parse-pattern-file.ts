@@ -1,0 +1,79 @@
+import { toByteArray } from 'base64-js';
+import { z } from 'zod';
+
+import { checkPatternFields, parseCells } from './check-pattern';
+import { describeIssue } from './describe-issue';
+import { patternFileSchema } from './file-schema';
+import { PatternFileError } from './pattern-file-error';
+import { findUnusedSymbol, getSymbolPath } from '../color/symbols';
+import type { Color } from '../color/types';
+import { detectImageType } from '../export/image-type';
+import type { Pattern } from '../pattern/types';
+
+const MAX_FILE_MEGABYTES = 10;
+
+interface PatternFile {
+  /** Its `referenceImageKey` is null until the caller stores `referencePhoto`. */
+  pattern: Pattern;
+  /** JPEG bytes. */
+  referencePhoto: Uint8Array | null;
+}
+
+export function checkFileSize(byteCount: number): void {
+  if (byteCount > MAX_FILE_MEGABYTES * 1024 * 1024) {
+    throw new PatternFileError(null, `This file is too large. A Picot backup is at most ${MAX_FILE_MEGABYTES} MB.`);
+  }
+}
+
+function parseJson(text: string): unknown {
+  // A decoder writes U+FFFD for each byte that is not UTF-8.
+  if (text.includes('\uFFFD')) throw new PatternFileError(null, 'This isn’t a JSON file saved as UTF-8.');
+  try {
+    // `trim` also removes a byte-order mark.
+    return JSON.parse(text.trim());
+  } catch {
+    throw new PatternFileError(null, 'This isn’t a JSON file, or it is damaged or cut short.');
+  }
+}
+
+function replaceUndrawableSymbols(colors: readonly Color[]): Color[] {
+  const result = [...colors];
+  colors.forEach((color, index) => {
+    if (getSymbolPath(color.symbol) === undefined) result[index] = { ...color, symbol: findUnusedSymbol(result) };
+  });
+  return result;
+}
+
+function decodeReferencePhoto(base64: string): Uint8Array {
+  const isBase64 = base64.length % 4 === 0 && !/[^A-Za-z0-9+/]/.test(base64.replace(/==?$/, ''));
+  const bytes = isBase64 ? toByteArray(base64) : null;
+  if (!bytes || detectImageType(bytes) !== 'image/jpeg') {
+    throw new PatternFileError('referencePhoto', 'Expected a JPEG picture in base64.');
+  }
+  return bytes;
+}
+
+/** Returns a pattern that the editor and the server accept, or throws a `PatternFileError` for the first fault. */
+export function parsePatternFile(text: string): PatternFile {
+  checkFileSize(text.length);
+  const result = patternFileSchema.safeParse(parseJson(text), { reportInput: true });
+  if (!result.success) {
+    const [issue] = result.error.issues;
+    if (issue.path.length === 0) throw new PatternFileError('schemaVersion', 'This field is missing.');
+    throw new PatternFileError(z.core.toDotPath(issue.path), describeIssue(issue));
+  }
+  const { pattern, palette, referencePhoto } = result.data;
+  const fields = { ...pattern, colors: palette.colors, referenceImageKey: null };
+  checkPatternFields(fields);
+  return {
+    pattern: {
+      ...fields,
+      cells: parseCells(pattern.cells, fields),
+      colors: replaceUndrawableSymbols(fields.colors),
+      pendantBeads: [...fields.pendantBeads]
+        .sort((first, second) => first.position - second.position)
+        .map((bead, position) => ({ ...bead, position })),
+    },
+    referencePhoto: referencePhoto ? decodeReferencePhoto(referencePhoto) : null,
+  };
+}

@@ -1,0 +1,37 @@
+import type { UserDatabase } from '@/data/database/user-database';
+import { saveMedia } from '@/data/media';
+import { checkFileSize, parsePatternFile } from '@/domain/backup/parse-pattern-file';
+import { PatternFileError } from '@/domain/backup/pattern-file-error';
+import { addPattern } from '@/features/patterns';
+import { checkGridSize, checkPatternCount } from '@/features/plans';
+import type { PickedFile } from '@/lib/pick-file';
+import { decodeImage } from '@/rendering/export/decode-image';
+
+const MAX_PHOTO_SIZE = 2048;
+
+function checkReferencePhoto(bytes: Uint8Array): void {
+  const image = decodeImage(bytes);
+  if (!image) throw new PatternFileError('referencePhoto', 'This picture is damaged.');
+  const size = Math.max(image.width(), image.height());
+  image.dispose();
+  if (size > MAX_PHOTO_SIZE) {
+    throw new PatternFileError('referencePhoto', `Expected at most ${MAX_PHOTO_SIZE} pixels on each side.`);
+  }
+}
+
+/** Adds the backup as a new pattern. Resolves as `addPattern` does, and rejects if the file is invalid or unreadable. */
+export async function importPattern(
+  database: UserDatabase,
+  file: PickedFile,
+): Promise<{ id: string; name: string } | null> {
+  checkFileSize(file.size);
+  const { pattern, referencePhoto } = parsePatternFile(await file.text());
+  if (referencePhoto) checkReferencePhoto(referencePhoto);
+  // `addPattern` checks the plan too, but only after the photo would have been stored.
+  if (!(await checkPatternCount(database)) || !checkGridSize(pattern)) return null;
+  const referenceImageKey =
+    referencePhoto &&
+    (await saveMedia(database, { purpose: 'reference', contentType: 'image/jpeg', bytes: referencePhoto }));
+  const id = await addPattern(database, { ...pattern, referenceImageKey });
+  return id === null ? null : { id, name: pattern.name };
+}

@@ -1,0 +1,1 @@
+export { ImportPatternRow } from './components/import-pattern-row';
