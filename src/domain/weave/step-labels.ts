@@ -1,0 +1,48 @@
+/** The text of steps and runs, as Weaving mode and the PDF show it. */
+import type { WeaveDirection, WeaveRun, WeaveStep } from './types';
+import { EMPTY_CELL } from '../pattern/types';
+
+export const DIRECTION_LABELS: Record<WeaveDirection, string> = {
+  leftToRight: 'Left to right',
+  rightToLeft: 'Right to left',
+  topToTip: 'Top to tip',
+  startToEnd: 'Start to end',
+};
+
+/** A working-row number beside the chart, `centerRow` row pitches below its top. */
+export type RowLabel = Pick<WeaveStep, 'number' | 'centerRow'>;
+
+/** "Row 3", "Rows 1 & 2", "Fringe 4" or "Strand". */
+export function formatStepTitle({ kind, number, rowCount }: WeaveStep): string {
+  if (kind === 'pendant') return 'Strand';
+  if (kind === 'fringe') return `Fringe ${number}`;
+  return rowCount === 2 ? `Rows ${number} & ${number + 1}` : `Row ${number}`;
+}
+
+/** Like `formatStepTitle`, but unique within a pattern: "Strap 2, row 3". */
+export function formatStepLabel(step: WeaveStep): string {
+  if (step.kind === 'pendant') return 'Pendant strand';
+  const title = formatStepTitle(step);
+  return step.strapNumber === null ? title : `Strap ${step.strapNumber}, ${title.toLowerCase()}`;
+}
+
+/** "3 × Red", "skip 3", "1 × Gold (8/0)" or "3 × Red, pass through Black". */
+export function formatRun(run: WeaveRun, getColorLabel: (colorIndex: number) => string): string {
+  const { colorIndex, beadCount, size, passThroughColorIndex } = run;
+  const beads = colorIndex === EMPTY_CELL ? `skip ${beadCount}` : `${beadCount} × ${getColorLabel(colorIndex)}`;
+  if (size !== undefined) return `${beads} (${size})`;
+  return passThroughColorIndex === undefined ? beads : `${beads}, pass through ${getColorLabel(passThroughColorIndex)}`;
+}
+
+/** Lists each working-row number of the body once, from the top of the chart to its bottom. */
+export function listRowLabels(steps: readonly WeaveStep[]): RowLabel[] {
+  const centerRowsByNumber = new Map<number, number>();
+  for (const { kind, number, rowCount, centerRow } of steps) {
+    if (kind !== 'row') continue;
+    centerRowsByNumber.set(number, centerRow);
+    if (rowCount === 2) centerRowsByNumber.set(number + 1, centerRow + 0.5);
+  }
+  return Array.from(centerRowsByNumber, ([number, centerRow]) => ({ number, centerRow })).sort(
+    (first, second) => first.centerRow - second.centerRow,
+  );
+}
