@@ -1,0 +1,1 @@
+export { openCodeEntry } from './components/code-entry';
