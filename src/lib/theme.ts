@@ -69,6 +69,7 @@ export const SIZE = {
   button: 52,
   floatingBar: 54,
   row: 56,
+  sidePanelWidth: 340,
   maxDialogWidth: 400,
   maxFormWidth: 640,
   maxContentWidth: 1200,

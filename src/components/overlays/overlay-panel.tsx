@@ -29,8 +29,12 @@ export function OverlayPanel({ overlay, isTopmost }: { overlay: Overlay; isTopmo
   const entryProgress = useSharedValue(0);
   const dragDistance = useSharedValue(0);
   const closePanel = (): void => closeOverlay(id);
+  const dismissPanel = (): void => {
+    if (!overlay.confirmDismiss) closePanel();
+    else void overlay.confirmDismiss().then((isConfirmed) => isConfirmed && closePanel());
+  };
 
-  useDismissRequest(closePanel, isTopmost);
+  useDismissRequest(dismissPanel, isTopmost);
   useEffect(() => entryProgress.set(withTiming(1, TIMING.long)), [entryProgress]);
 
   const dragGesture = Gesture.Pan()
@@ -38,8 +42,8 @@ export function OverlayPanel({ overlay, isTopmost }: { overlay: Overlay; isTopmo
     .activeOffsetY(SPACING.small)
     .onUpdate((event) => dragDistance.set(Math.max(event.translationY, 0)))
     .onEnd((event) => {
-      if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(closePanel);
-      else dragDistance.set(withTiming(0, TIMING.medium));
+      if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(dismissPanel);
+      dragDistance.set(withTiming(0, TIMING.medium));
     });
   const scrimStyle = useAnimatedStyle(() => ({ opacity: entryProgress.get() }));
   const motionStyle = useAnimatedStyle(() => ({
@@ -56,7 +60,7 @@ export function OverlayPanel({ overlay, isTopmost }: { overlay: Overlay; isTopmo
     <>
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Pressable accessible={false} tabIndex={-1} onPress={closePanel} style={StyleSheet.absoluteFill} />
+        <Pressable accessible={false} tabIndex={-1} onPress={dismissPanel} style={StyleSheet.absoluteFill} />
         <View
           style={[isDocked ? styles.dockedFrame : styles.centeredFrame, { paddingTop: insets.top + SPACING.gutter }]}
         >
@@ -64,7 +68,7 @@ export function OverlayPanel({ overlay, isTopmost }: { overlay: Overlay; isTopmo
             role="dialog"
             aria-modal
             aria-label={title}
-            onAccessibilityEscape={closePanel}
+            onAccessibilityEscape={dismissPanel}
             style={[styles.panel, panelStyle, motionStyle]}
           >
             <GestureDetector gesture={dragGesture}>
@@ -78,7 +82,7 @@ export function OverlayPanel({ overlay, isTopmost }: { overlay: Overlay; isTopmo
                     icon={X}
                     label="Close"
                     color="textMuted"
-                    onPress={closePanel}
+                    onPress={dismissPanel}
                     style={styles.closeButton}
                   />
                 )}

@@ -10,6 +10,8 @@ export interface OverlayOptions {
   renderContent: (close: () => void) => ReactNode;
   /** Set to false if the content has its own list or scroll view. It then needs `flexShrink: 1`. */
   isScrollable?: boolean;
+  /** Runs when the user dismisses the overlay, which stays open unless it resolves to true. `close` skips it. */
+  confirmDismiss?: () => Promise<boolean>;
   /** Runs once, however the overlay closes. */
   onClose?: () => void;
 }
