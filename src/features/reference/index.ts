@@ -1,0 +1,3 @@
+export { saveReferencePhoto } from './api';
+export { ReferencePanel } from './components/reference-panel';
+export { useReferenceLayer } from './use-reference-layer';

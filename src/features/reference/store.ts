@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+import type { Editor } from '@/domain/editor/types';
+import { DEFAULT_REFERENCE_OPACITY } from '@/domain/photo/reference';
+import { createPersistedStore } from '@/stores/create-persisted-store';
+
+const referenceStore = createPersistedStore(
+  'picot.reference',
+  z.object({ lastVisibleOpacity: z.number().positive().max(1).catch(DEFAULT_REFERENCE_OPACITY) }),
+);
+
+/** A hidden photo has opacity 0, so hiding is saved and undone like any edit. Showing restores the earlier opacity. */
+export function toggleReferenceVisibility(editor: Editor): void {
+  const opacity = editor.store.getState().pattern.referenceOpacity;
+  if (opacity > 0) referenceStore.setState({ lastVisibleOpacity: opacity });
+  const referenceOpacity = opacity > 0 ? 0 : referenceStore.getState().lastVisibleOpacity;
+  editor.applyEdit((pattern) => ({ ...pattern, referenceOpacity }));
+}

@@ -1,0 +1,62 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+import { useLayoutEffect, useMemo } from 'react';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import type { Editor } from '@/domain/editor/types';
+import type { ReferenceTransform } from '@/domain/pattern/types';
+import { getGridBounds, getReferenceRect } from '@/domain/photo/reference';
+import type { CanvasLayer } from '@/rendering/canvas/canvas-layer';
+import { drawPhoto, getImageSize } from '@/rendering/photo/draw-photo';
+import { usePhotoImage } from '@/rendering/photo/use-photo-image';
+import type { ViewportController } from '@/rendering/viewport/use-viewport';
+
+import { useReferencePhoto } from './api';
+
+function getVisibleTransform({ store, draftStore }: Editor): ReferenceTransform {
+  return draftStore.getState().referenceTransform ?? store.getState().visiblePattern.referenceTransform;
+}
+
+/** Follows a drag without a React render. */
+function useVisibleTransform(editor: Editor): SharedValue<ReferenceTransform> {
+  const transform = useSharedValue(getVisibleTransform(editor));
+  useLayoutEffect(() => {
+    const updateTransform = (): void => transform.set(getVisibleTransform(editor));
+    updateTransform();
+    const unsubscribeFromStore = editor.store.subscribe(updateTransform);
+    const unsubscribeFromDraft = editor.draftStore.subscribe((draft, previousDraft) => {
+      if (draft.referenceTransform !== previousDraft.referenceTransform) updateTransform();
+    });
+    return () => {
+      unsubscribeFromStore();
+      unsubscribeFromDraft();
+    };
+  }, [editor, transform]);
+  return transform;
+}
+
+/** Draws the reference photo. It belongs before the grid layer. */
+export function useReferenceLayer(editor: Editor, { viewport }: ViewportController): CanvasLayer {
+  const imageKey = useStore(editor.store, (state) => state.visiblePattern.referenceImageKey);
+  const opacity = useStore(editor.store, (state) => state.visiblePattern.referenceOpacity);
+  const layout = useStore(editor.store, (state) => state.layout);
+  const image = usePhotoImage(useReferencePhoto(imageKey).data?.bytes);
+  const transform = useVisibleTransform(editor);
+
+  return useMemo(() => {
+    const bounds = getGridBounds(layout);
+    const drawLayer = (canvas: SkCanvas): void => {
+      'worklet';
+      const currentImage = image.get();
+      if (!currentImage || opacity === 0) return;
+      const { x, y, scale } = viewport.get();
+      const target = getReferenceRect(bounds, getImageSize(currentImage), transform.get());
+      canvas.save();
+      canvas.translate(x, y);
+      canvas.scale(scale, scale);
+      drawPhoto(canvas, currentImage, target, { opacity });
+      canvas.restore();
+    };
+    return { drawLayer, inputs: [viewport, image, transform] };
+  }, [layout, opacity, viewport, image, transform]);
+}
