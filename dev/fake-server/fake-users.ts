@@ -7,6 +7,10 @@ import { createErrorResponse } from './fake-route';
 
 type User = ApiSchemas['User'];
 
+export function getBearerToken(request: Request): string {
+  return request.headers.get('Authorization')?.replace('Bearer ', '') ?? '';
+}
+
 /** The accounts and sessions of the in-memory server. */
 export class FakeUsers {
   readonly usersByEmail = new Map<string, User>();
@@ -28,8 +32,20 @@ export class FakeUsers {
     return { token, user: { ...user } };
   }
 
+  closeSession(request: Request): void {
+    this.usersByToken.delete(getBearerToken(request));
+  }
+
+  /** Also ends every session of `user`. */
+  deleteUser(user: User): void {
+    this.usersByEmail.delete(user.email);
+    for (const [token, { id }] of this.usersByToken) {
+      if (id === user.id) this.usersByToken.delete(token);
+    }
+  }
+
   findUser(request: Request): User | undefined {
-    return this.usersByToken.get(request.headers.get('Authorization')?.replace('Bearer ', '') ?? '');
+    return this.usersByToken.get(getBearerToken(request));
   }
 
   requireUser(request: Request): User {
