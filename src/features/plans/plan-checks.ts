@@ -33,3 +33,9 @@ export async function checkPaletteCount(database: UserDatabase): Promise<boolean
 export function checkGridSize(size: GridSize, currentSize?: GridSize): boolean {
   return checkLimit('patternSize', canUseGridSize(getCurrentPlan(), size, currentSize));
 }
+
+/** Tells whether a pattern of `size` would pass both checks once it is deleted. Shows no prompt. */
+export async function canUndoPatternDeletion(database: UserDatabase, size: GridSize): Promise<boolean> {
+  const plan = getCurrentPlan();
+  return canAddPattern(plan, (await countRecords(database, 'pattern')) - 1) && canUseGridSize(plan, size);
+}

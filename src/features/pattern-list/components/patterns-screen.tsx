@@ -1,0 +1,67 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { IconButton } from '@/components/icon-button';
+import { Screen } from '@/components/screen/screen';
+import { TabHeader } from '@/components/screen/screen-header';
+import { ScreenScroll } from '@/components/screen/screen-scroll';
+import { usePatternSummaries } from '@/features/patterns';
+import { useDatabase } from '@/services/database-context';
+
+import { openNewPattern } from '../pattern-actions';
+import { searchPatterns } from '../search';
+import { PatternGrid, PatternGridSkeleton } from './pattern-grid';
+import { SearchHeader } from './search-header';
+
+function PatternsContent({ query, onClearQuery }: { query: string; onClearQuery: () => void }): ReactNode {
+  const { data: summaries, isError, refetch } = usePatternSummaries();
+  if (isError) {
+    return (
+      <ScreenScroll isInTab>
+        <EmptyState
+          title="Your patterns didn’t load"
+          message="Picot couldn’t read them from this device’s storage."
+          action={{ label: 'Try again', onPress: () => void refetch() }}
+        />
+      </ScreenScroll>
+    );
+  }
+  if (!summaries) return <PatternGridSkeleton />;
+  if (summaries.length === 0) return <EmptyState title="No patterns yet" message="Tap New to start one." />;
+
+  const matches = searchPatterns(summaries, query);
+  if (matches.length > 0) return <PatternGrid summaries={matches} />;
+  return (
+    <ScreenScroll isInTab>
+      <EmptyState
+        title="No matches"
+        message={`None of your patterns matches “${query.trim()}”.`}
+        action={{ label: 'Show all patterns', onPress: onClearQuery }}
+      />
+    </ScreenScroll>
+  );
+}
+
+export function PatternsScreen(): ReactNode {
+  const database = useDatabase();
+  const hasPatterns = Boolean(usePatternSummaries().data?.length);
+  /** Null while the search field is closed. */
+  const [query, setQuery] = useState<string | null>(null);
+  const closeSearch = (): void => setQuery(null);
+  return (
+    <Screen width="wide">
+      {query === null ? (
+        <TabHeader title="Patterns">
+          {hasPatterns && <IconButton variant="raised" icon={Search} label="Search" onPress={() => setQuery('')} />}
+          <Button isCompact icon={Plus} label="New" onPress={() => void openNewPattern(database)} />
+        </TabHeader>
+      ) : (
+        <SearchHeader query={query} onChangeQuery={setQuery} onClose={closeSearch} />
+      )}
+      <PatternsContent query={query ?? ''} onClearQuery={closeSearch} />
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useIsFocused } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { FloatingBar } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { useHasOverlay } from '@/components/overlays/overlay-store';
+import { getTextStyle, MAX_FONT_SCALE } from '@/components/text';
+import { createStyles, useTheme } from '@/components/use-theme';
+import { SIZE, SPACING } from '@/lib/theme';
+import { useDismissRequest } from '@/lib/use-dismiss-request';
+
+interface SearchHeaderProps {
+  query: string;
+  onChangeQuery: (query: string) => void;
+  onClose: () => void;
+}
+
+/** Replaces the tab's header during a search. */
+export function SearchHeader({ query, onChangeQuery, onClose }: SearchHeaderProps): ReactNode {
+  const styles = useStyles();
+  const { colors, scheme } = useTheme();
+  const isFocused = useIsFocused();
+  const hasOverlay = useHasOverlay();
+  const { fontFamily, fontSize } = getTextStyle('input');
+  useDismissRequest(onClose, isFocused && !hasOverlay);
+  return (
+    <View style={styles.header}>
+      <FloatingBar style={styles.field}>
+        <Icon icon={Search} color="textMuted" />
+        <TextInput
+          role="searchbox"
+          aria-label="Search patterns"
+          placeholder="Name or kind of piece"
+          value={query}
+          onChangeText={onChangeQuery}
+          autoFocus
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+          clearButtonMode="while-editing"
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.textMuted}
+          selectionColor={colors.accent}
+          style={[styles.input, { fontFamily, fontSize }]}
+        />
+      </FloatingBar>
+      <Button variant="plain" label="Cancel" onPress={onClose} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.gutter,
+    paddingRight: SPACING.tiny,
+    paddingTop: SPACING.gap - 1,
+    paddingBottom: SPACING.small - 1,
+  },
+  field: { flex: 1, gap: SPACING.small, paddingVertical: 0, paddingHorizontal: SPACING.gap },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.target,
+    padding: 0,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+}));

@@ -1,0 +1,1 @@
+export { PatternsScreen } from './components/patterns-screen';
