@@ -87,6 +87,7 @@ export async function createTestApp({ plan = 'pro' }: { plan?: Plan | null } = {
       },
     },
     openConnection: async () => connection,
+    openSocket: server.sync.openSocket,
     createId: randomUUID,
   };
 

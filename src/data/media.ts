@@ -14,8 +14,8 @@ export async function saveMedia(database: UserDatabase, file: MediaFile): Promis
   const key = database.createId();
   await database.runTransaction((connection) =>
     connection.executeStatement(
-      'INSERT INTO media (user_id, key, purpose, content_type, created_at, bytes) VALUES (?, ?, ?, ?, ?, ?)',
-      [database.userId, key, file.purpose, file.contentType, database.getTimestamp(), file.bytes],
+      'INSERT INTO media (user_id, key, purpose, content_type, bytes) VALUES (?, ?, ?, ?, ?)',
+      [database.userId, key, file.purpose, file.contentType, file.bytes],
     ),
   );
   database.emitChange({ entity: 'media', entityId: key });

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { createApiClient } from '@/data/api/api-client';
 import { openSqliteConnection } from '@/data/database/open-sqlite-connection';
+import { openWebSocket } from '@/data/sync/live-updates';
 import { expireSession, getSessionToken } from '@/stores/session';
 
 import type { Billing } from './billing';
@@ -20,6 +21,7 @@ export function createDeviceServices(apiUrl: string, billing: Billing): Services
     billing,
     connectivity: createDeviceConnectivity(),
     openConnection: openSqliteConnection,
+    openSocket: openWebSocket,
     createId: randomUUID,
   };
 }

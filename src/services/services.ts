@@ -2,6 +2,7 @@ import { createContext, use, useSyncExternalStore } from 'react';
 
 import type { ApiClient } from '@/data/api/api-client';
 import type { SqlConnection } from '@/data/database/connection';
+import type { OpenSocket } from '@/data/sync/live-updates';
 
 import type { Billing } from './billing';
 import type { Connectivity } from './connectivity';
@@ -13,6 +14,7 @@ export interface Services {
   billing: Billing;
   connectivity: Connectivity;
   openConnection: () => Promise<SqlConnection>;
+  openSocket: OpenSocket;
   createId: () => string;
 }
 

@@ -5,10 +5,19 @@ export const MIGRATIONS: readonly string[] = [
     user_id TEXT NOT NULL,
     entity TEXT NOT NULL,
     entity_id TEXT NOT NULL,
+    -- The newest server version that this device knows of.
     version INTEGER NOT NULL,
     revision INTEGER NOT NULL,
     updated_at TEXT NOT NULL,
     deleted_at TEXT,
+    -- The state at that version. base_fields is kept only for the entities that merge.
+    is_base_deleted INTEGER NOT NULL DEFAULT 0,
+    base_fields TEXT,
+    -- Set while a full pull has not listed the record yet.
+    is_unlisted INTEGER NOT NULL DEFAULT 0,
+    -- Why the server refused the last change: a plan limit, or 'invalid'.
+    refusal TEXT,
+    media_key TEXT AS (coalesce(fields ->> 'referenceImageKey', fields ->> 'logoKey')) STORED,
     fields TEXT NOT NULL,
     cells BLOB,
     PRIMARY KEY (user_id, entity, entity_id)
@@ -34,12 +43,20 @@ export const MIGRATIONS: readonly string[] = [
     user_id TEXT NOT NULL,
     entity TEXT NOT NULL,
     entity_id TEXT NOT NULL,
-    version INTEGER NOT NULL,
-    updated_at TEXT NOT NULL,
+    -- Set if the snapshot includes a local change that the server may lack.
+    is_pending INTEGER NOT NULL DEFAULT 0,
+    -- The columns below are null for a record that the server has purged.
+    updated_at TEXT,
     deleted_at TEXT,
     fields TEXT,
     cells BLOB,
     PRIMARY KEY (user_id, entity, entity_id)
+  );
+
+  CREATE TABLE sync_cursors (
+    user_id TEXT PRIMARY KEY,
+    cursor TEXT NOT NULL,
+    pulled_at TEXT NOT NULL
   );
 
   CREATE TABLE media (
@@ -48,7 +65,8 @@ export const MIGRATIONS: readonly string[] = [
     purpose TEXT NOT NULL,
     content_type TEXT NOT NULL,
     is_uploaded INTEGER NOT NULL DEFAULT 0,
-    created_at TEXT NOT NULL,
+    is_refused INTEGER NOT NULL DEFAULT 0,
+    orphaned_at TEXT,
     bytes BLOB NOT NULL,
     PRIMARY KEY (user_id, key)
   );

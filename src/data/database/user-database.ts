@@ -1,9 +1,11 @@
 import type { Database } from './database';
 
-/** Identifies what a committed write changed. `entity` is a synced entity, `media` or `cache`. */
+/** Identifies what a committed write changed. `entity` is a synced entity, `media`, `cache` or `cursor`. */
 export interface ChangeEvent {
   entity: string;
   entityId: string;
+  /** True if the sync engine wrote, so that there is nothing new to push. */
+  isFromSync?: boolean;
 }
 
 type ChangeListener = (event: ChangeEvent) => void;

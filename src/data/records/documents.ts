@@ -18,6 +18,13 @@ export interface Documents {
 
 export type Entity = keyof Documents;
 
+/** Concurrent edits of these merge without asking. Those of the other entities go to the user as a conflict. */
+export type MergedEntity = 'weaveProgress' | 'pdfBranding';
+
+export function isMergedEntity(entity: Entity): entity is MergedEntity {
+  return entity === 'weaveProgress' || entity === 'pdfBranding';
+}
+
 export interface DocumentColumns {
   /** JSON of every field except `cells`. */
   fields: string;
@@ -65,4 +72,22 @@ export function encodePatternPayload(pattern: Pattern): PatternPayload {
 
 export function decodePatternPayload(payload: { cells: string }): Pattern {
   return parsePattern(payload, toByteArray(payload.cells));
+}
+
+/** Does not validate: the server has, and `decodeDocument` does on read. */
+export function convertPayloadToColumns(payload: object): DocumentColumns {
+  const { cells, ...fields }: { cells?: string } = payload;
+  return { fields: JSON.stringify(fields), cells: cells === undefined ? null : toByteArray(cells) };
+}
+
+export function convertColumnsToPayload({ fields, cells }: DocumentColumns): unknown {
+  return { ...JSON.parse(fields), ...(cells && { cells: fromByteArray(cells) }) };
+}
+
+export function areDocumentsEqual(entity: Entity, first: DocumentColumns, second: DocumentColumns): boolean {
+  const secondCells = second.cells;
+  if (first.cells && secondCells && first.cells.some((byte, index) => byte !== secondCells[index])) return false;
+  // Decoding puts the keys in the schema's order.
+  const normalizeFields = (columns: DocumentColumns): string => encodeDocument(decodeDocument(entity, columns)).fields;
+  return normalizeFields(first) === normalizeFields(second);
 }

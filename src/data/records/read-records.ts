@@ -1,6 +1,7 @@
 import type { PieceType } from '@/domain/pattern/types';
 
 import { decodeDocument, type DocumentColumns, type Documents, type Entity } from './documents';
+import { SYNC_STATE } from './record-sql';
 import type { UserDatabase } from '../database/user-database';
 
 export type SyncState = 'synced' | 'pending' | 'conflict';
@@ -28,15 +29,8 @@ export interface PatternSummary extends RecordMetadata {
 
 type RecordRow = RecordMetadata & DocumentColumns;
 
-const SAME_RECORD = 'user_id = records.user_id AND entity = records.entity AND entity_id = records.entity_id';
-
 const METADATA_COLUMNS = `
-  entity_id AS id, version, revision, updated_at AS updatedAt, deleted_at AS deletedAt,
-  CASE
-    WHEN EXISTS (SELECT 1 FROM server_snapshots WHERE ${SAME_RECORD}) THEN 'conflict'
-    WHEN EXISTS (SELECT 1 FROM pending_changes WHERE ${SAME_RECORD}) THEN 'pending'
-    ELSE 'synced'
-  END AS syncState`;
+  entity_id AS id, version, revision, updated_at AS updatedAt, deleted_at AS deletedAt, ${SYNC_STATE} AS syncState`;
 
 function decodeRecord<E extends Entity>(
   entity: E,

@@ -1,15 +1,16 @@
 /** Local edits. Each commits the record and its pending change in one transaction. */
-import { type Documents, encodeDocument, type Entity } from './documents';
+import { type Documents, encodeDocument, type Entity, isMergedEntity } from './documents';
+import { BY_KEY, HAS_PENDING_CHANGE, type RecordKey } from './record-sql';
 import type { SqlConnection } from '../database/connection';
 import type { UserDatabase } from '../database/user-database';
 
-type RecordKey = [userId: string, entity: Entity, entityId: string];
-
-const BY_KEY = 'user_id = ? AND entity = ? AND entity_id = ?';
+export function deleteUnsentChange(connection: SqlConnection, key: RecordKey): Promise<void> {
+  return connection.executeStatement(`DELETE FROM pending_changes WHERE ${BY_KEY} AND NOT is_sent`, key);
+}
 
 /** Queues the record's current state, replacing its unsent change if there is one. */
-async function enqueueChange(database: UserDatabase, connection: SqlConnection, key: RecordKey): Promise<void> {
-  await connection.executeStatement(`DELETE FROM pending_changes WHERE ${BY_KEY} AND NOT is_sent`, key);
+export async function enqueueChange(database: UserDatabase, connection: SqlConnection, key: RecordKey): Promise<void> {
+  await deleteUnsentChange(connection, key);
   await connection.executeStatement(
     `INSERT INTO pending_changes (id, user_id, entity, entity_id, op, base_version, queued_at, fields, cells)
      SELECT ?, user_id, entity, entity_id, iif(deleted_at IS NULL, 'upsert', 'delete'), version, updated_at, fields, cells
@@ -32,10 +33,10 @@ export async function saveRecord<E extends Entity>(
   const key: RecordKey = [database.userId, entity, id];
   const { fields, cells } = encodeDocument(document);
   const revision = await database.runTransaction(async (connection) => {
-    if (baseRevision !== undefined) {
+    if (baseRevision !== undefined && !isMergedEntity(entity)) {
       await connection.executeStatement(
         `INSERT OR IGNORE INTO server_snapshots
-         SELECT user_id, entity, entity_id, version, updated_at, deleted_at, fields, cells
+         SELECT user_id, entity, entity_id, ${HAS_PENDING_CHANGE}, updated_at, deleted_at, fields, cells
          FROM records WHERE ${BY_KEY} AND revision != ?`,
         [...key, baseRevision],
       );

@@ -3,7 +3,7 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 
 import { openDatabase } from '@/data/database/database';
 import { createUserDatabase } from '@/data/database/user-database';
-import { DatabaseContext, type DatabaseState, getDatabaseQueryKey } from '@/services/database-context';
+import { DatabaseContext, type DatabaseState, refetchOnChanges } from '@/services/database-context';
 import { useServices } from '@/services/services';
 import { useUser } from '@/stores/session';
 
@@ -30,17 +30,10 @@ export function DatabaseProvider({ children }: { children: ReactNode }): ReactNo
     return isError ? { status: 'failed', retry: () => void refetch() } : { status: 'opening' };
   }, [userId, sharedDatabase, createId, isError, refetch]);
 
-  useEffect(() => {
-    if (state.status !== 'ready') return undefined;
-    const { database } = state;
-    return database.subscribeToChanges(({ entity, entityId }) => {
-      for (const scope of [{ entity }, { entity, entityId }]) {
-        const filters = { queryKey: getDatabaseQueryKey(database, scope) };
-        // Invalidation alone lets a first read that started before the write finish with its stale result.
-        void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
-      }
-    });
-  }, [state, queryClient]);
+  useEffect(
+    () => (state.status === 'ready' ? refetchOnChanges(state.database, queryClient) : undefined),
+    [state, queryClient],
+  );
 
   return <DatabaseContext value={state}>{children}</DatabaseContext>;
 }

@@ -10,6 +10,7 @@ import { OverlayHost } from '@/components/overlays/overlay-host';
 import { closeAllOverlays } from '@/components/overlays/overlay-store';
 import { hideToast } from '@/components/overlays/toast';
 import { useTheme } from '@/components/use-theme';
+import { SyncProvider } from '@/features/sync';
 import { usePreferences } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
 
@@ -55,9 +56,11 @@ export function RootLayout(): ReactNode {
         <ThemeProvider value={scheme === 'dark' ? DarkTheme : DefaultTheme}>
           <DatabaseProvider>
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-            <OverlayHost>
-              <ThemedStack />
-            </OverlayHost>
+            <SyncProvider>
+              <OverlayHost>
+                <ThemedStack />
+              </OverlayHost>
+            </SyncProvider>
           </DatabaseProvider>
         </ThemeProvider>
       </QueryClientProvider>

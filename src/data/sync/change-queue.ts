@@ -1,0 +1,103 @@
+/** The life cycle of a pending change: unsent, sent, then accepted or unsent again. */
+import { decodeRemoteRecord, reconcileRecord } from './reconcile';
+import { updateBase } from './record-updates';
+import type { SyncContext } from './sync-context';
+import type { ApiSchemas } from '../api/api-error';
+import type { SqlConnection } from '../database/connection';
+import type { UserDatabase } from '../database/user-database';
+import type { DocumentColumns, Entity } from '../records/documents';
+import { BY_KEY, HAS_SNAPSHOT, type RecordKey } from '../records/record-sql';
+
+const MAX_BATCH_BYTES = 1_000_000;
+/** An upper bound on the JSON around one payload. */
+const CHANGE_ENVELOPE_BYTES = 320;
+
+export interface PendingChange extends DocumentColumns {
+  id: string;
+  entity: Entity;
+  entityId: string;
+  op: 'upsert' | 'delete';
+  baseVersion: number;
+  isForced: number;
+  queuedAt: string;
+}
+
+interface BatchCandidate {
+  id: string;
+  byteCount: number;
+}
+
+/** Returns the ids of the leading candidates that fit in one request, and at least one. */
+function selectBatchIds(candidates: readonly BatchCandidate[]): string[] {
+  const ids: string[] = [];
+  let batchBytes = 0;
+  for (const { id, byteCount } of candidates) {
+    batchBytes += byteCount + CHANGE_ENVELOPE_BYTES;
+    if (batchBytes > MAX_BATCH_BYTES && ids.length > 0) break;
+    ids.push(id);
+  }
+  return ids;
+}
+
+/**
+ * Marks the next batch as sent and returns it: the oldest change of each record, in queue order.
+ * A change is forced on its first attempt only, because a retry can come long after the user compared the versions.
+ */
+export function claimBatch({ database, refusedIds }: SyncContext, includesForced: boolean): Promise<PendingChange[]> {
+  return database.runTransaction(async (connection) => {
+    const candidates = await connection.selectRows<BatchCandidate>(
+      `SELECT id, octet_length(changes.fields) + coalesce(length(changes.cells), 0) * 4 / 3 AS byteCount
+       FROM pending_changes AS changes JOIN records USING (user_id, entity, entity_id)
+       WHERE sequence IN (SELECT min(sequence) FROM pending_changes WHERE user_id = ? GROUP BY entity, entity_id)
+         AND (is_sent OR NOT ${HAS_SNAPSHOT}) AND (? OR NOT is_forced)
+       ORDER BY sequence`,
+      [database.userId, Number(includesForced)],
+    );
+    const idsJson = JSON.stringify(selectBatchIds(candidates.filter(({ id }) => !refusedIds.has(id))));
+    const inBatch = 'id IN (SELECT value FROM json_each(?))';
+    const changes = await connection.selectRows<PendingChange>(
+      `SELECT id, entity, entity_id AS entityId, op, base_version AS baseVersion, is_forced AS isForced,
+         queued_at AS queuedAt, fields, cells
+       FROM pending_changes WHERE ${inBatch} ORDER BY sequence`,
+      [idsJson],
+    );
+    await connection.executeStatement(`UPDATE pending_changes SET is_sent = 1, is_forced = 0 WHERE ${inBatch}`, [
+      idsJson,
+    ]);
+    return changes;
+  });
+}
+
+export async function applyAcceptance(
+  database: UserDatabase,
+  connection: SqlConnection,
+  change: PendingChange,
+  version: number,
+): Promise<void> {
+  const key: RecordKey = [database.userId, change.entity, change.entityId];
+  await connection.executeStatement('DELETE FROM pending_changes WHERE id = ?', [change.id]);
+  await updateBase(connection, key, version, change.op === 'upsert' ? change.fields : null);
+}
+
+export async function applyRefusal(
+  database: UserDatabase,
+  connection: SqlConnection,
+  change: PendingChange,
+  refusal: ApiSchemas['Refusal'],
+): Promise<void> {
+  const key: RecordKey = [database.userId, change.entity, change.entityId];
+  // The change counts as unsent again, so a newer one replaces it.
+  await connection.executeStatement(
+    `DELETE FROM pending_changes WHERE id = ? AND sequence < (SELECT max(sequence) FROM pending_changes WHERE ${BY_KEY})`,
+    [change.id, ...key],
+  );
+  await connection.executeStatement('UPDATE pending_changes SET is_sent = 0 WHERE id = ?', [change.id]);
+  if (refusal.reason === 'version_conflict') {
+    await reconcileRecord(database, connection, key, refusal.record ? decodeRemoteRecord(refusal.record) : null);
+  } else {
+    await connection.executeStatement(`UPDATE records SET refusal = ? WHERE ${BY_KEY}`, [
+      refusal.limit ?? 'invalid',
+      ...key,
+    ]);
+  }
+}

@@ -1,0 +1,62 @@
+/** Three-way merges. `base` is the last state that both sides had. */
+import type { PdfBranding } from '@/domain/export/branding-schema';
+import type { WeaveProgress } from '@/domain/weave/progress-schema';
+
+import { decodeDocument, type Documents, type MergedEntity } from '../records/documents';
+
+interface MergeInput<Value> {
+  base: Value;
+  local: Value;
+  remote: Value;
+}
+
+function comparePositions(first: WeaveProgress, second: WeaveProgress): number {
+  return first.currentRow - second.currentRow || first.runIndex - second.runIndex;
+}
+
+/** Returns the side that moved, or the further one if both did. */
+function selectPosition({ base, local, remote }: MergeInput<WeaveProgress>): WeaveProgress {
+  if (comparePositions(local, base) === 0) return remote;
+  if (comparePositions(remote, base) === 0) return local;
+  return comparePositions(local, remote) >= 0 ? local : remote;
+}
+
+/** Keeps the union of the done rows, less those of `base` that either side has unmarked. */
+function mergeWeaveProgress(input: MergeInput<WeaveProgress>): WeaveProgress {
+  const baseRows = new Set(input.base.doneRows);
+  const localRows = new Set(input.local.doneRows);
+  const remoteRows = new Set(input.remote.doneRows);
+  const doneRows = [...new Set([...localRows, ...remoteRows])]
+    .filter((row) => !baseRows.has(row) || (localRows.has(row) && remoteRows.has(row)))
+    .sort((first, second) => first - second);
+  return { ...selectPosition(input), doneRows };
+}
+
+/** Merges field by field. A field that both sides changed takes the local value, which syncs last. */
+function mergePdfBranding({ base, local, remote }: MergeInput<PdfBranding>): PdfBranding {
+  const mergeField = (name: keyof PdfBranding): string | null => (local[name] === base[name] ? remote : local)[name];
+  return { signature: mergeField('signature'), link: mergeField('link'), logoKey: mergeField('logoKey') };
+}
+
+const MERGE_RULES: {
+  [E in MergedEntity]: {
+    emptyDocument: Documents[E];
+    mergeDocuments: (input: MergeInput<Documents[E]>) => Documents[E];
+  };
+} = {
+  weaveProgress: { emptyDocument: { currentRow: 0, doneRows: [], runIndex: 0 }, mergeDocuments: mergeWeaveProgress },
+  pdfBranding: { emptyDocument: { signature: null, link: null, logoKey: null }, mergeDocuments: mergePdfBranding },
+};
+
+/** Merges three `fields` columns. Null stands for a missing or deleted record. */
+export function mergeFields<E extends MergedEntity>(
+  entity: E,
+  { base, local, remote }: MergeInput<string | null>,
+): string {
+  const { emptyDocument, mergeDocuments } = MERGE_RULES[entity];
+  const decodeFields = (fields: string | null): Documents[E] =>
+    fields === null ? emptyDocument : decodeDocument(entity, { fields, cells: null });
+  return JSON.stringify(
+    mergeDocuments({ base: decodeFields(base), local: decodeFields(local), remote: decodeFields(remote) }),
+  );
+}

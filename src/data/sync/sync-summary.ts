@@ -1,0 +1,41 @@
+import type { PlanLimit } from '@/domain/plans/limits';
+
+import type { UserDatabase } from '../database/user-database';
+import type { Entity } from '../records/documents';
+import { HAS_SNAPSHOT, SAME_MEDIA, SYNC_STATE } from '../records/record-sql';
+
+export interface UnsyncedRecord {
+  entity: Entity;
+  id: string;
+  /** Null for weave progress and PDF branding. */
+  name: string | null;
+  /** Why the record cannot sync until the user acts. Null if it only waits for the server. */
+  blocker: 'conflict' | PlanLimit | 'invalid' | 'invalidMedia' | null;
+}
+
+export interface SyncSummary {
+  /** Null until this device has pulled once. */
+  lastPulledAt: string | null;
+  unsyncedRecords: UnsyncedRecord[];
+}
+
+export function readSyncSummary(database: UserDatabase): Promise<SyncSummary> {
+  return database.runTransaction(async (connection) => {
+    const [cursor] = await connection.selectRows<{ pulledAt: string }>(
+      'SELECT pulled_at AS pulledAt FROM sync_cursors WHERE user_id = ?',
+      [database.userId],
+    );
+    const unsyncedRecords = await connection.selectRows<UnsyncedRecord>(
+      `SELECT entity, entity_id AS id, fields ->> 'name' AS name,
+         CASE
+           WHEN ${HAS_SNAPSHOT} THEN 'conflict'
+           WHEN deleted_at IS NOT NULL THEN NULL
+           WHEN refusal IS NOT NULL THEN refusal
+           WHEN EXISTS (SELECT 1 FROM media WHERE ${SAME_MEDIA} AND is_refused) THEN 'invalidMedia'
+         END AS blocker
+       FROM records WHERE user_id = ? AND ${SYNC_STATE} != 'synced' ORDER BY updated_at DESC`,
+      [database.userId],
+    );
+    return { lastPulledAt: cursor?.pulledAt ?? null, unsyncedRecords };
+  });
+}
