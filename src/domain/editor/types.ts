@@ -2,7 +2,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { GridLayout } from '../grid/grid-layout';
 import type { GridPoint } from '../grid/positions';
-import type { Pattern } from '../pattern/types';
+import type { Pattern, ReferenceTransform } from '../pattern/types';
 import type { FloatingFragment } from './selection/fragment';
 import type { Selection } from './selection/selection';
 import type { Symmetry } from './symmetry';
@@ -25,7 +25,8 @@ export interface EditorState {
   isRectangleFilled: boolean;
   symmetry: Symmetry;
   selection: Selection | null;
-  floating: FloatingFragment | null;
+  /** `outsideCount` is the number of its beads that lie outside the outline. */
+  floating: (FloatingFragment & { outsideCount: number }) | null;
   canUndo: boolean;
   canRedo: boolean;
 }
@@ -35,6 +36,7 @@ export interface Draft {
   cells?: Uint16Array;
   selection?: Selection;
   symmetry?: Symmetry;
+  referenceTransform?: ReferenceTransform;
   measurement?: { columnCount: number; rowCount: number; beadCount?: number };
 }
 

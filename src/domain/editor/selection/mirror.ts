@@ -20,7 +20,7 @@ export function flipPlacement(placement: Placement, direction: Direction): Place
 
 function createPlan(editor: Editor, floating: FloatingFragment): MirrorPlan {
   const { cells, outsideCount } = stampFloating(editor, floating);
-  return { outsideCount, applyMirror: () => commitFloating(editor, floating, cells) };
+  return { outsideCount, applyMirror: () => commitFloating(editor, floating, { cells, outsideCount }) };
 }
 
 /** Mirrors in place where that keeps the shape, else half a bead down or right, unless only the other side fits. */

@@ -8,7 +8,8 @@ import {
   stampFragment,
 } from './fragment';
 import { type Direction, flipPlacement } from './mirror';
-import type { Selection } from './selection';
+import { getSelectionRange, type Selection } from './selection';
+import { measureCellRange } from '../../grid/cell-range';
 import type { GridLayout } from '../../grid/grid-layout';
 import type { Pattern } from '../../pattern/types';
 
@@ -70,4 +71,10 @@ export function repeatSelection(
     }
   }
   return { ...pattern, cells };
+}
+
+/** Returns the direction in which more copies fit. */
+export function suggestRepeatDirection(layout: GridLayout, selection: Selection): Direction {
+  const { columnCount, rowCount } = measureCellRange(getSelectionRange(layout, selection));
+  return layout.width / columnCount > layout.height / rowCount ? 'horizontal' : 'vertical';
 }

@@ -36,14 +36,17 @@ export function stampFloating(
   return { cells, outsideCount };
 }
 
-/** Writes `floating` into the pattern and keeps it movable. `cells` is its result from `stampFloating`. */
+/** Writes `floating` into the pattern and keeps it movable. */
 export function commitFloating(
   editor: Editor,
   floating: FloatingFragment,
-  cells = stampFloating(editor, floating).cells,
+  { cells, outsideCount } = stampFloating(editor, floating),
 ): void {
   editor.applyEdit(() => ({ ...floating.basePattern, cells }), floating.paste?.mergeKey);
-  editor.store.setState({ floating, selection: getPlacedBounds(floating.fragment, floating.placement) });
+  editor.store.setState({
+    floating: { ...floating, outsideCount },
+    selection: getPlacedBounds(floating.fragment, floating.placement),
+  });
 }
 
 /** Removes the selected beads. Under a floating fragment, the covered beads come back. */

@@ -1,6 +1,8 @@
+import { createCellRange } from '../../grid/cell-range';
 import type { GridGeometry } from '../../grid/grid-layout';
 import { hasDiagonalNeighbor } from '../../grid/lattice';
 import { findCellAt, getCellCenter } from '../../grid/positions';
+import { clampNumber } from '../../math';
 import type { Cell } from '../../pattern/types';
 
 /** Millimeters. Resolves samples that fall on a cell border to the same side. */
@@ -39,13 +41,19 @@ export function traceLine(geometry: GridGeometry, start: Cell, end: Cell): Cell[
   const deltaX = endPoint.x - startPoint.x;
   const deltaY = endPoint.y - startPoint.y;
   const stepCount = countSteps(geometry, start, end, deltaX, deltaY);
+  const range = createCellRange(start, end);
   const cells = [start];
   let cell = start;
   for (let step = 1; step <= stepCount; step += 1) {
-    const target = findCellAt(geometry, {
+    const sample = findCellAt(geometry, {
       x: startPoint.x + (deltaX * step) / stepCount + BORDER_BIAS,
       y: startPoint.y + (deltaY * step) / stepCount + BORDER_BIAS,
     });
+    // On an offset grid, a line along a row or column runs on the border of the next one.
+    const target = {
+      row: clampNumber(sample.row, range.startRow, range.endRow),
+      column: clampNumber(sample.column, range.startColumn, range.endColumn),
+    };
     while (!isSameCell(cell, target)) {
       cell = stepToward(geometry, cell, target);
       cells.push(cell);
