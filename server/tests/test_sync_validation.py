@@ -38,6 +38,12 @@ async def test_name_length_counts_code_points(user):
     assert await user.apply_changes(build_change(payload=build_pattern(name="📿" * 80))) == [1]
 
 
+async def test_hex_is_stored_in_uppercase(user):
+    await user.create_pattern(colors=[build_color(hex="#b5121b")])
+
+    assert (await user.pull_records())[0]["payload"]["colors"][0]["hex"] == "#B5121B"
+
+
 async def test_beadwork_rules_are_not_enforced(user):
     section = {
         "id": "a",

@@ -21,10 +21,9 @@ BYTES_PER_CELL = 2
 
 PieceType = Literal["necklace", "collar", "bracelet", "earrings", "bag", "pendant", "freeform"]
 Name = Annotated[str, Field(min_length=1, max_length=80), WithoutNul]
-ElementId = Annotated[str, Field(min_length=1, max_length=64), WithoutNul]
-BeadSize = Annotated[str, Field(min_length=1, max_length=40), WithoutNul]
+ElementId = Annotated[str, Field(max_length=64), WithoutNul]
+BeadSize = Annotated[str, Field(max_length=40), WithoutNul]
 Dimension = Annotated[int, Field(ge=1, le=MAX_DIMENSION)]
-SectionWidth = Annotated[int, Field(ge=0, le=MAX_DIMENSION)]
 GridIndex = Annotated[int, Field(ge=0, lt=MAX_DIMENSION)]
 StepIndex = Annotated[int, Field(ge=0, le=MAX_CELL_COUNT)]
 Coordinate = Annotated[float, Field(ge=-MAX_COORDINATE, le=MAX_COORDINATE)]
@@ -32,7 +31,7 @@ Coordinate = Annotated[float, Field(ge=-MAX_COORDINATE, le=MAX_COORDINATE)]
 
 class Color(ApiModel):
     index: int = Field(ge=1, le=MAX_COLOR_INDEX)
-    hex: str = Field(pattern=r"^#[0-9A-Fa-f]{6}$")
+    hex: Annotated[str, StringConstraints(pattern=r"^#[0-9A-Fa-f]{6}$", to_upper=True)]
     name: Annotated[str, Field(min_length=1, max_length=60), WithoutNul]
     symbol: Annotated[str, Field(min_length=1, max_length=1), WithoutNul]
     product_code: Annotated[str, Field(max_length=40), WithoutNul] | None
@@ -56,8 +55,8 @@ class Section(ApiModel):
     id: ElementId
     start_row: GridIndex
     end_row: GridIndex = Field(description="Inclusive.")
-    width: SectionWidth
-    end_width: SectionWidth | None
+    width: Dimension
+    end_width: Dimension | None
     shape: Literal["rect", "taper", "custom"]
     mask: Annotated[list[bool], Field(max_length=MAX_CELL_COUNT, fail_fast=True)] | None = Field(
         description="Row-major: the section's rows by the pattern's width."
@@ -66,7 +65,7 @@ class Section(ApiModel):
 
 class PendantBead(ApiModel):
     id: ElementId
-    position: int = Field(ge=-MAX_COORDINATE, le=MAX_COORDINATE)
+    position: int = Field(ge=0, le=MAX_COORDINATE)
     color_index: int = Field(ge=0, le=MAX_COLOR_INDEX)
     size: BeadSize
 
@@ -101,7 +100,7 @@ class PatternPayload(ApiModel):
     colors: Colors
     cells: str = Field(description="Base64 of width * height little-endian uint16 color indexes, row-major.")
     sections: list[Section] = Field(max_length=MAX_DIMENSION, fail_fast=True)
-    fringe_start_row: Annotated[int, Field(ge=0, le=MAX_DIMENSION)] | None
+    fringe_start_row: GridIndex | None
     pendant_beads: list[PendantBead] = Field(max_length=MAX_PENDANT_BEAD_COUNT, fail_fast=True)
     pendant_anchors: PendantAnchors
     reference_image_key: UUID | None
