@@ -1,0 +1,109 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { Children, type ReactNode, useState } from 'react';
+import { Platform, RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { clampNumber } from '@/domain/math';
+import { SPACING } from '@/lib/theme';
+
+import { useTabBarClearance } from './screen/screen-scroll';
+import { Skeleton } from './skeleton';
+import { useTheme } from './use-theme';
+
+const MIN_COLUMN_WIDTH = 200;
+const MIN_COLUMN_COUNT = 2;
+const MAX_COLUMN_COUNT = 5;
+const CELL_PADDING = SPACING.gap / 2;
+const SKELETON_ROW_COUNT = 3;
+
+export function useColumnCount(): number {
+  const { width } = useWindowDimensions();
+  return clampNumber(Math.floor(width / MIN_COLUMN_WIDTH), MIN_COLUMN_COUNT, MAX_COLUMN_COUNT);
+}
+
+/** Returns the pull-to-refresh control of a list. It spins until `onRefresh` settles. */
+export function useRefreshControl(onRefresh: () => Promise<unknown>): FlashListProps<unknown>['refreshControl'] {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={() => {
+        setIsRefreshing(true);
+        void onRefresh().finally(() => setIsRefreshing(false));
+      }}
+      tintColor={colors.textMuted}
+      colors={[colors.accent]}
+      progressBackgroundColor={colors.surface}
+    />
+  );
+}
+
+interface CardGridProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderCard: (item: Item) => ReactNode;
+  /** Selects the items that take a whole row. */
+  isFullWidth?: (item: Item) => boolean;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** The virtualized grid of a tab, with more columns in a wider window. */
+export function CardGrid<Item>({ items, getKey, renderCard, isFullWidth, onRefresh }: CardGridProps<Item>): ReactNode {
+  const columnCount = useColumnCount();
+  const paddingBottom = useTabBarClearance();
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <FlashList
+      data={items}
+      numColumns={columnCount}
+      renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
+      keyExtractor={getKey}
+      getItemType={(item) => (isFullWidth?.(item) ? 'row' : 'card')}
+      overrideItemLayout={(layout, item) => {
+        layout.span = isFullWidth?.(item) ? columnCount : 1;
+      }}
+      // The default keeps the first visible card in position, which would hide a new card above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={refreshControl}
+      // A browser reports every scroll as a drag, including the one caused by a search shortening the list.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    />
+  );
+}
+
+/** Lays out a few cards in the columns of a `CardGrid`, inside a padded parent. */
+export function CardRows({ children }: { children: ReactNode }): ReactNode {
+  const columnCount = useColumnCount();
+  // Rounding down keeps the last column from wrapping.
+  const widthPercent = Math.floor(10_000 / columnCount) / 100;
+  return (
+    <View style={styles.rows}>
+      {Children.map(children, (child) => (
+        <View style={[styles.cell, { width: `${widthPercent}%` }]}>{child}</View>
+      ))}
+    </View>
+  );
+}
+
+export function CardGridSkeleton(): ReactNode {
+  const columnCount = useColumnCount();
+  return (
+    <View style={styles.skeleton}>
+      <CardRows>
+        {Array.from({ length: SKELETON_ROW_COUNT * columnCount }, (_, index) => (
+          <Skeleton key={index} style={styles.skeletonCard} />
+        ))}
+      </CardRows>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.gutter - CELL_PADDING },
+  cell: { padding: CELL_PADDING },
+  rows: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
+  skeleton: { flex: 1, paddingHorizontal: SPACING.gutter, paddingTop: CELL_PADDING, overflow: 'hidden' },
+  skeletonCard: { aspectRatio: 0.82 },
+});

@@ -1,0 +1,108 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { playHaptic } from '@/lib/haptics';
+import { type ColorToken, RADIUS, SIZE, SPACING, TYPOGRAPHY } from '@/lib/theme';
+
+import { Card } from './card';
+import { Icon, type IconComponent } from './icon';
+import { IconButton } from './icon-button';
+import { MAX_FONT_SCALE, Text } from './text';
+import { Touchable } from './touchable';
+
+const PICTURE_ASPECT_RATIO = 1.16;
+const STATUS_ICON_SIZE = 13;
+const CAPTION_PADDING = { paddingHorizontal: 14, paddingVertical: 10 };
+const TITLE_CENTER_OFFSET = TYPOGRAPHY.caption.lineHeight + TYPOGRAPHY.subheading.lineHeight / 2;
+
+interface PictureCardProps {
+  title: string;
+  detail: string;
+  /** The accessible name. Defaults to the title and the detail. */
+  label?: string;
+  status?: { label: string; icon: IconComponent; color: ColorToken };
+  /** Lies over the picture's top corner. */
+  badge?: ReactNode;
+  onPress: () => void;
+  /** Runs on a long press, and from a button named "Actions for <title>". */
+  onOpenMenu?: () => void;
+  /** The picture. It fills its frame with `flex: 1`. */
+  children: ReactNode;
+}
+
+/** One cell of a `CardGrid`. */
+export function PictureCard({
+  title,
+  detail,
+  label,
+  status,
+  badge,
+  onPress,
+  onOpenMenu,
+  children,
+}: PictureCardProps): ReactNode {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const menuButtonBottom = CAPTION_PADDING.paddingVertical + TITLE_CENTER_OFFSET * fontScale - SIZE.target / 2;
+
+  function handleLongPress(): void {
+    playHaptic('selection');
+    onOpenMenu?.();
+  }
+
+  return (
+    <View>
+      <Touchable label={label ?? `${title}, ${detail}`} onPress={onPress} onLongPress={onOpenMenu && handleLongPress}>
+        <Card style={styles.card}>
+          <View style={styles.picture}>{children}</View>
+          <View style={styles.badge}>{badge}</View>
+          <View style={CAPTION_PADDING}>
+            <Text variant="subheading" numberOfLines={1} style={onOpenMenu && styles.titleBesideMenu}>
+              {title}
+            </Text>
+            <View style={styles.details}>
+              <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.detail}>
+                {detail}
+              </Text>
+              {status && (
+                <>
+                  <Icon icon={status.icon} size={STATUS_ICON_SIZE} color={status.color} />
+                  <Text variant="caption" color={status.color} maxFontSizeMultiplier={1.1}>
+                    {status.label}
+                  </Text>
+                </>
+              )}
+            </View>
+          </View>
+        </Card>
+      </Touchable>
+      {/* A sibling of the card, because screen readers cannot reach a control nested in another. */}
+      {onOpenMenu && (
+        <IconButton
+          icon={Ellipsis}
+          color="textMuted"
+          label={`Actions for ${title}`}
+          onPress={onOpenMenu}
+          style={[styles.menuButton, { bottom: menuButtonBottom }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // In a browser, a long press would otherwise select the title, or offer to save the picture.
+  card: { padding: 0, userSelect: 'none' },
+  picture: {
+    aspectRatio: PICTURE_ASPECT_RATIO,
+    borderTopLeftRadius: RADIUS.card - 1,
+    borderTopRightRadius: RADIUS.card - 1,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  badge: { position: 'absolute', top: SPACING.gap, left: SPACING.gap },
+  titleBesideMenu: { marginRight: SIZE.icon },
+  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
+  detail: { flex: 1 },
+  menuButton: { position: 'absolute', right: 0 },
+});
