@@ -83,7 +83,7 @@ export const BEAD_SHADES = {
   Periwinkle: '#B4C0F0',
   Cornflower: '#7193E0',
   Blue: '#2457A6',
-  Cobalt: '#1F35A8',
+  Cobalt: '#1B32BE',
   Navy: '#1F2F52',
 
   Mist: '#CFD8E0',

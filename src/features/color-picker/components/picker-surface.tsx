@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { type DerivedValue, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+
+import { clampNumber } from '@/domain/math';
+import { RADIUS, SHADOW, THEMES } from '@/lib/theme';
+
+const THUMB_SIZE = 28;
+const ACCESSIBILITY_STEP = 0.05;
+
+/** `x` and `y` are fractions of the surface's size. */
+export interface Thumb {
+  x: number;
+  y: number;
+  hex: string;
+}
+
+interface PickerSurfaceProps {
+  label: string;
+  /** What a screen reader announces and adjusts, from 0 to 1. */
+  value: number;
+  thumb: DerivedValue<Thumb>;
+  /** A worklet. `x` and `y` run from 0 to 1. */
+  onMove: (x: number, y: number) => void;
+  /** A worklet. */
+  onRelease: () => void;
+  onAdjust: (value: number) => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A gradient with a thumb that follows a finger on the UI thread. */
+export function PickerSurface({
+  label,
+  value,
+  thumb,
+  onMove,
+  onRelease,
+  onAdjust,
+  style,
+  children,
+}: PickerSurfaceProps): ReactNode {
+  const size = useSharedValue({ width: 0, height: 0 });
+
+  const moveThumb = ({ x, y }: { x: number; y: number }): void => {
+    'worklet';
+    const { width, height } = size.get();
+    onMove(clampNumber(x / width, 0, 1), clampNumber(y / height, 0, 1));
+  };
+  // With no minimum distance, the gesture activates before the scroll view around it does.
+  const gesture = Gesture.Pan()
+    .withTestId(label)
+    .minDistance(0)
+    .onBegin(moveThumb)
+    .onUpdate(moveThumb)
+    .onFinalize(onRelease);
+
+  const thumbStyle = useAnimatedStyle(() => {
+    const { width, height } = size.get();
+    const { x, y, hex } = thumb.get();
+    return { backgroundColor: hex, transform: [{ translateX: x * width }, { translateY: y * height }] };
+  });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="slider"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(value * 100)}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={({ nativeEvent }) => {
+          const step = nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP;
+          onAdjust(clampNumber(value + step, 0, 1));
+        }}
+        collapsable={false}
+        onLayout={({ nativeEvent: { layout } }) => size.set({ width: layout.width, height: layout.height })}
+        style={style}
+      >
+        {children}
+        <Animated.View style={[styles.thumb, thumbStyle]} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumb: {
+    position: 'absolute',
+    top: -THUMB_SIZE / 2,
+    left: -THUMB_SIZE / 2,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: RADIUS.round,
+    borderWidth: 3,
+    borderColor: THEMES.light.colors.surface,
+    boxShadow: `${SHADOW.resting}, ${SHADOW.raised}`,
+  },
+});

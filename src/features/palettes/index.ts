@@ -1,0 +1,2 @@
+export { addPalette } from './api';
+export { requestPalette, requestPaletteImport } from './request-palette';

@@ -1,0 +1,2 @@
+export { ColorPanel } from './components/color-panel';
+export { PaletteStrip } from './components/palette-strip';
