@@ -1,0 +1,92 @@
+import { BEAD_COLORS } from './bead-colors';
+import { pickColor, pickRepeatingColor } from './motifs';
+import type { Design } from './types';
+
+const {
+  apricot,
+  blush,
+  cobalt,
+  coral,
+  emerald,
+  gold,
+  ivory,
+  jade,
+  jet,
+  marigold,
+  midnight,
+  pearl,
+  plum,
+  seaGlass,
+  teal,
+  terracotta,
+  turquoise,
+} = BEAD_COLORS;
+
+export const EARRING_DESIGNS: Design[] = [
+  {
+    id: 'plum-fringe',
+    name: 'Plum fringe',
+    pieceType: 'earrings',
+    colors: { P: plum, B: blush, I: ivory, C: coral, G: gold },
+    createPainter: ({ wovenRowCount, stepsPerRow, magnification }) => {
+      const center = (wovenRowCount + 1) * stepsPerRow;
+      return ({ row, stepsAcross, stepsDown, edgeDistance, tipDistance }) => {
+        const borderDistance = row < wovenRowCount ? Math.min(edgeDistance, row) : tipDistance;
+        if (borderDistance < magnification) return 'G';
+        return pickRepeatingColor('IIBPPGCBIIBPP', stepsAcross + Math.abs(stepsDown - center));
+      };
+    },
+  },
+  {
+    id: 'peacock-eye',
+    name: 'Peacock eye',
+    pieceType: 'earrings',
+    settings: { width: 13, height: 40 },
+    colors: { E: emerald, J: jade, T: turquoise, C: cobalt, N: midnight, G: gold },
+    createPainter:
+      ({ totalHeight, magnification }) =>
+      ({ x, y, stepsAcross, stepsDown, tipDistance }) => {
+        if (tipDistance < magnification) return 'G';
+        const offsetY = (y / totalHeight - 0.47) * 1.8;
+        if (Math.hypot(x, offsetY - 0.05) < 0.2) return Math.hypot(x, offsetY - 0.07) < 0.12 ? 'N' : 'C';
+        const radius = Math.hypot(x, offsetY);
+        if (radius < 0.42) return radius < 0.33 ? 'T' : 'G';
+        return pickRepeatingColor('EEJ', stepsDown + (offsetY < 0 ? -stepsAcross : stepsAcross));
+      },
+  },
+  {
+    id: 'sea-sunset',
+    name: 'Sea sunset',
+    pieceType: 'earrings',
+    settings: { width: 13, height: 38 },
+    colors: { I: ivory, A: apricot, C: coral, R: terracotta, G: gold, S: seaGlass, T: teal, N: midnight },
+    createPainter: ({ totalHeight, magnification }) => {
+      const horizon = totalHeight * 0.47;
+      return ({ row, x, y, tipDistance }) => {
+        if (tipDistance < magnification) return 'G';
+        if (y < horizon) return pickColor('GGGIAACCCR', (Math.hypot(x, y - horizon) / horizon) * 12);
+        const depth = (y - horizon) / (totalHeight - horizon);
+        const isReflection = Math.floor(row / magnification) % 2 === 1 && Math.abs(x) < 0.27 - depth * 0.5;
+        return isReflection ? 'I' : pickColor('STTNN', depth * 5);
+      };
+    },
+  },
+  {
+    id: 'monarch-wing',
+    name: 'Monarch wing',
+    pieceType: 'earrings',
+    settings: { width: 13, height: 38 },
+    colors: { J: jet, C: coral, M: marigold, P: pearl },
+    createPainter: ({ height, magnification, stepsPerRow }) => {
+      const center = 2 * Math.round(height * 0.16) * stepsPerRow;
+      return ({ row, centerDistance, edgeDistance, tipDistance, stepsAcross, stepsDown }) => {
+        const spots = Math.floor(centerDistance / magnification) % 2 === 0 ? 'JPJJJJ' : 'JJJPJJ';
+        if (tipDistance < spots.length * magnification) return pickColor(spots, tipDistance / magnification);
+        if (Math.min(edgeDistance, row) < magnification) return 'J';
+        const ring = stepsAcross + Math.abs(stepsDown - center);
+        if (stepsDown < center || ring < 5) return pickColor('MMCCJC', ring);
+        return Math.floor(centerDistance / magnification) % 3 === 0 ? 'J' : pickColor('CCCM', ring - 5);
+      };
+    },
+  },
+];

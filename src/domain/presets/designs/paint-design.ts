@@ -1,0 +1,80 @@
+import type { Design, DesignGrid } from './types';
+import { buildColors } from '../../color/color-list';
+import { findLastRows } from '../../grid/column-ends';
+import { buildGridLayout, type GridLayout } from '../../grid/grid-layout';
+import { getColumnShift, getRowShift } from '../../grid/lattice';
+import { getRowTop } from '../../grid/positions';
+import { resolveGridSettings } from '../../pattern/grid-settings';
+import type { Pattern } from '../../pattern/types';
+import { createPresetPattern, PRESET_DEFAULTS, type PresetSettings } from '../presets';
+
+export function getDesignSettings({ pieceType, settings = {} }: Design): PresetSettings {
+  const defaults = PRESET_DEFAULTS[pieceType];
+  return { ...defaults, ...settings, ...resolveGridSettings(defaults, settings) };
+}
+
+function describeGrid(design: Design, settings: PresetSettings, layout: GridLayout): DesignGrid {
+  const { width, height, offsetLines } = layout;
+  const magnification = Math.max(Math.floor(width / getDesignSettings(design).width + 0.25), 1);
+  const wovenRowCount = Math.min(layout.fringeStartRow, height);
+  return {
+    ...settings,
+    width,
+    wovenRowCount,
+    magnification,
+    stepsPerColumn: (offsetLines === 'columns' ? 0.5 : 1) / magnification,
+    stepsPerRow: (offsetLines === 'rows' ? 0.5 : 1) / magnification,
+    wovenHeight: getRowTop(layout, wovenRowCount) / (width * layout.columnPitch),
+    totalHeight: getRowTop(layout, height) / (width * layout.columnPitch),
+  };
+}
+
+function paintCells(design: Design, grid: DesignGrid, layout: GridLayout): Uint16Array {
+  const { width, height, outline, rowPitch } = layout;
+  const paintCell = design.createPainter(grid);
+  const indexByKey = Object.fromEntries(Object.keys(design.colors).map((key, position) => [key, position + 1]));
+  const lastRows = findLastRows(layout);
+  const columnShifts = Float32Array.from(lastRows, (_, column) => getColumnShift(layout, column) / 2);
+  const centerShift = columnShifts[Math.floor(width / 2)];
+  const trueWidth = width * layout.columnPitch;
+  const cells = new Uint16Array(width * height);
+  for (let row = 0; row < height; row += 1) {
+    const rowOutline = outline.subarray(row * width, (row + 1) * width);
+    const firstColumn = rowOutline.indexOf(1);
+    const lastColumn = rowOutline.lastIndexOf(1);
+    const centerColumn = (width - 1 - getRowShift(layout, row)) / 2;
+    const rowCenter = getRowTop(layout, row + 0.5);
+    for (let column = 0; column <= lastColumn; column += 1) {
+      if (rowOutline[column] === 0) continue;
+      const centerDistance = Math.abs(column - centerColumn);
+      const key = paintCell({
+        row,
+        column,
+        centerDistance,
+        edgeDistance: Math.min(column - firstColumn, lastColumn - column),
+        tipDistance: lastRows[column] - row,
+        stepsAcross: centerDistance * grid.stepsPerColumn,
+        stepsDown: (row + columnShifts[column] - centerShift) * grid.stepsPerRow,
+        x: (column - centerColumn) / width,
+        y: (rowCenter + columnShifts[column] * rowPitch) / trueWidth,
+      });
+      cells[row * width + column] = indexByKey[key];
+    }
+  }
+  return cells;
+}
+
+/** Paints `design` on its preset at any size and stitch. A pendant's loop takes the design's first color. */
+export function paintDesign(design: Design, settings: PresetSettings): Pattern {
+  const blank = createPresetPattern(settings);
+  const layout = buildGridLayout(blank);
+  const colors = buildColors(Object.values(design.colors));
+  return {
+    ...blank,
+    name: design.name,
+    paletteId: null,
+    colors,
+    cells: paintCells(design, describeGrid(design, settings, layout), layout),
+    pendantBeads: blank.pendantBeads.map((bead) => ({ ...bead, colorIndex: colors[0].index })),
+  };
+}

@@ -1,0 +1,2 @@
+export { PatternThumbnail } from './components/pattern-thumbnail';
+export { PreviewScreen } from './components/preview-screen';

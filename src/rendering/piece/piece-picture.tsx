@@ -1,0 +1,95 @@
+import { Image } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type LayoutChangeEvent, PixelRatio, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Icon } from '@/components/icon';
+import type { Pattern } from '@/domain/pattern/types';
+import type { PieceFraming } from '@/domain/piece/types';
+
+import { renderPieceUri } from './render-piece';
+import { enqueueRender } from './render-queue';
+import { RenderSpinner } from './render-spinner';
+
+const MAX_PICTURE_PIXELS = 1280;
+const DEFAULT_REDRAW_DELAY_MS = 500;
+
+interface PictureOptions {
+  width: number;
+  height: number;
+  framing: PieceFraming;
+}
+
+/** A pattern is immutable, so its pictures stay valid for as long as something refers to it. */
+const urisByPattern = new WeakMap<Pattern, Map<string, string>>();
+
+async function loadPicture(pattern: Pattern, options: PictureOptions, signal: AbortSignal): Promise<string> {
+  const key = JSON.stringify(options);
+  const uris = urisByPattern.get(pattern) ?? new Map<string, string>();
+  urisByPattern.set(pattern, uris);
+  const uri = uris.get(key) ?? (await enqueueRender(signal, () => renderPieceUri(pattern, { ...options, signal })));
+  uris.set(key, uri);
+  return uri;
+}
+
+interface PiecePictureProps {
+  pattern: Pattern;
+  /** Gives the picture its size. */
+  style?: StyleProp<ViewStyle>;
+  framing?: PieceFraming;
+  /** How long `pattern` and the size must stay unchanged before the picture is drawn again. */
+  redrawDelayMs?: number;
+}
+
+/** The finished piece on a transparent background. It is decorative, and keeps its last picture while it redraws. */
+export function PiecePicture({
+  pattern,
+  style,
+  framing = 'compact',
+  redrawDelayMs = DEFAULT_REDRAW_DELAY_MS,
+}: PiecePictureProps): ReactNode {
+  const [{ width, height }, setPixelSize] = useState({ width: 0, height: 0 });
+  const [picture, setPicture] = useState<{ uri: string } | 'loading' | 'failed'>('loading');
+  const getDelay = useEffectEvent(() => (picture === 'loading' ? 0 : redrawDelayMs));
+
+  useEffect(() => {
+    if (width === 0) return;
+    const controller = new AbortController();
+    const timer = setTimeout(async () => {
+      const uri = await loadPicture(pattern, { width, height, framing }, controller.signal).catch(() => null);
+      if (!controller.signal.aborted) setPicture(uri ? { uri } : 'failed');
+    }, getDelay());
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
+  }, [pattern, width, height, framing]);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A browser reports a size of zero while another screen covers this one.
+    if (layout.width === 0 || layout.height === 0) return;
+    const ratio = Math.min(PixelRatio.get(), MAX_PICTURE_PIXELS / Math.max(layout.width, layout.height));
+    setPixelSize({ width: Math.ceil(layout.width * ratio), height: Math.ceil(layout.height * ratio) });
+  }
+
+  return (
+    <View testID="piece-picture" onLayout={handleLayout} style={[styles.container, style]}>
+      {picture === 'loading' && width > 0 && <RenderSpinner />}
+      {picture === 'failed' && <Icon icon={ImageOff} color="textMuted" />}
+      {typeof picture === 'object' && (
+        <Image
+          testID="piece-image"
+          accessibilityLabel=""
+          source={picture}
+          contentFit="contain"
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+});

@@ -1,0 +1,88 @@
+/** Renders a rectangle of a piece, without its shadow. */
+import { FilterMode, MipmapMode, type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
+
+import { mapColorsByIndex } from '@/domain/color/color-list';
+import type { Color } from '@/domain/color/types';
+import type { GridRect } from '@/domain/grid/positions';
+import { listVisibleTiles, type PieceTile, visitTileBeads } from '@/domain/piece/tiles';
+import type { BeadPose, PieceLayout } from '@/domain/piece/types';
+
+import { type BeadGroup, drawBeads } from './draw-beads';
+import { drawFinding } from './draw-findings';
+import { type Checkpoint, createCheckpoint, type RenderControl } from './render-queue';
+
+
+export interface PieceScene {
+  layout: PieceLayout;
+  colors: readonly Color[];
+}
+
+/** An image of `area`, which is in millimeters. Its owner disposes the image. */
+export interface PieceRegion {
+  image: SkImage;
+  area: GridRect;
+}
+
+/** Groups the beads of `tiles` and of the strand by color and size, since each group shares one sprite. */
+async function groupBeads(
+  { layout, colors }: PieceScene,
+  tiles: PieceTile[],
+  checkpoint: Checkpoint,
+): Promise<BeadGroup[]> {
+  const { beadShape: shape, beadLength, beadDiameter } = layout.grid;
+  const colorsByIndex = mapColorsByIndex(colors);
+  const groups = new Map<number | string, BeadGroup>();
+  function addBead(key: number | string, pose: BeadPose, colorIndex: number, length: number, diameter: number): void {
+    const group = groups.get(key);
+    if (group) group.poses.push(pose);
+    else groups.set(key, { shape, length, diameter, hex: colorsByIndex.get(colorIndex)?.hex, poses: [pose] });
+  }
+
+  for (const tile of tiles) {
+    visitTileBeads(layout, tile, (pose, colorIndex) => addBead(colorIndex, pose, colorIndex, beadLength, beadDiameter));
+    await checkpoint(0);
+  }
+  for (const bead of layout.strandBeads) {
+    addBead(`${bead.colorIndex} ${bead.length}`, bead, bead.colorIndex, bead.length, bead.diameter);
+  }
+  return [...groups.values()];
+}
+
+/** `scale` is the number of pixels a millimeter. */
+export async function renderRegion(
+  scene: PieceScene,
+  area: GridRect,
+  scale: number,
+  control: RenderControl,
+): Promise<PieceRegion> {
+  const checkpoint = createCheckpoint(control);
+  const { grid, findings } = scene.layout;
+  const tiles = listVisibleTiles(scene.layout, area);
+  const [width, height] = [area.width, area.height].map((side) => Math.max(Math.round(side * scale), 1));
+  const surface = Skia.Surface.Make(width, height);
+  if (!surface) throw new Error(`Cannot allocate a surface of ${width} × ${height} pixels`);
+  try {
+    const canvas = surface.getCanvas();
+    canvas.clear(Skia.Color('transparent'));
+    canvas.scale(width / area.width, height / area.height);
+    canvas.translate(-area.x, -area.y);
+    for (const finding of findings) {
+      drawFinding(canvas, finding);
+      await checkpoint(0);
+    }
+    await drawBeads(canvas, await groupBeads(scene, tiles, checkpoint), scale, checkpoint);
+    return { image: surface.makeImageSnapshot(), area };
+  } finally {
+    surface.dispose();
+  }
+}
+
+/** `canvas` is in millimeters. */
+export function drawRegion(canvas: SkCanvas, { image, area }: PieceRegion): void {
+  'worklet';
+  canvas.save();
+  canvas.translate(area.x, area.y);
+  canvas.scale(area.width / image.width(), area.height / image.height());
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Nearest);
+  canvas.restore();
+}
