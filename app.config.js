@@ -3,6 +3,9 @@ const path = require('node:path');
 const LIGHT_BACKGROUND = '#F3F0EA';
 const DARK_BACKGROUND = '#191715';
 
+/** With the host of the web app set, its share links open the phone app. */
+const shareLinkHosts = process.env.WEB_APP_HOST ? [process.env.WEB_APP_HOST] : [];
+
 /** `projectRoot` is this directory for production builds and `dev/` for development. */
 module.exports = ({ projectRoot }) => {
   const getAssetPath = (fileName) => path.relative(projectRoot, path.join(__dirname, 'assets', fileName));
@@ -16,10 +19,21 @@ module.exports = ({ projectRoot }) => {
     orientation: 'default',
     userInterfaceStyle: 'automatic',
     icon: getAssetPath('icon.png'),
-    ios: { bundleIdentifier: 'app.picot.editor', supportsTablet: true, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: 'app.picot.editor',
+      supportsTablet: true,
+      associatedDomains: shareLinkHosts.map((host) => `applinks:${host}`),
+      config: { usesNonExemptEncryption: false },
+    },
     android: {
       package: 'app.picot.editor',
       adaptiveIcon: { foregroundImage: getAssetPath('adaptive-icon.png'), backgroundColor: LIGHT_BACKGROUND },
+      intentFilters: shareLinkHosts.map((host) => ({
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host, pathPrefix: '/s/' }],
+      })),
       predictiveBackGestureEnabled: false,
     },
     web: { output: 'single', favicon: getAssetPath('favicon.png') },

@@ -6,7 +6,8 @@ import type { KeyPressHandler } from './key-press';
 export function useKeyPress(handler: KeyPressHandler, isEnabled: boolean): void {
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
     const isTyping = event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement;
-    if ((isTyping && event.key !== 'Escape') || event.altKey) return;
+    const isInNativeDialog = event.target instanceof Element && event.target.closest('dialog') !== null;
+    if ((isTyping && event.key !== 'Escape') || isInNativeDialog || event.altKey) return;
     const isHandled = handler({
       key: event.key.toLowerCase(),
       hasCommand: event.ctrlKey || event.metaKey,

@@ -15,11 +15,11 @@ import type { Viewport } from '../viewport/viewport';
 export const RULER_WIDTH = 32;
 export const RULER_HEIGHT = 24;
 
-const LABEL_MARGIN = 8;
-const DIGIT_HEIGHT = 8;
+export const LABEL_MARGIN = 8;
+export const DIGIT_HEIGHT = 8;
 const MIN_COLUMN_LABEL_SPACING = 30;
-const MIN_ROW_LABEL_SPACING = 17;
-const LABEL_INTERVALS = [1, 5, 10, 25, 50, 100];
+export const MIN_ROW_LABEL_SPACING = 17;
+export const LABEL_INTERVALS = [1, 5, 10, 25, 50, 100];
 
 /** Lists the one-based numbers to show between two fractional line indexes. `pitch` and `minSpacing` are in points. */
 function listLabels(start: number, end: number, lineCount: number, pitch: number, minSpacing: number): number[] {
@@ -31,7 +31,7 @@ function listLabels(start: number, end: number, lineCount: number, pitch: number
   return labels;
 }
 
-function measureLabel(font: SkFont, text: string): number {
+export function measureLabel(font: SkFont, text: string): number {
   'worklet';
   return font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0);
 }
