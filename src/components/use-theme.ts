@@ -1,11 +1,17 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
-import { type Theme, THEMES } from '@/lib/theme';
+import { type ColorScheme, type Theme, THEMES } from '@/lib/theme';
 import { usePreferences } from '@/stores/preferences';
 
+/** Forces one scheme on controls that lie on a background of their own. */
+export const ColorSchemeContext = createContext<ColorScheme | null>(null);
+
 export function useTheme(): Theme {
+  const forcedScheme = use(ColorSchemeContext);
   const systemScheme = useColorScheme();
   const preference = usePreferences((preferences) => preferences.theme);
+  if (forcedScheme) return THEMES[forcedScheme];
   if (preference !== 'system') return THEMES[preference];
   return systemScheme === 'dark' ? THEMES.dark : THEMES.light;
 }

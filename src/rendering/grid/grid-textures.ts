@@ -26,11 +26,12 @@ function convertToShader(image: SkImage, filter: FilterMode): SkShader {
   return shader;
 }
 
-function createTexture(
+export function createTexture(
   pixels: Uint8Array | Uint16Array,
   width: number,
   height: number,
   colorType: ColorType,
+  filter = FilterMode.Nearest,
 ): SkShader {
   // On a phone, `fromBytes` copies the whole buffer and ignores the offset of a view.
   const { buffer, byteLength } = pixels.byteOffset === 0 ? pixels : pixels.slice();
@@ -42,7 +43,7 @@ function createTexture(
   );
   data.dispose();
   if (!image) throw new Error(`Cannot create a texture of ${width} × ${height} pixels from ${byteLength} bytes`);
-  return convertToShader(image, FilterMode.Nearest);
+  return convertToShader(image, filter);
 }
 
 /** Uploads the 16-bit cells unconverted, as RGB 565 pixels that the shader decodes. */
