@@ -8,14 +8,16 @@ const BOX_SIZE = 100;
 const TEXT_FONT_SIZE = 100;
 const SHAPE_SIZE = 70;
 const MAX_GLYPH_SIZE = 84;
+/** At the letters' font size these print as dots, so they take the size of the shapes. */
+const ENLARGED_SYMBOLS = '+=<>*÷±«»~^';
 
-/** In assignment order. The first group omits one of each similar pair, such as E/F, B/8, S/5 and U/V. */
+/** In assignment order. The first group omits one of each similar pair, such as E/F, B/8, S/5 and ●/@. */
 const SYMBOL_GROUPS = [
-  'ABCDEHKLMNRSTVXZ3479●▲■★♥+=#%?@/◇♣✓◐▽',
-  'JYWGPFU2568Q&$<>!*♠◆□○△▼◀▶☆♡◑◒◓◧◨◩◪◢◣◤◥✚✖',
+  'ABCDEHKLMNRSTVXZ3479●▲■★♥+=#?/□◇◐▽J<W',
+  '!◢◒✓%>YPUF2G568○△☆◆▶◧@♣Q&$*♠▼◀♡◑◓◨◩◪◣◤◥✖',
   'abdefghkmnqrtyijp€£¥§¶÷±«»¿¢ßÆÞ~^',
   '☀☁☂☎☘♔♕♖♗♘♙♚♜♞♤♧✂✈✉✎✔✕✜✢✣✤✥✦✧✪✱✳✴✶✸✹✺✻✽✿❀❁❂❄❖❡❢❥❦➔➜➤➢',
-  '▣▤▥▦▧▨▩▬▭▮▯▰▱▷◁◈◉◊◍◎◔◕◖◗◘◙◠◡◫◬◭◮◰◱◲◳◴◵◶◷◸◹◺◿⬒⬓⬔⬕⬖⬗⬘⬙⬟⬠⬡⬢⬅⬆⬇⬈⬉⬊⬋⬌⬍⚀⚁⚂⚃⚄⚅',
+  '▣▤▥▦▧▨▩▬▭▮▯▰▱▷◁◈◉◊◍◎◔◕◖◗◘◙◠◡◫◬◭◮◰◱◲◳◴◵◶◷◸◹◺◿⬒⬓⬔⬕⬖⬗⬘⬙⬟⬠⬡⬢⬅⬆⬇⬈⬉⬊⬋⬌⬍⚀⚁⚂⚃⚄⚅✚',
   'IO01closuvwxz()[]{}\\|-_:;.,"\'`',
 ];
 
@@ -47,7 +49,8 @@ function buildCenteredPath(symbol: string): string {
   const glyph = font.charToGlyph(symbol);
   const { x1, y1, x2, y2 } = glyph.getPath(0, 0, 1).getBoundingBox();
   const extent = Math.max(x2 - x1, y2 - y1);
-  const fontSize = font === textFont ? Math.min(TEXT_FONT_SIZE, MAX_GLYPH_SIZE / extent) : SHAPE_SIZE / extent;
+  const isLetterSized = font === textFont && !ENLARGED_SYMBOLS.includes(symbol);
+  const fontSize = isLetterSized ? Math.min(TEXT_FONT_SIZE, MAX_GLYPH_SIZE / extent) : SHAPE_SIZE / extent;
   const x = (BOX_SIZE - (x1 + x2) * fontSize) / 2;
   const y = (BOX_SIZE - (y1 + y2) * fontSize) / 2;
   return glyph.getPath(x, y, fontSize).commands.map(formatCommand).join('');
