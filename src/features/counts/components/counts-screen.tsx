@@ -22,6 +22,7 @@ interface CountsScreenProps {
   pattern: Pattern;
   /** Omit it for a read-only pattern. */
   onEdit?: (edit: PatternEdit) => void;
+  onBack?: () => void;
 }
 
 async function shareShoppingList(pattern: Pattern, pieceCount: PieceCount): Promise<void> {
@@ -32,7 +33,7 @@ async function shareShoppingList(pattern: Pattern, pieceCount: PieceCount): Prom
   }
 }
 
-export function CountsScreen({ pattern, onEdit }: CountsScreenProps): ReactNode {
+export function CountsScreen({ pattern, onEdit, onBack }: CountsScreenProps): ReactNode {
   const { isWide } = useWindowClass();
   const [pieceCount, setPieceCount] = useState<PieceCount>(1);
   const totals = listColorTotals(pattern, pieceCount).filter((total) => total.beadCount > 0);
@@ -54,7 +55,7 @@ export function CountsScreen({ pattern, onEdit }: CountsScreenProps): ReactNode 
 
   return (
     <Screen width="wide">
-      <ScreenHeader title="Bead counts" />
+      <ScreenHeader title="Bead counts" onBack={onBack} />
       {isWide ? (
         <View style={styles.columns}>
           <View style={styles.summaryColumn}>
