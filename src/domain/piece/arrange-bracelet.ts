@@ -1,14 +1,12 @@
 import { attachPart, CLASP_RING, createWire, LOBSTER_CLASP, transformFindings } from './findings';
 import { measureEdge } from './poses';
-import type { Arrangement, Finding, PieceFraming, PieceParts, PoseTransform } from './types';
+import type { Arrangement, Finding, PieceParts, PieceView, PoseTransform } from './types';
 import type { GridLayout } from '../grid/grid-layout';
 import { getRowTop } from '../grid/positions';
 import { clampNumber } from '../math';
 import { EMPTY_CELL, type Pattern } from '../pattern/types';
 
-const TILT = -0.72;
-const TILT_COSINE = Math.cos(TILT);
-const TILT_SINE = Math.sin(TILT);
+
 /** The length of a shortened band: this many widths, and at least `MIN_COMPACT_LENGTH` millimeters. */
 const COMPACT_ASPECT_RATIO = 3.4;
 const MIN_COMPACT_LENGTH = 55;
@@ -17,12 +15,11 @@ const ROW_PERIOD = 4;
 
 type Band = Pick<PieceParts, 'grid' | 'cells'>;
 
-const tiltPose: PoseTransform = ({ x, y, angle, scale }) => ({
-  x: x * TILT_COSINE - y * TILT_SINE,
-  y: x * TILT_SINE + y * TILT_COSINE,
-  angle: angle + TILT,
-  scale,
-});
+function createRotation(rotation: number): PoseTransform {
+  const cosine = Math.cos(rotation);
+  const sine = Math.sin(rotation);
+  return ({ x, y, angle, scale }) => ({ x: x * cosine - y * sine, y: x * sine + y * cosine, angle: angle + rotation, scale });
+}
 
 function roundToPeriod(rowCount: number): number {
   return Math.floor(rowCount / ROW_PERIOD) * ROW_PERIOD;
@@ -62,7 +59,8 @@ function createBandEnd(grid: GridLayout, side: 'top' | 'bottom'): Finding[] {
 }
 
 /** A band that lies diagonally, with end bars and a clasp. */
-export function arrangeBracelet({ cells }: Pattern, grid: GridLayout, framing: PieceFraming): Arrangement {
+export function arrangeBracelet({ cells }: Pattern, grid: GridLayout, { framing, aspectRatio }: PieceView): Arrangement {
+const tiltPose = createRotation(-Math.atan(aspectRatio));
   const band = framing === 'compact' ? shortenBand({ grid, cells }) : { grid, cells };
   const findings = [...createBandEnd(band.grid, 'top'), ...createBandEnd(band.grid, 'bottom')];
   return { ...band, transforms: [tiltPose], findings: transformFindings(findings, tiltPose) };

@@ -48,7 +48,7 @@ export function arrangePendant(pattern: Pattern, grid: GridLayout): Arrangement 
     .map(({ x, y, diameter }) => ({ x, y: y - diameter / 4 }))
     .reduce((highest, point) => (point.y < highest.y ? point : highest), measureEdge(grid, 'top'));
   const size = Math.max(getLongerSide(grid) / 36, 0.7);
-  const cord = createCord({ x: top.x, y: top.y - 1.9 * size }, 15 * size, 0.95 * size);
+  const cord = createCord({ x: top.x, y: top.y - 1.9 * size }, 12 * size, 0.95 * size);
   return { strandBeads, findings: [cord, ...attachPart(JUMP_RING, top, size)] };
 }
 

@@ -1,7 +1,7 @@
 import { fitCurve, getCurvePoint, movePoint } from './curve';
 import { createChain, createWire, transformFindings } from './findings';
 import { createFringeFlare, createMirror, measureEdge } from './poses';
-import type { Arrangement, PieceFraming, PoseTransform } from './types';
+import type { Arrangement, PieceView, PoseTransform } from './types';
 import type { GridLayout } from '../grid/grid-layout';
 import { getRowTop } from '../grid/positions';
 import type { Pattern } from '../pattern/types';
@@ -26,7 +26,7 @@ function measureStraps(grid: GridLayout): { length: number; width: number } {
 }
 
 /** A medallion whose straps open toward the neck. Long straps meet behind it, and short ones end in a chain. */
-export function arrangeNecklace(_: Pattern, grid: GridLayout, framing: PieceFraming): Arrangement {
+export function arrangeNecklace(_: Pattern, grid: GridLayout, { framing }: PieceView): Arrangement {
   const strap = measureStraps(grid);
   const top = measureEdge(grid, 'top');
   const medallionTop = strap.length;
@@ -60,7 +60,7 @@ export function arrangeNecklace(_: Pattern, grid: GridLayout, framing: PieceFram
   const barEnds = [-0.5, 0.5].map((side) => ({ x: strapX + side * strap.width, y: -size }));
   const endBar = transformFindings([createWire(barEnds, 2.8 * size)], bendRightStrap);
   const rightFindings = isJoined ? [] : [...createChain(rightSide, strap.length + 3 * size, size), ...endBar];
-  const visibleStrapLength = 0.55 * medallionLength;
+  const visibleStrapLength = 0.42 * medallionLength;
   return {
     transforms: [transform],
     findings: [...rightFindings, ...transformFindings(rightFindings, mirrorPose)],

@@ -3,13 +3,13 @@ import { arrangeCollar } from './arrange-collar';
 import { arrangeBag, arrangeEarrings, arrangePendant } from './arrange-hanging';
 import { arrangeNecklace } from './arrange-necklace';
 import { createFringeFlare, getCellPose } from './poses';
-import type { Arrangement, BeadPose, PieceFraming, PieceLayout, PieceParts } from './types';
+import type { Arrangement, BeadPose, PieceLayout, PieceParts, PieceView } from './types';
 import { findLastRows } from '../grid/column-ends';
 import { buildGridLayout, type GridLayout } from '../grid/grid-layout';
 import type { GridPoint, GridRect } from '../grid/positions';
 import type { Pattern, PieceType } from '../pattern/types';
 
-const ARRANGERS: Record<PieceType, (pattern: Pattern, grid: GridLayout, framing: PieceFraming) => Arrangement> = {
+const ARRANGERS: Record<PieceType, (pattern: Pattern, grid: GridLayout, view: PieceView) => Arrangement> = {
   bracelet: arrangeBracelet,
   earrings: arrangeEarrings,
   necklace: arrangeNecklace,
@@ -57,10 +57,10 @@ function measureBounds({ grid, transforms, strandBeads, findings }: PieceParts, 
 }
 
 /** Describes the piece without placing each bead, so that its cost follows the grid's perimeter and not its area. */
-export function layoutPiece(pattern: Pattern, framing: PieceFraming): PieceLayout {
+export function layoutPiece(pattern: Pattern, view: PieceView): PieceLayout {
   const grid = buildGridLayout(pattern);
   const hasCells = grid.outline.includes(1);
-  const { cropTop, ...arrangement } = ARRANGERS[hasCells ? pattern.pieceType : 'freeform'](pattern, grid, framing);
+  const { cropTop, ...arrangement } = ARRANGERS[hasCells ? pattern.pieceType : 'freeform'](pattern, grid, view);
   const parts: PieceParts = {
     grid,
     cells: pattern.cells,

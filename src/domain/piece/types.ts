@@ -5,6 +5,12 @@ import type { GridPoint, GridRect } from '../grid/positions';
 /** `compact` shortens a bracelet and crops a necklace, so that their beads stay large in a small picture. */
 export type PieceFraming = 'whole' | 'compact';
 
+export interface PieceView {
+  framing: PieceFraming;
+  /** The picture's width over its height. A bracelet lies along its diagonal. */
+  aspectRatio: number;
+}
+
 export interface BeadPose extends GridPoint {
   /** The direction of the hole. */
   angle: number;

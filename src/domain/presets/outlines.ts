@@ -68,7 +68,7 @@ function buildEarringOutline(settings: OutlineSettings): PresetOutline {
   const { width, height } = settings;
   const tipWidth = getTipWidth(width);
   const wovenRowCount = alignWovenRowCount(settings, Math.min(width - tipWidth + 1, Math.ceil(height / 2)));
-  const pointRowCount = Math.min(width + 1, Math.floor((height - wovenRowCount) * 0.6));
+  const pointRowCount = Math.min(3 * Math.floor(width / 2) + 1, Math.floor((height - wovenRowCount) * 0.75));
   return {
     sections: [
       ...createTaper(0, wovenRowCount, wovenRowCount > 1 ? tipWidth : width, width),
@@ -145,11 +145,14 @@ export function createCollarLocator(settings: OutlineSettings): (row: number, co
 function buildCollarOutline(settings: OutlineSettings): PresetOutline {
   if (!settings.hasShapedEdge) return FULL_OUTLINE;
   const locateCell = createCollarLocator(settings);
-  const startRow = Math.ceil(settings.height / 2);
+  const { width, height } = settings;
+  const lattice = buildLattice({ ...settings, fringeStartRow: null });
   return {
-    sections: createMask(startRow, settings.height - startRow, settings.width, (row, column) => {
-      const { across, above } = locateCell(startRow + row, column);
-      return above >= across;
+    sections: createMask(0, height, width, (row, column) => {
+      // Dropping the last bead of an offset row makes both ends alike.
+      if (column + getRowShift(lattice, row) >= Math.max(width, 2)) return false;
+      const { across, above } = locateCell(row, column);
+      return row < height / 2 || above >= across;
     }),
     fringeStartRow: null,
   };

@@ -23,8 +23,8 @@ half4 main(float2 point) {
   if (color.a > 0) return half4(shadeBead(point, edgeDistance - 0.3 * pixelSize, color.rgb, 0.8 * pixelSize));
   float lineWidth = max(0.09 * min(beadHalfSize.x, beadHalfSize.y), 0.35 * pixelSize);
   float line = getCoverage(edgeDistance, pixelSize) - getCoverage(edgeDistance + lineWidth, pixelSize);
-  float4 glass = 0.24 * shadeBead(point, edgeDistance, float3(0.86, 0.84, 0.81), pixelSize);
-  return half4(mix(glass, float4(0.58, 0.54, 0.5, 1), 0.7 * line));
+  float4 glass = shadeBead(point, edgeDistance, float3(0.35), pixelSize).gggg * float4(1, 0.99, 0.97, 1);
+  return half4(mix(glass, float4(0.62, 0.57, 0.52, 1), 0.75 * line));
 }
 `);
 

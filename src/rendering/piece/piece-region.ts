@@ -9,8 +9,12 @@ import type { BeadPose, PieceLayout } from '@/domain/piece/types';
 
 import { type BeadGroup, drawBeads } from './draw-beads';
 import { drawFinding } from './draw-findings';
+import { drawFlatTiles } from './draw-flat-tiles';
 import { type Checkpoint, createCheckpoint, type RenderControl } from './render-queue';
 
+/** On a grid of more than `MAX_SMALL_GRID_CELL_COUNT` cells, beads of fewer pixels than this are drawn flat. */
+const MIN_SPRITE_PIXELS = 5;
+const MAX_SMALL_GRID_CELL_COUNT = 10_000;
 
 export interface PieceScene {
   layout: PieceLayout;
@@ -58,6 +62,7 @@ export async function renderRegion(
   const checkpoint = createCheckpoint(control);
   const { grid, findings } = scene.layout;
   const tiles = listVisibleTiles(scene.layout, area);
+  const isFlat = grid.outline.length > MAX_SMALL_GRID_CELL_COUNT && grid.beadDiameter * scale < MIN_SPRITE_PIXELS;
   const [width, height] = [area.width, area.height].map((side) => Math.max(Math.round(side * scale), 1));
   const surface = Skia.Surface.Make(width, height);
   if (!surface) throw new Error(`Cannot allocate a surface of ${width} × ${height} pixels`);
@@ -70,7 +75,8 @@ export async function renderRegion(
       drawFinding(canvas, finding);
       await checkpoint(0);
     }
-    await drawBeads(canvas, await groupBeads(scene, tiles, checkpoint), scale, checkpoint);
+    if (isFlat) await drawFlatTiles(canvas, scene, tiles, checkpoint);
+    await drawBeads(canvas, await groupBeads(scene, isFlat ? [] : tiles, checkpoint), scale, checkpoint);
     return { image: surface.makeImageSnapshot(), area };
   } finally {
     surface.dispose();

@@ -26,7 +26,7 @@ interface PieceImageOptions extends RenderControl {
 /** Draws the finished piece with its shadow, centered and as large as fits. The caller disposes the image. */
 export async function renderPieceImage(pattern: Pattern, options: PieceImageOptions): Promise<SkImage> {
   const { width, height, backgroundColor = 'transparent', framing = 'whole', padding = 0 } = options;
-  const layout = layoutPiece(pattern, framing);
+  const layout = layoutPiece(pattern, { framing, aspectRatio: width / height });
   const content = addShadowMargin(layout.bounds);
   const scale = Math.min((width - 2 * padding) / content.width, (height - 2 * padding) / content.height);
   const area = {

@@ -28,7 +28,7 @@ export const COLLAR_DESIGNS: Design[] = [
     settings: { width: 89, height: 17, hasShapedEdge: true },
     colors: { P: poppy, J: jet, I: ivory, M: marigold },
     createPainter: (grid) =>
-      createCollarPainter(grid, 'J', (across, above) => pickColor('MMPPJIPP', across + Math.abs(above - 4))),
+      createCollarPainter(grid, 'J', (across, above) => pickColor('MMPIJIPP', across + Math.abs(above - 4))),
   },
   {
     id: 'nile-collar',

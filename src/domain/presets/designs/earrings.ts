@@ -33,7 +33,7 @@ export const EARRING_DESIGNS: Design[] = [
       return ({ row, stepsAcross, stepsDown, edgeDistance, tipDistance }) => {
         const borderDistance = row < wovenRowCount ? Math.min(edgeDistance, row) : tipDistance;
         if (borderDistance < magnification) return 'G';
-        return pickRepeatingColor('IIBPPGCBIIBPP', stepsAcross + Math.abs(stepsDown - center));
+        return pickRepeatingColor('IIBPPPGCBIPPP', stepsAcross + Math.abs(stepsDown - center));
       };
     },
   },

@@ -28,9 +28,3 @@ export function findStarPart(offsetX: number, offsetY: number, armWidth: number)
   if (near > armWidth || far - near > armWidth) return 'outside';
   return near === 0 || near === far ? 'seam' : 'arm';
 }
-
-/** Returns a repeatable value from 0 to 1 that scatters colors. */
-export function getNoise(row: number, column: number): number {
-  const value = Math.sin(row * 127.1 + column * 311.7) * 43758.5453;
-  return value - Math.floor(value);
-}

@@ -8,7 +8,7 @@ const {
   emerald,
   garnet,
   gold,
-  ice,
+  
   ivory,
   jade,
   jet,
@@ -36,12 +36,12 @@ export const PENDANT_DESIGNS: Design[] = [
     name: 'Lucky eye',
     pieceType: 'pendant',
     settings: { width: 17, height: 31 },
-    colors: { G: gold, C: cobalt, P: pearl, T: turquoise, J: jet, I: ice },
+    colors: { G: gold, C: cobalt, P: pearl, T: turquoise, J: jet },
     createPainter:
       ({ totalHeight, magnification }) =>
       ({ row, x, y, edgeDistance }) => {
         if (Math.min(row, edgeDistance) < magnification) return 'G';
-        return pickColor('JJJTTTPPPCCCCCCIIC', Math.hypot(x, y - totalHeight * 0.468) * 34);
+        return pickColor('JJJTTTPPPC', Math.hypot(x, y - totalHeight * 0.468) * 34);
       },
   },
   {

@@ -1,7 +1,7 @@
 import Scan from 'lucide-react-native/icons/scan';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { type ReactNode, useLayoutEffect, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FloatingBar } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
@@ -18,6 +18,7 @@ import { ZoomableCanvas } from '@/rendering/viewport/zoomable-canvas';
 /** The diameter of a bead at full zoom, in points. */
 const MAX_BEAD_SIZE = 64;
 const ZOOM_STEP = 2;
+const LANDSCAPE_ASPECT_RATIO = 1.8;
 
 interface PieceCanvasProps {
   pattern: Pattern;
@@ -28,7 +29,9 @@ interface PieceCanvasProps {
 
 /** Fills its parent with the zoomable piece, and shows its zoom buttons and progress inside `insets`. */
 export function PieceCanvas({ pattern, insets, onRetry }: PieceCanvasProps): ReactNode {
-  const scene = useMemo(() => ({ layout: layoutPiece(pattern, 'whole'), colors: pattern.colors }), [pattern]);
+  const { width, height } = useWindowDimensions();
+  const aspectRatio = width > height ? LANDSCAPE_ASPECT_RATIO : 1 / LANDSCAPE_ASPECT_RATIO;
+const scene = useMemo(() => ({ layout: layoutPiece(pattern, { framing: 'whole', aspectRatio }), colors: pattern.colors }), [pattern, aspectRatio]);
   const { bounds, grid } = scene.layout;
   const controller = useViewport({ content: bounds, insets, maxScale: MAX_BEAD_SIZE / grid.beadDiameter });
   const { viewport, frame } = controller;

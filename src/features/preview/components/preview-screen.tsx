@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/icon-button';
 import { ScreenHeader } from '@/components/screen/screen-header';
 import { SegmentedControl } from '@/components/segmented-control';
+import { ColorSchemeContext } from '@/components/use-theme';
 import { useWindowClass } from '@/components/use-window-class';
 import { Watermark } from '@/components/watermark';
 import type { Pattern } from '@/domain/pattern/types';
@@ -52,7 +53,7 @@ export function PreviewScreen({ pattern, onBack, onExport, hasWatermark = false 
   };
 
   return (
-    <>
+    <ColorSchemeContext value={background.scheme}>
       <Stack.Screen options={{ gestureEnabled: false }} />
       {isFocused && <StatusBar style={background.scheme === 'dark' ? 'light' : 'dark'} />}
       <View style={[styles.screen, { backgroundColor: background.edgeColor }]}>
@@ -92,7 +93,7 @@ export function PreviewScreen({ pattern, onBack, onExport, hasWatermark = false 
           </View>
         </View>
       </View>
-    </>
+    </ColorSchemeContext>
   );
 }
 
