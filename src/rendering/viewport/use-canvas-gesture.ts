@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { Gesture, type ManualGesture, PointerType } from 'react-native-gesture-handler';
-import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Easing, type SharedValue, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import {
@@ -31,13 +31,14 @@ export interface CanvasInput {
 
 interface GestureContext extends CanvasInput, Pick<ViewportController, 'viewport' | 'frame'> {
   isPanKeyPressed: SharedValue<boolean>;
+  isMotionReduced: boolean;
   touchState: SharedValue<TouchState>;
   /** In points a millisecond, with the time of the last sample. */
   velocity: SharedValue<{ x: number; y: number; time: number }>;
 }
 
 function createGesture(context: GestureContext): ManualGesture {
-  const { viewport, frame, drawingPointer, onAction, isPanKeyPressed, touchState, velocity } = context;
+  const { viewport, frame, drawingPointer, onAction, isPanKeyPressed, isMotionReduced, touchState, velocity } = context;
 
   const applyTransition = ({ state, action }: TouchTransition): void => {
     'worklet';
@@ -55,7 +56,7 @@ function createGesture(context: GestureContext): ManualGesture {
       });
       viewport.set(transformViewport(frame, viewport.get(), source, target, zoomFactor));
     } else if (action.type === 'transformEnd') {
-      if (elapsedMs > MAX_FLING_DELAY_MS) return;
+      if (isMotionReduced || elapsedMs > MAX_FLING_DELAY_MS) return;
       const { x, y, scale } = viewport.get();
       const target = {
         x: x + velocity.get().x * FLING_PROJECTION_MS,
@@ -111,10 +112,21 @@ export function useCanvasGesture(
   { drawingPointer, onAction }: CanvasInput,
   isPanKeyPressed: SharedValue<boolean>,
 ): ManualGesture {
+  const isMotionReduced = useReducedMotion();
   const touchState = useSharedValue(IDLE_TOUCH_STATE);
   const velocity = useSharedValue({ x: 0, y: 0, time: 0 });
   return useMemo(
-    () => createGesture({ viewport, frame, drawingPointer, onAction, isPanKeyPressed, touchState, velocity }),
-    [viewport, frame, drawingPointer, onAction, isPanKeyPressed, touchState, velocity],
+    () =>
+      createGesture({
+        viewport,
+        frame,
+        drawingPointer,
+        onAction,
+        isPanKeyPressed,
+        isMotionReduced,
+        touchState,
+        velocity,
+      }),
+    [viewport, frame, drawingPointer, onAction, isPanKeyPressed, isMotionReduced, touchState, velocity],
   );
 }

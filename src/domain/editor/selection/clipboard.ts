@@ -1,4 +1,4 @@
-import { createColor } from '../../color/color-list';
+import { createColor, findMatchingColor } from '../../color/color-list';
 import type { Color } from '../../color/types';
 import { clampNumber } from '../../math';
 import { createElementId } from '../../pattern/element-id';
@@ -19,16 +19,6 @@ export function copySelection(editor: Editor, selection: Selection): ClipboardCo
   const { fragment, placement, basePattern } = liftSelection(editor, selection);
   const usedIndexes = new Set(fragment.colorIndexes);
   return { fragment, placement, colors: basePattern.colors.filter((color) => usedIndexes.has(color.index)) };
-}
-
-/** Two colors of one hex are different beads if their shop codes differ. */
-function findMatchingColor(colors: readonly Color[], source: Color): Color | undefined {
-  const matches = colors.filter((color) => color.hex === source.hex && color.productCode === source.productCode);
-  return (
-    matches.find((color) => color.index === source.index) ??
-    matches.find((color) => color.name === source.name) ??
-    matches[0]
-  );
 }
 
 /** Returns null if `targetColors` has no room for the colors that it lacks. */

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import { ReferencePanel } from '@/features/reference';
+
+import type { EditorContext, PanelId } from '../actions';
+import { RepeatPanel } from './repeat-panel';
+
+interface EditorPanelProps {
+  panelId: PanelId;
+  context: EditorContext;
+  onClose: () => void;
+}
+
+export function EditorPanel({ panelId, context: { editor, controller }, onClose }: EditorPanelProps): ReactNode {
+  const selection = useStore(editor.store, (state) => state.selection);
+  switch (panelId) {
+    case 'repeat':
+      return selection && <RepeatPanel editor={editor} selection={selection} onClose={onClose} />;
+    case 'reference':
+      return <ReferencePanel editor={editor} controller={controller} onClose={onClose} />;
+  }
+}

@@ -1,0 +1,73 @@
+import { router, Stack } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { requestConfirmation } from '@/components/overlays/dialog';
+import { Screen } from '@/components/screen/screen';
+import { useWindowClass } from '@/components/use-window-class';
+import type { StoredRecord } from '@/data/records/read-records';
+import type { Pattern } from '@/domain/pattern/types';
+import { navigateBack } from '@/lib/navigation';
+import { SIZE, SPACING } from '@/lib/theme';
+import { useGridViewport } from '@/rendering/grid/use-grid-viewport';
+import { RULER_HEIGHT, RULER_WIDTH } from '@/rendering/grid/use-ruler-layer';
+
+import { EditorNotice } from './editor-notice';
+import { EditorPanel } from './editor-panel';
+import { PhoneLayout } from './phone-layout';
+import { TabletLayout } from './tablet-layout';
+import type { EditorContext } from '../actions';
+import type { Autosave } from '../session/autosave';
+import { useEditorSession } from '../session/use-editor-session';
+import { useOpenPanel } from '../use-open-panel';
+import { useShortcuts } from '../use-shortcuts';
+
+const PHONE_BARS_HEIGHT = 2 * (SIZE.floatingBar + SPACING.small) + SPACING.gap;
+
+/** Other screens read the stored pattern, so leaving the editor waits for the save. */
+async function leaveAfterSaving(autosave: Autosave, leaveEditor: () => void): Promise<void> {
+  const canLeave =
+    (await autosave.saveNow()) ||
+    (await requestConfirmation({
+      title: 'Your latest beads aren’t saved',
+      message:
+        'This device may be out of space. Picot keeps trying while it stays open, and shows the last saved version until then.',
+      confirmLabel: 'Continue',
+      cancelLabel: 'Stay here',
+    }));
+  if (canLeave) leaveEditor();
+}
+
+export function EditorScreen({ record }: { record: StoredRecord<Pattern> }): ReactNode {
+  const { editor, autosave } = useEditorSession(record);
+  const { isWide, isShort } = useWindowClass();
+  const isTablet = isWide && !isShort;
+  const [panelId, setPanelId] = useOpenPanel(editor);
+  const [coveredHeight, setCoveredHeight] = useState(isTablet ? SPACING.card : PHONE_BARS_HEIGHT);
+  const layout = useStore(editor.store, (state) => state.layout);
+  const controller = useGridViewport(layout, {
+    top: RULER_HEIGHT + SPACING.tiny,
+    left: RULER_WIDTH + SPACING.small,
+    right: SPACING.section,
+    bottom: coveredHeight,
+  });
+  const context: EditorContext = { editor, controller, openPanel: setPanelId };
+  useShortcuts(context);
+
+  const Layout = isTablet ? TabletLayout : PhoneLayout;
+  return (
+    <Screen width="full">
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <Layout
+        context={context}
+        notice={<EditorNotice record={record} autosave={autosave} />}
+        panel={panelId && <EditorPanel panelId={panelId} context={context} onClose={() => setPanelId(null)} />}
+        onBack={() => void leaveAfterSaving(autosave, navigateBack)}
+        onOpenScreen={(screen) =>
+          void leaveAfterSaving(autosave, () => router.navigate(`/pattern/${record.id}/${screen}`))
+        }
+        onCoveredHeightChange={setCoveredHeight}
+      />
+    </Screen>
+  );
+}

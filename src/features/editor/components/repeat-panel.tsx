@@ -1,0 +1,117 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/button';
+import { CanvasPanel } from '@/components/canvas-panel';
+import { ListRow } from '@/components/list-row';
+import { SegmentedControl } from '@/components/segmented-control';
+import { Stepper } from '@/components/stepper';
+import { SwitchRow } from '@/components/switch-row';
+import type { Direction } from '@/domain/editor/selection/mirror';
+import { type RepeatOptions, repeatSelection, suggestRepeatDirection } from '@/domain/editor/selection/repeat';
+import type { Selection } from '@/domain/editor/selection/selection';
+import { deselectAll } from '@/domain/editor/selection/selection-commands';
+import type { Editor } from '@/domain/editor/types';
+import { MAX_GRID_SIZE } from '@/domain/pattern/types';
+import { SPACING } from '@/lib/theme';
+
+const DEFAULT_COPY_COUNT = 2;
+const DIRECTION_OPTIONS = [
+  { value: 'vertical', label: 'Down' },
+  { value: 'horizontal', label: 'Across' },
+] as const;
+const EXTENT_OPTIONS = [
+  { value: true, label: 'To the edges' },
+  { value: false, label: 'Copies' },
+] as const;
+
+interface RepeatPanelProps {
+  editor: Editor;
+  selection: Selection;
+  onClose: () => void;
+}
+
+export function RepeatPanel({ editor, selection, onClose }: RepeatPanelProps): ReactNode {
+  const pattern = useStore(editor.store, (state) => state.pattern);
+  const layout = useStore(editor.store, (state) => state.layout);
+  const [options, setOptions] = useState<RepeatOptions>({
+    direction: suggestRepeatDirection(layout, selection),
+    copyCount: 'toEdges',
+    gap: 0,
+    isAlternating: false,
+  });
+  const updateOptions = (change: Partial<RepeatOptions>): void => setOptions({ ...options, ...change });
+
+  useEffect(() => {
+    editor.showPreview(repeatSelection(pattern, layout, selection, options));
+    return () => editor.showPreview(null);
+  }, [editor, pattern, layout, selection, options]);
+
+  function applyRepeat(): void {
+    editor.applyEdit((current) => repeatSelection(current, layout, selection, options));
+    deselectAll(editor);
+    onClose();
+  }
+
+  return (
+    <CanvasPanel
+      title="Repeat"
+      actions={
+        <>
+          <Button variant="plain" label="Cancel" onPress={onClose} />
+          <Button isCompact label="Apply" onPress={applyRepeat} />
+        </>
+      }
+    >
+      <View style={styles.choices}>
+        <SegmentedControl<Direction>
+          label="Direction"
+          options={DIRECTION_OPTIONS}
+          value={options.direction}
+          onChange={(direction) => updateOptions({ direction })}
+          style={styles.choice}
+        />
+        <SegmentedControl<boolean>
+          label="How far"
+          options={EXTENT_OPTIONS}
+          value={options.copyCount === 'toEdges'}
+          onChange={(isToEdges) => updateOptions({ copyCount: isToEdges ? 'toEdges' : DEFAULT_COPY_COUNT })}
+          style={styles.choice}
+        />
+      </View>
+      <View>
+        {options.copyCount !== 'toEdges' && (
+          <ListRow label="Copies">
+            <Stepper
+              label="Copies"
+              min={1}
+              max={MAX_GRID_SIZE - 1}
+              value={options.copyCount}
+              onChange={(copyCount) => updateOptions({ copyCount })}
+            />
+          </ListRow>
+        )}
+        <ListRow label="Gap" detail="Beads between copies">
+          <Stepper
+            label="Gap"
+            min={0}
+            max={MAX_GRID_SIZE - 1}
+            value={options.gap}
+            onChange={(gap) => updateOptions({ gap })}
+          />
+        </ListRow>
+        <SwitchRow
+          label="Mirror every other copy"
+          value={options.isAlternating}
+          onChange={(isAlternating) => updateOptions({ isAlternating })}
+        />
+      </View>
+    </CanvasPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
+  choice: { flexGrow: 1 },
+});

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { Card, FloatingBar } from '@/components/card';
+import { useTheme } from '@/components/use-theme';
+import type { Editor } from '@/domain/editor/types';
+import { ColorPanel } from '@/features/pattern-colors';
+import { SIZE, SPACING } from '@/lib/theme';
+import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
+import { PiecePicture } from '@/rendering/piece/piece-picture';
+
+import { CanvasArea } from './canvas-area';
+import { EditorHeader } from './editor-header';
+import type { EditorLayoutProps } from './layout-props';
+import { ScreenLinks } from './screen-links';
+import { SelectionBar } from './selection-bar';
+import { ToolBar } from './tool-bar';
+
+const MIN_LANDSCAPE_WIDTH = 1000;
+const PORTRAIT_SIDE_WIDTH = 250;
+
+function LivePreview({ editor }: { editor: Editor }): ReactNode {
+  const pattern = useStore(editor.store, (state) => state.visiblePattern);
+  const backgroundColor = usePieceBackdrop(pattern.pieceType);
+  return (
+    <Card style={[styles.preview, { backgroundColor }]}>
+      <PiecePicture pattern={pattern} framing="whole" style={styles.fill} />
+    </Card>
+  );
+}
+
+/** Tools, canvas, and a side column with the live preview above the colors or the open panel. */
+export function TabletLayout(props: EditorLayoutProps): ReactNode {
+  const { context, panel, onBack, onOpenScreen } = props;
+  const { colors } = useTheme();
+  const isLandscape = useWindowDimensions().width >= MIN_LANDSCAPE_WIDTH;
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
+  const isSelecting = useStore(context.editor.store, (state) => state.toolId === 'select');
+  const links = (
+    <FloatingBar style={styles.links}>
+      <ScreenLinks isPadded onOpen={onOpenScreen} />
+    </FloatingBar>
+  );
+  return (
+    <View style={[styles.root, { paddingBottom }]}>
+      <EditorHeader context={context} isWide onBack={onBack}>
+        {isLandscape && links}
+      </EditorHeader>
+      {!isLandscape && links}
+      <View style={styles.body}>
+        <View style={styles.tools}>
+          <ToolBar context={context} isVertical />
+        </View>
+        <Card style={styles.canvas}>
+          <CanvasArea {...props} backgroundColor={colors.surface} bottomPadding={SPACING.gap}>
+            {isSelecting && !panel && (
+              <View style={styles.selectionBar}>
+                <SelectionBar context={context} />
+              </View>
+            )}
+          </CanvasArea>
+        </Card>
+        <View style={[styles.side, { width: isLandscape || panel ? SIZE.sidePanelWidth : PORTRAIT_SIDE_WIDTH }]}>
+          <LivePreview editor={context.editor} />
+          <View style={styles.fill}>{panel ?? <ColorPanel editor={context.editor} />}</View>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  root: { flex: 1, gap: SPACING.gap, padding: SPACING.gutter },
+  links: { paddingVertical: 0, paddingHorizontal: SPACING.small },
+  body: { flex: 1, flexDirection: 'row', gap: SPACING.gap },
+  tools: { justifyContent: 'center' },
+  canvas: { flex: 1, padding: 0, overflow: 'hidden' },
+  selectionBar: { alignSelf: 'center', width: '100%', maxWidth: SIZE.maxDialogWidth },
+  side: { gap: SPACING.gap },
+  preview: { height: '34%', padding: SPACING.gap, overflow: 'hidden' },
+});

@@ -1,0 +1,110 @@
+import { screen } from '@testing-library/react-native';
+import { PointerType } from 'react-native-gesture-handler';
+
+import { parseRows } from '@/domain/testing/pattern-rows';
+
+import { LONG_PRESS_MS } from './canvas/touch-handler';
+import { layOutCanvas, performTouch, sendTouches } from '../../../test/canvas-touch';
+import { advanceTime, pressControl } from '../../../test/test-app';
+import { openTestEditor } from '../../../test/test-editor';
+
+const BLANK = parseRows(['....', '....']);
+const FINGERS = [
+  { x: 120, y: 290 },
+  { x: 200, y: 290 },
+  { x: 280, y: 290 },
+];
+
+async function enableFingerPanning() {
+  await pressControl(/pattern menu/);
+  await pressControl('Finger only moves the chart', 'switch');
+  await pressControl('Close');
+}
+
+test('one finger draws in the selected color', async () => {
+  const editor = await openTestEditor(BLANK);
+  await pressControl('Blue', 'radio');
+  await editor.touchCells([0, 0], [0, 2]);
+  expect(await editor.readAutosavedRows()).toEqual(['BBB.', '....']);
+});
+
+test('a pinch never paints', async () => {
+  const editor = await openTestEditor(BLANK);
+  const first = editor.getCellPoint([0, 0]);
+  await performTouch([[first], [first, FINGERS[1]], [first, FINGERS[2]]]);
+  expect(await editor.readAutosavedRows()).toEqual(['....', '....']);
+});
+
+test('a touch that the system cancels paints nothing', async () => {
+  const editor = await openTestEditor(BLANK);
+  await sendTouches('Down', [editor.getCellPoint([0, 0])]);
+  await sendTouches('Cancelled', [editor.getCellPoint([0, 0])]);
+  expect(await editor.readAutosavedRows()).toEqual(['....', '....']);
+});
+
+test('a two-finger tap undoes', async () => {
+  const editor = await openTestEditor(BLANK);
+  await editor.touchCells([0, 0]);
+  await editor.touchCells([0, 1]);
+  await performTouch([FINGERS.slice(0, 1), FINGERS.slice(0, 2)]);
+  expect(await editor.readAutosavedRows()).toEqual(['A...', '....']);
+});
+
+test('a three-finger tap redoes', async () => {
+  const editor = await openTestEditor(BLANK);
+  await editor.touchCells([0, 0]);
+  await pressControl('Undo');
+  await performTouch([FINGERS]);
+  expect(await editor.readAutosavedRows()).toEqual(['A...', '....']);
+});
+
+test('a long press picks the color under the finger', async () => {
+  const editor = await openTestEditor(parseRows(['B...', '....']));
+  await sendTouches('Down', [editor.getCellPoint([0, 0])]);
+  await advanceTime(LONG_PRESS_MS);
+  await sendTouches('Up', [editor.getCellPoint([0, 0])]);
+  await editor.touchCells([1, 0]);
+  expect(await editor.readAutosavedRows()).toEqual(['B...', 'B...']);
+});
+
+test.each([
+  ['a finger does not draw', PointerType.TOUCH, '....'],
+  ['a stylus draws', PointerType.STYLUS, 'A...'],
+])('while fingers only pan, %s', async (_title, pointerType, expectedRow) => {
+  const editor = await openTestEditor(BLANK);
+  await enableFingerPanning();
+  await performTouch([[editor.getCellPoint([0, 0])]], pointerType);
+  expect((await editor.readAutosavedRows())[0]).toBe(expectedRow);
+});
+
+test('a rectangle shows its size while it is dragged', async () => {
+  const editor = await openTestEditor(BLANK);
+  await pressControl('Rectangle', 'radio');
+  await sendTouches('Down', [editor.getCellPoint([0, 0])]);
+  await sendTouches('Move', [editor.getCellPoint([1, 2])]);
+  expect(screen.getByText('3 × 2')).toBeOnTheScreen();
+});
+
+test('the first-use hint can be dismissed', async () => {
+  await openTestEditor(BLANK);
+  await pressControl('Got it');
+  expect(screen.queryByText(/One finger draws/)).toBeNull();
+});
+
+test.each(['Preview', 'Counts', 'Weave', 'Export', 'Share'])('history survives a visit to %s', async (screenName) => {
+  const editor = await openTestEditor(BLANK);
+  await editor.touchCells([0, 0]);
+  await pressControl(screenName);
+  await pressControl('Back');
+  await pressControl('Undo');
+  expect(await editor.readAutosavedRows()).toEqual(['....', '....']);
+});
+
+test('history is cleared when the editor closes', async () => {
+  const editor = await openTestEditor(BLANK);
+  await editor.touchCells([0, 0]);
+  await pressControl('Back');
+  await pressControl(/^Untitled, Free-form/);
+  await layOutCanvas(/^Chart/);
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+});

@@ -1,0 +1,3 @@
+export { EditorScreen } from './components/editor-screen';
+export { useOpenEditor } from './session/editor-session';
+export { useRecoveryCopy } from './session/recovery-copy';

@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+
+import { parseRows } from '@/domain/testing/pattern-rows';
+
+import { sendTouches } from '../../../test/canvas-touch';
+import { advanceTime, pressControl } from '../../../test/test-app';
+import { openTestEditor } from '../../../test/test-editor';
+
+async function openEditorWithSelection(pattern, corner, oppositeCorner) {
+  const editor = await openTestEditor(pattern);
+  await pressControl('Select', 'radio');
+  await editor.touchCells(corner, oppositeCorner);
+  return editor;
+}
+
+test('cut beads can be pasted elsewhere', async () => {
+  const editor = await openEditorWithSelection(parseRows(['AB..', '....']), [0, 0], [0, 1]);
+  await pressControl('Cut');
+  await pressControl('Paste');
+  await editor.touchCells([0, 0], [1, 2]);
+  await pressControl('Place');
+  expect(await editor.readAutosavedRows()).toEqual(['....', '..AB']);
+});
+
+test('a move past the edge says how many beads it leaves out', async () => {
+  const editor = await openEditorWithSelection(parseRows(['AB..', '....']), [0, 0], [0, 1]);
+  await editor.touchCells([0, 0], [0, 3]);
+  expect(screen.getByText('1 bead past the edge will be left out')).toBeOnTheScreen();
+});
+
+test('a mirror that would lose beads offers plain reversal', async () => {
+  const editor = await openEditorWithSelection(parseRows(['AB', 'CD'], { stitch: 'brick' }), [0, 0], [1, 1]);
+  await pressControl('Mirror');
+  await screen.findByText('1 bead won’t fit');
+  await pressControl('Reverse in place');
+  expect(await editor.readAutosavedRows()).toEqual(['BA', 'DC']);
+});
+
+test('a cancelled repeat changes nothing', async () => {
+  const editor = await openEditorWithSelection(parseRows(['AB..', '....']), [0, 0], [0, 1]);
+  await pressControl('Repeat');
+  await pressControl('Cancel');
+  expect(await editor.readAutosavedRows()).toEqual(['AB..', '....']);
+});
+
+test('a repeat lands correctly after a pan and zoom', async () => {
+  const editor = await openTestEditor(parseRows(['........', '.AB.....', ...Array(6).fill('........')]));
+  await pressControl('Select', 'radio');
+  // The beads under two fingers follow them, so the targets are the new positions of A and B.
+  const targets = [
+    { x: 170, y: 260 },
+    { x: 240, y: 260 },
+  ];
+  await sendTouches('Down', [editor.getCellPoint([1, 1]), editor.getCellPoint([1, 2])]);
+  await sendTouches('Move', targets);
+  await advanceTime(100);
+  await sendTouches('Up', targets);
+  await sendTouches('Down', [targets[0]]);
+  await sendTouches('Move', [targets[1]]);
+  await sendTouches('Up', [targets[1]]);
+  await pressControl('Repeat');
+  await pressControl('Apply');
+  expect(await editor.readAutosavedRows()).toEqual(Array(8).fill('.AB.....'));
+});

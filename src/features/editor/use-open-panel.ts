@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { deselectAll } from '@/domain/editor/selection/selection-commands';
+import type { Editor } from '@/domain/editor/types';
+import { useDismissRequest } from '@/lib/use-dismiss-request';
+
+import type { PanelId } from './actions';
+import { useIsEditorActive } from './use-shortcuts';
+
+/** Holds the open panel. Choosing a tool closes it. Android's back button and Escape close it, and then deselect. */
+export function useOpenPanel(editor: Editor): [PanelId | null, (panelId: PanelId | null) => void] {
+  const [panelId, setPanelId] = useState<PanelId | null>(null);
+  const hasSelection = useStore(editor.store, (state) => state.selection !== null);
+  const isActive = useIsEditorActive();
+
+  useDismissRequest(
+    () => (panelId ? setPanelId(null) : deselectAll(editor)),
+    isActive && (panelId !== null || hasSelection),
+  );
+
+  useEffect(
+    () =>
+      editor.store.subscribe((state, previousState) => {
+        if (state.toolId !== previousState.toolId || (panelId === 'repeat' && !state.selection)) setPanelId(null);
+      }),
+    [editor, panelId],
+  );
+
+  return [panelId, setPanelId];
+}
