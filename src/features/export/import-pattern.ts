@@ -5,16 +5,13 @@ import { PatternFileError } from '@/domain/backup/pattern-file-error';
 import { addPattern } from '@/features/patterns';
 import { checkGridSize, checkPatternCount } from '@/features/plans';
 import type { PickedFile } from '@/lib/pick-file';
-import { decodeImage } from '@/rendering/export/decode-image';
-
-const MAX_PHOTO_SIZE = 2048;
+import { MAX_PHOTO_SIZE } from '@/lib/photo';
+import { parsePhoto } from '@/rendering/photo/render-photo';
 
 function checkReferencePhoto(bytes: Uint8Array): void {
-  const image = decodeImage(bytes);
-  if (!image) throw new PatternFileError('referencePhoto', 'This picture is damaged.');
-  const size = Math.max(image.width(), image.height());
-  image.dispose();
-  if (size > MAX_PHOTO_SIZE) {
+  const photo = parsePhoto(bytes);
+  if (!photo) throw new PatternFileError('referencePhoto', 'This picture is damaged.');
+  if (Math.max(photo.width, photo.height) > MAX_PHOTO_SIZE) {
     throw new PatternFileError('referencePhoto', `Expected at most ${MAX_PHOTO_SIZE} pixels on each side.`);
   }
 }

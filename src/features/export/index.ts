@@ -1,1 +1,3 @@
+export { BrandingScreen } from './components/branding-screen';
+export { ExportScreen } from './components/export-screen';
 export { ImportPatternRow } from './components/import-pattern-row';

@@ -1,0 +1,33 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@/components/empty-state';
+import { LoadingScreen } from '@/components/screen/loading-screen';
+import { Screen } from '@/components/screen/screen';
+import { ScreenHeader } from '@/components/screen/screen-header';
+import { isPaidPlan } from '@/domain/plans/limits';
+import { usePlan } from '@/stores/session';
+
+import { BrandingForm } from './branding-form';
+import { useBranding } from '../api';
+
+export function BrandingScreen(): ReactNode {
+  const plan = usePlan();
+  const { data: branding, isPending, refetch } = useBranding();
+  if (!isPaidPlan(plan)) return <Redirect href="/account" />;
+  if (isPending) return <LoadingScreen />;
+  return (
+    <Screen>
+      <ScreenHeader title="PDF branding" />
+      {branding ? (
+        <BrandingForm branding={branding} />
+      ) : (
+        <EmptyState
+          title="Your branding didn’t open"
+          message="Picot couldn’t read it from this device’s storage."
+          action={{ label: 'Try again', onPress: () => void refetch() }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
+
+import { getSymbolPath, SYMBOL_BOX_SIZE } from '@/domain/color/symbols';
+import { buildBeadPath, getBeadStrokeWidth, getSymbolSize } from '@/domain/export/drawing/bead-style';
+import type { BeadStyle } from '@/domain/export/drawing/shapes';
+
+import { drawWithPaint } from '../canvas/canvas-layer';
+import { renderImage } from '../canvas/render-image';
+import { drawPhoto } from '../photo/draw-photo';
+import { createBeadSprite } from '../piece/bead-sprite';
+
+const STAMP_PADDING_PIXELS = 2;
+
+/** Fills the path, or strokes it if `strokeWidth` is given. */
+export function drawPathData(canvas: SkCanvas, pathData: string, color: string, strokeWidth?: number): void {
+  const path = Skia.Path.MakeFromSVGString(pathData);
+  if (!path) throw new Error(`Invalid path data: ${pathData}`);
+  drawWithPaint({ color, strokeWidth }, (paint) => canvas.drawPath(path, paint));
+  path.dispose();
+}
+
+function drawFlatBead(canvas: SkCanvas, style: BeadStyle): void {
+  if (style.fill) drawPathData(canvas, buildBeadPath(style), style.fill);
+  drawPathData(canvas, buildBeadPath(style), style.stroke, getBeadStrokeWidth(style));
+}
+
+function drawShadedBead(canvas: SkCanvas, style: BeadStyle, hex: string, pixelRatio: number): void {
+  // The sprite is independent of the unit of length, which is the point here.
+  const { image, pixelsPerMillimeter: spriteRatio } = createBeadSprite({ ...style, hex }, pixelRatio);
+  const [width, height] = [image.width() / spriteRatio, image.height() / spriteRatio];
+  drawPhoto(canvas, image, { x: -width / 2, y: -height / 2, width, height }, {});
+  image.dispose();
+}
+
+function drawSymbol(canvas: SkCanvas, style: BeadStyle): void {
+  const pathData = style.symbol === null ? undefined : getSymbolPath(style.symbol);
+  if (pathData === undefined) return;
+  const size = getSymbolSize(style);
+  canvas.translate(-size / 2, -size / 2);
+  canvas.scale(size / SYMBOL_BOX_SIZE, size / SYMBOL_BOX_SIZE);
+  drawPathData(canvas, pathData, style.symbolColor);
+}
+
+/** Rasterizes one bead with its symbol, centered, so that each of its copies is one image draw. The caller disposes it. */
+export function createBeadStamp(style: BeadStyle, pixelRatio: number, isShaded: boolean): SkImage {
+  const radians = (style.angle * Math.PI) / 180;
+  const [cosine, sine] = [Math.abs(Math.cos(radians)), Math.abs(Math.sin(radians))];
+  const [width, height] = [
+    style.length * cosine + style.diameter * sine,
+    style.length * sine + style.diameter * cosine,
+  ].map((side) => Math.ceil(side * pixelRatio) + 2 * STAMP_PADDING_PIXELS);
+  return renderImage(width, height, (canvas) => {
+    canvas.translate(width / 2, height / 2);
+    canvas.scale(pixelRatio, pixelRatio);
+    canvas.save();
+    canvas.rotate(style.angle, 0, 0);
+    if (isShaded && style.fill) drawShadedBead(canvas, style, style.fill, pixelRatio);
+    else drawFlatBead(canvas, style);
+    canvas.restore();
+    drawSymbol(canvas, style);
+  });
+}

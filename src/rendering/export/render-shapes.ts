@@ -1,0 +1,113 @@
+/** Draws a display list on a CPU surface, in slices that leave the app responsive. */
+import { FilterMode, MipmapMode, type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
+
+import {
+  type BeadsShape,
+  flattenShapes,
+  type ImageName,
+  INK,
+  type RectShape,
+  type Shape,
+  type Size,
+} from '@/domain/export/drawing/shapes';
+import { getPixelSize } from '@/domain/export/png-sheet';
+
+import { createBeadStamp, drawPathData } from './bead-stamp';
+import { drawGlyphRun, drawText } from './draw-text';
+import { type ExportFonts, loadExportFonts } from './export-fonts';
+import { drawWithPaint } from '../canvas/canvas-layer';
+import { drawPhoto } from '../photo/draw-photo';
+import type { Checkpoint } from '../piece/render-queue';
+
+const BEADS_PER_CHECKPOINT = 200;
+
+interface RenderOptions {
+  /** Pixels for each point. */
+  pixelRatio: number;
+  /** Glossy beads, as on the screen, instead of the flat ones of a printed chart. */
+  isShaded: boolean;
+  images: Record<ImageName, SkImage | null>;
+  checkpoint: Checkpoint;
+}
+
+interface DrawContext extends RenderOptions {
+  canvas: SkCanvas;
+  fonts: ExportFonts;
+  beadCount: number;
+  drawnBeadCount: number;
+}
+
+function drawRect(canvas: SkCanvas, { x, y, width, height, radius = 0, fill, stroke, strokeWidth }: RectShape): void {
+  const rect = { rect: { x, y, width, height }, rx: radius, ry: radius };
+  if (fill) drawWithPaint({ color: fill }, (paint) => canvas.drawRRect(rect, paint));
+  if (stroke) drawWithPaint({ color: stroke, strokeWidth }, (paint) => canvas.drawRRect(rect, paint));
+}
+
+async function drawBeads(context: DrawContext, { style, centers }: BeadsShape): Promise<void> {
+  const { canvas, pixelRatio } = context;
+  const stamp = createBeadStamp(style, pixelRatio, context.isShaded);
+  const [halfWidth, halfHeight] = [stamp.width() / 2, stamp.height() / 2];
+  canvas.save();
+  canvas.scale(1 / pixelRatio, 1 / pixelRatio);
+  try {
+    for (let index = 0; index < centers.length; index += 2) {
+      const left = centers[index] * pixelRatio - halfWidth;
+      const top = centers[index + 1] * pixelRatio - halfHeight;
+      canvas.drawImageOptions(stamp, left, top, FilterMode.Linear, MipmapMode.None);
+      context.drawnBeadCount += 1;
+      if (index % (2 * BEADS_PER_CHECKPOINT) === 0)
+        await context.checkpoint(context.drawnBeadCount / context.beadCount);
+    }
+  } finally {
+    canvas.restore();
+    stamp.dispose();
+  }
+}
+
+async function drawShape(context: DrawContext, shape: Shape): Promise<void> {
+  const { canvas, fonts, images } = context;
+  switch (shape.kind) {
+    case 'group':
+      canvas.save();
+      canvas.translate(shape.x, shape.y);
+      for (const child of shape.shapes) await drawShape(context, child);
+      return canvas.restore();
+    case 'rect':
+      return drawRect(canvas, shape);
+    case 'stroke':
+      return drawPathData(canvas, shape.pathData, shape.color, shape.width);
+    case 'image': {
+      const image = images[shape.name];
+      if (!image) throw new Error(`images.${shape.name} is missing`);
+      return drawPhoto(canvas, image, shape, {});
+    }
+    case 'text':
+      return drawText(canvas, fonts[shape.style.font].skiaFont, shape);
+    case 'digits':
+      return drawGlyphRun(canvas, fonts[shape.style.font].skiaFont, { ...shape, text: shape.digits });
+    case 'beads':
+      return drawBeads(context, shape);
+  }
+}
+
+/** `size` is in points. The caller disposes the image. */
+export async function renderShapes(shapes: Shape[], size: Size, options: RenderOptions): Promise<SkImage> {
+  const fonts = await loadExportFonts();
+  const beadCount = flattenShapes(shapes).reduce(
+    (sum, shape) => sum + (shape.kind === 'beads' ? shape.centers.length / 2 : 0),
+    0,
+  );
+  const { width, height } = getPixelSize(size, options.pixelRatio);
+  const surface = Skia.Surface.Make(width, height);
+  if (!surface) throw new Error(`Cannot allocate a surface of ${width} × ${height} pixels`);
+  try {
+    const canvas = surface.getCanvas();
+    canvas.clear(Skia.Color(INK.paper));
+    canvas.scale(options.pixelRatio, options.pixelRatio);
+    const context = { ...options, canvas, fonts, beadCount, drawnBeadCount: 0 };
+    for (const shape of shapes) await drawShape(context, shape);
+    return surface.makeImageSnapshot();
+  } finally {
+    surface.dispose();
+  }
+}
