@@ -6,7 +6,7 @@ const SUBSCRIPTION_DURATION_MS = 30 * 24 * 60 * 60 * 1000;
 /** Keeps the purchase in memory. Only the dev server accepts its receipts. */
 export class FakeBilling implements Billing {
   /** While set, `subscribe` and `restore` return this status. */
-  forcedStatus: 'cancelled' | 'failed' | 'offline' | null = null;
+  forcedStatus: 'cancelled' | 'failed' | 'offline' | 'unavailable' | null = null;
   private plan: Plan = 'free';
 
   async getPlan(): Promise<Plan> {

@@ -18,7 +18,7 @@ function getCurrentPlan(): Plan {
 }
 
 function checkLimit(limit: PlanLimit, isAllowed: boolean): boolean {
-  if (!isAllowed) void showUpgradePrompt(limit);
+  if (!isAllowed) showUpgradePrompt(limit);
   return isAllowed;
 }
 

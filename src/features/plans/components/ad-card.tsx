@@ -5,21 +5,25 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { PicotMark } from '@/components/picot-mark';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { createStyles } from '@/components/use-theme';
 import { MAX_GRID_SIZE } from '@/domain/pattern/types';
 import { isPaidPlan } from '@/domain/plans/limits';
 import { RADIUS, SIZE, SPACING } from '@/lib/theme';
+import { DesignPicture } from '@/rendering/piece/design-picture';
 import { usePlan } from '@/stores/session';
 
 const PICTURE_SIZE = 76;
 
 const PROMOTIONS = [
-  { title: 'Room for every idea', message: 'Unlimited patterns and palettes, and no ads.' },
-  { title: 'Go tapestry-sized', message: `Chart pieces of up to ${MAX_GRID_SIZE} × ${MAX_GRID_SIZE} beads.` },
-  { title: 'Selling your patterns?', message: 'Make every PDF carry your own name.' },
+  { designId: 'amulet-bag', title: 'Room for every idea', message: 'Unlimited patterns and palettes, and no ads.' },
+  {
+    designId: 'low-sun',
+    title: 'Go tapestry-sized',
+    message: `Chart pieces of up to ${MAX_GRID_SIZE} × ${MAX_GRID_SIZE} beads.`,
+  },
+  { designId: 'plum-fringe', title: 'Selling your patterns?', message: 'Make every PDF carry your own name.' },
 ] as const;
 
 function getDailyPromotion(): (typeof PROMOTIONS)[number] {
@@ -30,12 +34,12 @@ function getDailyPromotion(): (typeof PROMOTIONS)[number] {
 export function AdCard(): ReactNode {
   const styles = useStyles();
   const plan = usePlan();
-  const [{ title, message }] = useState(getDailyPromotion);
+  const [{ designId, title, message }] = useState(getDailyPromotion);
   if (isPaidPlan(plan)) return null;
   return (
     <Touchable role="link" label={`Ad for Picot Pro: ${message}`} onPress={() => router.navigate('/plans')}>
       <Card style={styles.card}>
-        <PicotMark size={PICTURE_SIZE} />
+        <DesignPicture designId={designId} style={styles.picture} />
         <View style={styles.text}>
           <View style={styles.sponsor}>
             <Text variant="tiny" color="textMuted" style={styles.tag}>
@@ -62,6 +66,7 @@ const useStyles = createStyles(({ colors }) => ({
     padding: SPACING.small,
     paddingRight: SPACING.gap,
   },
+  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: RADIUS.button },
   text: { flex: 1, gap: 2 },
   sponsor: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   tag: { paddingHorizontal: 5, borderRadius: RADIUS.badge / 2, borderWidth: 1, borderColor: colors.borderStrong },

@@ -1,0 +1,51 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { createStyles } from '@/components/use-theme';
+import { SPACING } from '@/lib/theme';
+import type { PaidPlan } from '@/services/billing';
+
+import { PLAN_LABELS, PLAN_SUMMARIES } from '../plan-labels';
+
+interface PlanOptionProps {
+  plan: PaidPlan;
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+export function PlanOption({ plan, isSelected, onSelect }: PlanOptionProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable role="radio" label={PLAN_LABELS[plan]} isSelected={isSelected} onPress={onSelect} style={styles.fill}>
+      <Card style={[styles.card, isSelected && styles.selected]}>
+        <View style={styles.header}>
+          <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.fill}>
+            {PLAN_LABELS[plan]}
+          </Text>
+          <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'accentText' : 'borderStrong'} />
+        </View>
+        <Text variant="caption" color="textMuted">
+          {PLAN_SUMMARIES[plan]}
+        </Text>
+      </Card>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  card: { flexGrow: 1, gap: SPACING.tiny, padding: SPACING.gutter },
+  selected: {
+    padding: SPACING.gutter - 1,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentMuted,
+  },
+  header: { flexDirection: 'row', alignItems: 'center' },
+}));
