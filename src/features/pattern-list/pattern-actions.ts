@@ -11,12 +11,12 @@ import { showToast } from '@/components/overlays/toast';
 import type { UserDatabase } from '@/data/database/user-database';
 import { findRecord, listPatternSummaries, type PatternSummary, type StoredRecord } from '@/data/records/read-records';
 import { deleteRecord, restoreRecord, saveRecord } from '@/data/records/write-records';
+import { createCopyName } from '@/domain/copy-name';
 import type { Pattern } from '@/domain/pattern/types';
+import { createDesignPattern } from '@/domain/presets/designs';
 import { addPattern } from '@/features/patterns';
 import { canUndoPatternDeletion, checkGridSize, checkPatternCount } from '@/features/plans';
 import { playHaptic } from '@/lib/haptics';
-
-import { createCopyName } from './copy-name';
 
 function reportFailure(title: string, action: Promise<void>): void {
   action.catch(() => showAlert(title, 'This device may be out of space. Free some up, then try again.'));
@@ -76,6 +76,11 @@ export function openPattern({ id, syncState }: PatternSummary): void {
 
 export async function openNewPattern(database: UserDatabase): Promise<void> {
   if (await checkPatternCount(database)) router.navigate('/new-pattern');
+}
+
+export async function startFromDesign(database: UserDatabase, designId: string): Promise<void> {
+  const id = await addPattern(database, createDesignPattern(designId));
+  if (id) router.navigate(`/pattern/${id}`);
 }
 
 export function openPatternMenu(database: UserDatabase, summary: PatternSummary): void {

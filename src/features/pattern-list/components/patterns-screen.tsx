@@ -1,19 +1,24 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
+import { CardGridSkeleton } from '@/components/card-grid';
 import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen/screen';
 import { TabHeader } from '@/components/screen/screen-header';
 import { ScreenScroll } from '@/components/screen/screen-scroll';
 import { usePatternSummaries } from '@/features/patterns';
+import { SyncNotice } from '@/features/sync';
+import { SPACING } from '@/lib/theme';
 import { useDatabase } from '@/services/database-context';
 
 import { openNewPattern } from '../pattern-actions';
 import { searchPatterns } from '../search';
-import { PatternGrid, PatternGridSkeleton } from './pattern-grid';
+import { NoPatterns } from './no-patterns';
+import { PatternGrid } from './pattern-grid';
 import { SearchHeader } from './search-header';
 
 function PatternsContent({ query, onClearQuery }: { query: string; onClearQuery: () => void }): ReactNode {
@@ -29,8 +34,8 @@ function PatternsContent({ query, onClearQuery }: { query: string; onClearQuery:
       </ScreenScroll>
     );
   }
-  if (!summaries) return <PatternGridSkeleton />;
-  if (summaries.length === 0) return <EmptyState title="No patterns yet" message="Tap New to start one." />;
+  if (!summaries) return <CardGridSkeleton />;
+  if (summaries.length === 0) return <NoPatterns />;
 
   const matches = searchPatterns(summaries, query);
   if (matches.length > 0) return <PatternGrid summaries={matches} />;
@@ -61,7 +66,12 @@ export function PatternsScreen(): ReactNode {
       ) : (
         <SearchHeader query={query} onChangeQuery={setQuery} onClose={closeSearch} />
       )}
+      <SyncNotice style={styles.notice} />
       <PatternsContent query={query ?? ''} onClearQuery={closeSearch} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.gutter, marginVertical: SPACING.tiny },
+});
