@@ -1,12 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { Screen } from '@/components/screen/screen';
-import { TabHeader } from '@/components/screen/screen-header';
-
-export default function SignInRoute(): ReactNode {
-  return (
-    <Screen>
-      <TabHeader title="Sign in" />
-    </Screen>
-  );
-}
+export { SignInScreen as default } from '@/features/auth';

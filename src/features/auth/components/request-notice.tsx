@@ -1,0 +1,27 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Notice } from '@/components/notice';
+import { useIsOnline } from '@/services/services';
+
+import { describeFailure } from '../failure-messages';
+
+interface RequestNoticeProps {
+  /** Completes the sentence "Connect to the internet to …". */
+  purpose: string;
+  error: Error | null;
+}
+
+/** Says why a form cannot be sent, or why it failed. Renders nothing otherwise. */
+export function RequestNotice({ purpose, error }: RequestNoticeProps): ReactNode {
+  const isOnline = useIsOnline();
+
+  // The alert role is announced in a browser only.
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(describeFailure(error));
+  }, [error]);
+
+  if (!isOnline) return <Notice icon={WifiOff} message={`You’re offline. Connect to the internet to ${purpose}.`} />;
+  return error && <Notice tone="danger" message={describeFailure(error)} />;
+}

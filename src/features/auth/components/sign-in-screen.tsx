@@ -1,0 +1,54 @@
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Screen } from '@/components/screen/screen';
+import { BackButton } from '@/components/screen/screen-header';
+import { ScreenScroll } from '@/components/screen/screen-scroll';
+import { SPACING } from '@/lib/theme';
+import { useUser } from '@/stores/session';
+
+import { parseReturnPath } from '../return-path';
+import { SignInArtwork } from './sign-in-artwork';
+import { SignInCard } from './sign-in-card';
+
+const MAX_FORM_WIDTH = 440;
+const MAX_ARTWORK_HEIGHT = 540;
+
+export function SignInScreen(): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const returnPath = parseReturnPath(useLocalSearchParams().returnTo);
+  const isSignedIn = useUser() !== null;
+  const isSideBySide = width > height && width > 1.4 * MAX_FORM_WIDTH;
+
+  // `dismissTo` returns to the screen that opened this one with its state intact, and otherwise replaces this one.
+  useFocusEffect(
+    useCallback(() => {
+      if (isSignedIn) router.dismissTo(returnPath ?? '/');
+    }, [isSignedIn, returnPath]),
+  );
+
+  return (
+    <Screen width="wide">
+      <ScreenScroll contentContainerStyle={[styles.content, isSideBySide && styles.row]}>
+        <SignInArtwork style={[styles.artwork, !isSideBySide && { maxHeight: Math.min(width, MAX_ARTWORK_HEIGHT) }]} />
+        <View style={styles.form}>
+          <SignInCard />
+        </View>
+      </ScreenScroll>
+      {returnPath !== null && router.canGoBack() && (
+        <View style={styles.backButton}>
+          <BackButton />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center', gap: 0, paddingHorizontal: 0 },
+  row: { flexDirection: 'row' },
+  artwork: { flexGrow: 1 },
+  form: { width: '100%', maxWidth: MAX_FORM_WIDTH, alignSelf: 'center', paddingHorizontal: SPACING.gutter },
+  backButton: { position: 'absolute', top: SPACING.gap, left: SPACING.gutter },
+});

@@ -1,0 +1,27 @@
+import { ApiError } from '@/data/api/api-error';
+import { INVALID_EMAIL_MESSAGE } from '@/domain/email';
+import { formatCount } from '@/domain/text';
+
+/** Returns the user-facing text for a failed sign-in or account request. */
+export function describeFailure(error: Error): string {
+  if (!(error instanceof ApiError)) return 'Picot couldn’t save that on this device. Try again.';
+  const { reason, field, retryAfterSeconds } = error.body;
+  if (field === 'email') return INVALID_EMAIL_MESSAGE;
+  switch (reason) {
+    case 'wrong_code':
+      return 'That code isn’t right. Check the newest e-mail and try again.';
+    case 'expired_code':
+      return 'That code has expired. Ask for a new one.';
+    case 'wrong_password':
+      return 'That password doesn’t match this e-mail address.';
+    case 'reauthentication_required':
+      return 'It’s been a while since your code. Enter your current password, or get a new code.';
+    case 'too_many_attempts':
+      // Without a delay, the failures have voided the code.
+      return retryAfterSeconds
+        ? `Too many tries. Try again in ${formatCount(Math.ceil(retryAfterSeconds / 60), 'minute')}.`
+        : 'Too many tries with this code. Ask for a new one.';
+    default:
+      return 'Picot’s service isn’t answering right now. Try again in a few minutes.';
+  }
+}
