@@ -1,12 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { Screen } from '@/components/screen/screen';
-import { TabHeader } from '@/components/screen/screen-header';
-
-export default function AccountRoute(): ReactNode {
-  return (
-    <Screen>
-      <TabHeader title="Account" />
-    </Screen>
-  );
-}
+export { AccountScreen as default } from '@/features/account';
