@@ -28,21 +28,25 @@ export function createAccount(plan: Plan, email = createEmail()): Promise<Sessio
   return callApi('POST', '/dev/users', { email, plan });
 }
 
-/** Stores the pattern on the server, from which the app pulls it. Returns its id. */
-export async function seedPattern(session: Session, pattern: Pattern) {
+/** Stores the record on the server, from which the app pulls it. Returns its id. */
+export async function seedRecord(session: Session, entity: string, payload: unknown) {
   const entityId = randomUUID();
   const change = {
     id: randomUUID(),
-    entity: 'pattern',
+    entity,
     entityId,
     op: 'upsert',
-    payload: encodePatternPayload(pattern),
+    payload,
     baseVersion: 0,
     force: false,
     queuedAt: new Date().toISOString(),
   };
   await callApi('POST', '/sync/push', { changes: [change] }, session);
   return entityId;
+}
+
+export function seedPattern(session: Session, pattern: Pattern) {
+  return seedRecord(session, 'pattern', encodePatternPayload(pattern));
 }
 
 /** Makes the first page of `context` start signed in. */
