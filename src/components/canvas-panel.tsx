@@ -8,19 +8,24 @@ import { Text } from './text';
 
 interface CanvasPanelProps {
   title: string;
+  /** One line under the title, which stays in view while the content scrolls. */
+  status?: ReactNode;
   /** Controls at the end of the header, such as Done. */
   actions: ReactNode;
   children: ReactNode;
 }
 
 /** Settings that stay open beside a canvas, so that their effect is visible. Its parent bounds its height. */
-export function CanvasPanel({ title, actions, children }: CanvasPanelProps): ReactNode {
+export function CanvasPanel({ title, status, actions, children }: CanvasPanelProps): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text role="heading" aria-level={2} variant="subheading" style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.title}>
+          <Text role="heading" aria-level={2} variant="subheading">
+            {title}
+          </Text>
+          {status}
+        </View>
         {actions}
       </View>
       <ScrollView

@@ -16,6 +16,7 @@ function createInitialState(pattern: Pattern): EditorState {
     toolId: 'pencil',
     lastPaintToolId: 'pencil',
     overrideTool: null,
+    overrideHistory: null,
     colorIndex: resolveColorIndex(pattern, EMPTY_CELL),
     isRectangleFilled: false,
     symmetry: { mode: 'off', ...getCenterAxes(pattern) },
@@ -82,8 +83,16 @@ export function createEditor(initialPattern: Pattern): Editor {
       commitPattern(history.recordEdit(pattern, editedPattern, mergeKey) ? editedPattern : pattern);
     },
     showPreview: (pattern) => store.setState((state) => getVisibleState(state, pattern ?? state.pattern)),
-    undoEdit: () => commitPattern(history.undoEdit(store.getState().pattern)),
-    redoEdit: () => commitPattern(history.redoEdit(store.getState().pattern)),
+    undoEdit() {
+      const { overrideHistory, pattern } = store.getState();
+      if (overrideHistory) overrideHistory.undoEdit();
+      else commitPattern(history.undoEdit(pattern));
+    },
+    redoEdit() {
+      const { overrideHistory, pattern } = store.getState();
+      if (overrideHistory) overrideHistory.redoEdit();
+      else commitPattern(history.redoEdit(pattern));
+    },
     loadPattern(pattern) {
       history = new History();
       commitPattern(pattern);

@@ -21,6 +21,8 @@ export interface EditorState {
   lastPaintToolId: ToolId;
   /** Receives gestures instead of `toolId`, for example while a panel edits the outline. */
   overrideTool: Tool | null;
+  /** Receives undo and redo instead of the pattern's history, while a panel holds changes that are not applied yet. */
+  overrideHistory: { canUndo: boolean; canRedo: boolean; undoEdit(): void; redoEdit(): void } | null;
   colorIndex: number;
   isRectangleFilled: boolean;
   symmetry: Symmetry;
@@ -34,6 +36,10 @@ export interface EditorState {
 /** The effect of an unfinished gesture. It changes with each pointer move, so the canvas reads it outside React. */
 export interface Draft {
   cells?: Uint16Array;
+  outline?: Uint8Array;
+  /** 1 for each cell that a mask stroke shows as cut away. */
+  cutOutline?: Uint8Array;
+  strand?: Pick<Pattern, 'pendantBeads' | 'pendantAnchors'>;
   selection?: Selection;
   symmetry?: Symmetry;
   referenceTransform?: ReferenceTransform;

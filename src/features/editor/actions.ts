@@ -82,7 +82,7 @@ export const ACTIONS = {
     label: 'Undo',
     icon: Undo,
     shortcuts: [{ key: 'z', hasCommand: true }],
-    isEnabled: (state) => state.canUndo,
+    isEnabled: (state) => (state.overrideHistory ?? state).canUndo,
     runAction: ({ editor }) => editor.undoEdit(),
   },
   redo: {
@@ -92,7 +92,7 @@ export const ACTIONS = {
       { key: 'z', hasCommand: true, hasShift: true },
       { key: 'y', hasCommand: true },
     ],
-    isEnabled: (state) => state.canRedo,
+    isEnabled: (state) => (state.overrideHistory ?? state).canRedo,
     runAction: ({ editor }) => editor.redoEdit(),
   },
   selectAll: {

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { requestConfirmation } from '@/components/overlays/dialog';
 import { deselectAll } from '@/domain/editor/selection/selection-commands';
 import type { Editor } from '@/domain/editor/types';
 import { useDismissRequest } from '@/lib/use-dismiss-request';
@@ -14,8 +15,21 @@ export function useOpenPanel(editor: Editor): [PanelId | null, (panelId: PanelId
   const hasSelection = useStore(editor.store, (state) => state.selection !== null);
   const isActive = useIsEditorActive();
 
+  async function dismissPanel(): Promise<void> {
+    const canClose =
+      !editor.store.getState().overrideHistory?.canUndo ||
+      (await requestConfirmation({
+        title: 'Discard these changes?',
+        message: 'They aren’t applied to the pattern yet.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (canClose) setPanelId(null);
+  }
+
   useDismissRequest(
-    () => (panelId ? setPanelId(null) : deselectAll(editor)),
+    () => (panelId ? void dismissPanel() : deselectAll(editor)),
     isActive && (panelId !== null || hasSelection),
   );
 

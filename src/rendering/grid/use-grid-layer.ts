@@ -18,8 +18,8 @@ const OPAQUE = Uint8Array.of(255);
 const EMPTY_CELL_OPACITY = 0.75;
 
 /** Cells that replace those of the pattern during a gesture. */
-export interface DraftCellSource {
-  getCells(): Uint16Array | undefined;
+export interface DraftCellSource<Cells = Uint16Array> {
+  getCells(): Cells | undefined;
   subscribe(listener: () => void): () => void;
 }
 
@@ -31,6 +31,7 @@ interface GridLayerOptions {
   /** One byte for each cell, where 255 is opaque. */
   cellOpacities?: Uint8Array;
   draftCells?: DraftCellSource;
+  draftOutline?: DraftCellSource<Uint8Array>;
 }
 
 export function useGridLayer({
@@ -40,6 +41,7 @@ export function useGridLayer({
   hasSymbols,
   cellOpacities,
   draftCells,
+  draftOutline,
 }: GridLayerOptions): CanvasLayer {
   const emptyCellColor = applyOpacity(useTheme().colors.borderStrong, EMPTY_CELL_OPACITY);
   const { width } = layout;
@@ -50,7 +52,13 @@ export function useGridLayer({
     ),
     draftCells?.subscribe,
   );
-  const outline = useSkiaResource(useCallback(() => createByteTexture(layout.outline, layout.width), [layout]));
+  const outline = useSkiaResource(
+    useCallback(
+      () => createByteTexture(draftOutline?.getCells() ?? layout.outline, layout.width),
+      [draftOutline, layout],
+    ),
+    draftOutline?.subscribe,
+  );
   const opacities = useSkiaResource(
     useCallback(
       () => (cellOpacities ? createByteTexture(cellOpacities, width) : createByteTexture(OPAQUE, 1)),

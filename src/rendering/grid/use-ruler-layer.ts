@@ -43,6 +43,7 @@ function drawLabels(
   geometry: GridGeometry,
   { x, y, scale }: Viewport,
   size: { width: number; height: number },
+  contentTop: number,
 ): void {
   'worklet';
   const left = Math.max(x, RULER_WIDTH);
@@ -61,7 +62,7 @@ function drawLabels(
     canvas.drawText(
       text,
       x + (label - 0.5) * columnPitch - measureLabel(font, text) / 2,
-      top - LABEL_MARGIN,
+      Math.max(y + contentTop * scale, RULER_HEIGHT) - LABEL_MARGIN,
       paint,
       font,
     );
@@ -82,24 +83,29 @@ function drawLabels(
 /** `backgroundColor` is that of the view behind the canvas. It backs the numbers where they overlap beads. */
 export function useRulerLayer(
   layout: GridLayout,
-  { viewport, size }: ViewportController,
+  { viewport, size, frame }: ViewportController,
   backgroundColor: string,
 ): CanvasLayer {
   const textColor = useTheme().colors.textMuted;
   const font = useFont(FONT_ASSETS.Outfit_400Regular, TYPOGRAPHY.tiny.fontSize);
+  // The column numbers stay above content that rises over the grid, such as a pendant's loop.
+  const contentTop = Math.min(frame.content.y, 0);
   return useMemo(() => {
     const geometry = getGridGeometry(layout);
     const bandColor = applyOpacity(backgroundColor, 0.94);
     const drawLayer = (canvas: SkCanvas): void => {
       'worklet';
       if (!font) return;
-      const { x, y } = viewport.get();
+      const { x, y, scale } = viewport.get();
       drawWithPaint({ color: bandColor }, (paint) => {
-        if (y < RULER_HEIGHT) canvas.drawRect({ x: 0, y: 0, width: size.width, height: RULER_HEIGHT }, paint);
+        if (y + contentTop * scale < RULER_HEIGHT)
+          canvas.drawRect({ x: 0, y: 0, width: size.width, height: RULER_HEIGHT }, paint);
         if (x < RULER_WIDTH) canvas.drawRect({ x: 0, y: 0, width: RULER_WIDTH, height: size.height }, paint);
       });
-      drawWithPaint({ color: textColor }, (paint) => drawLabels(canvas, paint, font, geometry, viewport.get(), size));
+      drawWithPaint({ color: textColor }, (paint) =>
+        drawLabels(canvas, paint, font, geometry, viewport.get(), size, contentTop),
+      );
     };
     return { drawLayer, inputs: [viewport] };
-  }, [layout, backgroundColor, textColor, font, viewport, size]);
+  }, [layout, backgroundColor, textColor, font, viewport, size, contentTop]);
 }
