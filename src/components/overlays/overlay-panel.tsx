@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -95,6 +95,7 @@ export function OverlayPanel({ overlay, isTopmost }: { overlay: Overlay; isTopmo
             ) : null}
             {isScrollable ? (
               <ScrollView
+                tabIndex={Platform.OS === 'web' ? 0 : undefined}
                 keyboardShouldPersistTaps="handled"
                 alwaysBounceVertical={false}
                 contentContainerStyle={contentStyle}

@@ -7,6 +7,7 @@ import { alignViewportToStart, getFitScale, type Viewport, type ViewportFrame } 
 const MIN_INITIAL_CELL_SIZE = 20;
 const MAX_INITIAL_CELL_SIZE = 34;
 const MAX_CELL_SIZE = 80;
+const MIN_INITIAL_ROW_COUNT = 10;
 
 function getCellSize({ columnPitch, rowPitch }: GridGeometry): number {
   return Math.min(columnPitch, rowPitch);
@@ -20,7 +21,10 @@ export function getMaxGridScale(geometry: GridGeometry): number {
 export function getInitialGridViewport(geometry: GridGeometry, frame: ViewportFrame): Viewport {
   const cellSize = getCellSize(geometry);
   const widthScale = clampNumber(
-    frame.clearArea.width / frame.content.width,
+    Math.min(
+      frame.clearArea.width / frame.content.width,
+      frame.clearArea.height / (MIN_INITIAL_ROW_COUNT * geometry.rowPitch),
+    ),
     MIN_INITIAL_CELL_SIZE / cellSize,
     MAX_INITIAL_CELL_SIZE / cellSize,
   );

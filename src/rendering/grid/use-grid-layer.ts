@@ -15,7 +15,7 @@ import { useSkiaResource } from '../canvas/use-skia-resource';
 import type { Viewport } from '../viewport/viewport';
 
 const OPAQUE = Uint8Array.of(255);
-const EMPTY_CELL_OPACITY = 0.75;
+const EMPTY_CELL_OPACITY = 0.9;
 
 /** Cells that replace those of the pattern during a gesture. */
 export interface DraftCellSource<Cells = Uint16Array> {

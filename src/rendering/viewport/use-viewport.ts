@@ -6,9 +6,10 @@ import type { GridPoint, GridRect } from '@/domain/grid/positions';
 import { TIMING } from '@/lib/motion';
 
 import {
+  adaptViewport,
   alignViewport,
-  clampViewport,
   fitViewport,
+  frameRect,
   getClearCenter,
   transformViewport,
   type Viewport,
@@ -39,6 +40,7 @@ export interface ViewportController {
   handleLayout: (event: LayoutChangeEvent) => void;
   fitContent: () => void;
   centerPoint: (point: GridPoint) => void;
+  showRect: (rect: GridRect) => void;
   zoomBy: (zoomFactor: number) => void;
 }
 
@@ -69,12 +71,8 @@ export function useViewport({
 
   const applyFrame = useEffectEvent(() => {
     if (size.width === 0) return;
-    if (previousFrame.current) {
-      const shiftX = getClearCenter(frame).screenX - getClearCenter(previousFrame.current).screenX;
-      viewport.set(clampViewport(frame, { ...viewport.get(), x: viewport.get().x + shiftX }));
-    } else {
-      viewport.set(getInitialViewport(frame));
-    }
+    const previous = previousFrame.current;
+    viewport.set(previous ? adaptViewport(previous, frame, viewport.get()) : getInitialViewport(frame));
     previousFrame.current = frame;
   });
   useLayoutEffect(() => applyFrame(), [frame]);
@@ -93,6 +91,7 @@ export function useViewport({
       },
       fitContent: () => animateViewport(fitViewport(frame)),
       centerPoint: (point) => animateViewport(alignViewport(frame, point, center, viewport.get().scale)),
+      showRect: (rect) => animateViewport(frameRect(frame, rect, viewport.get().scale)),
       zoomBy: (zoomFactor) => animateViewport(transformViewport(frame, viewport.get(), center, center, zoomFactor)),
     };
   }, [viewport, frame, size]);

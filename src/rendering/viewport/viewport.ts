@@ -97,12 +97,6 @@ export function transformViewport(
   return alignViewport(frame, convertToGridPoint(viewport, source), target, viewport.scale * zoomFactor);
 }
 
-export function fitViewport(frame: ViewportFrame): Viewport {
-  'worklet';
-  const { x, y, width, height } = frame.content;
-  return alignViewport(frame, { x: x + width / 2, y: y + height / 2 }, getClearCenter(frame), getFitScale(frame));
-}
-
 /** At `scale`, centers the content on each axis where it fits, and shows its start where it does not. */
 export function alignViewportToStart({ content, clearArea }: ViewportFrame, scale: number): Viewport {
   'worklet';
@@ -111,4 +105,27 @@ export function alignViewportToStart({ content, clearArea }: ViewportFrame, scal
     y: clearArea.top + Math.max((clearArea.height - content.height * scale) / 2, 0) - content.y * scale,
     scale,
   };
+}
+
+/** Keeps the horizontal center, and keeps showing the content's whole width if `viewport` did. */
+export function adaptViewport(previousFrame: ViewportFrame, frame: ViewportFrame, viewport: Viewport): Viewport {
+  'worklet';
+  const { content, clearArea } = previousFrame;
+  const wasWidthVisible = Math.round(content.width * viewport.scale) <= Math.round(clearArea.width);
+  const zoomFactor = wasWidthVisible ? Math.min(frame.clearArea.width / (content.width * viewport.scale), 1) : 1;
+  const source = { screenX: getClearCenter(previousFrame).screenX, screenY: clearArea.top };
+  const target = { screenX: getClearCenter(frame).screenX, screenY: frame.clearArea.top };
+  return transformViewport(frame, viewport, source, target, zoomFactor);
+}
+
+/** Centers `rect`, zooming out from `scale` only as far as it needs. */
+export function frameRect(frame: ViewportFrame, rect: GridRect, scale: number): Viewport {
+  'worklet';
+  const center = { x: rect.x + rect.width / 2, y: rect.y + rect.height / 2 };
+  return alignViewport(frame, center, getClearCenter(frame), Math.min(scale, getFitScale({ ...frame, content: rect })));
+}
+
+export function fitViewport(frame: ViewportFrame): Viewport {
+  'worklet';
+  return frameRect(frame, frame.content, frame.maxScale);
 }

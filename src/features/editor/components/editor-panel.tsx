@@ -16,7 +16,9 @@ export function EditorPanel({ panelId, context: { editor, controller }, onClose 
   const selection = useStore(editor.store, (state) => state.selection);
   switch (panelId) {
     case 'repeat':
-      return selection && <RepeatPanel editor={editor} selection={selection} onClose={onClose} />;
+      return (
+        selection && <RepeatPanel editor={editor} controller={controller} selection={selection} onClose={onClose} />
+      );
     case 'reference':
       return <ReferencePanel editor={editor} controller={controller} onClose={onClose} />;
   }

@@ -10,11 +10,14 @@ import { Stepper } from '@/components/stepper';
 import { SwitchRow } from '@/components/switch-row';
 import type { Direction } from '@/domain/editor/selection/mirror';
 import { type RepeatOptions, repeatSelection, suggestRepeatDirection } from '@/domain/editor/selection/repeat';
-import type { Selection } from '@/domain/editor/selection/selection';
+import { getSelectionRect, type Selection } from '@/domain/editor/selection/selection';
 import { deselectAll } from '@/domain/editor/selection/selection-commands';
 import type { Editor } from '@/domain/editor/types';
+import type { GridLayout } from '@/domain/grid/grid-layout';
+import type { GridRect } from '@/domain/grid/positions';
 import { MAX_GRID_SIZE } from '@/domain/pattern/types';
 import { SPACING } from '@/lib/theme';
+import type { ViewportController } from '@/rendering/viewport/use-viewport';
 
 const DEFAULT_COPY_COUNT = 2;
 const DIRECTION_OPTIONS = [
@@ -26,13 +29,27 @@ const EXTENT_OPTIONS = [
   { value: false, label: 'Copies' },
 ] as const;
 
+/** Returns the area of the selection and its first copies. */
+function getPreviewRect(layout: GridLayout, selection: Selection, direction: Direction): GridRect {
+  const extendEnd = (start: number, end: number, lineCount: number): number =>
+    Math.min(end + DEFAULT_COPY_COUNT * (end - start + 2), 2 * lineCount - 1);
+  const { left, top, right, bottom } = selection;
+  return getSelectionRect(
+    layout,
+    direction === 'vertical'
+      ? { ...selection, bottom: extendEnd(top, bottom, layout.height) }
+      : { ...selection, right: extendEnd(left, right, layout.width) },
+  );
+}
+
 interface RepeatPanelProps {
   editor: Editor;
+  controller: ViewportController;
   selection: Selection;
   onClose: () => void;
 }
 
-export function RepeatPanel({ editor, selection, onClose }: RepeatPanelProps): ReactNode {
+export function RepeatPanel({ editor, controller, selection, onClose }: RepeatPanelProps): ReactNode {
   const pattern = useStore(editor.store, (state) => state.pattern);
   const layout = useStore(editor.store, (state) => state.layout);
   const [options, setOptions] = useState<RepeatOptions>({
@@ -47,6 +64,10 @@ export function RepeatPanel({ editor, selection, onClose }: RepeatPanelProps): R
     editor.showPreview(repeatSelection(pattern, layout, selection, options));
     return () => editor.showPreview(null);
   }, [editor, pattern, layout, selection, options]);
+
+  useEffect(() => {
+    controller.showRect(getPreviewRect(layout, selection, options.direction));
+  }, [controller, layout, selection, options.direction]);
 
   function applyRepeat(): void {
     editor.applyEdit((current) => repeatSelection(current, layout, selection, options));

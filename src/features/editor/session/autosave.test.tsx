@@ -1,4 +1,4 @@
-import { act, cleanup, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createEditor } from '@/domain/editor/create-editor';
@@ -66,7 +66,7 @@ test('a save that backgrounding cut off completes at the next start', async () =
   const editor = await openEditorWithStroke();
   const writeSpy = failWrites(editor);
   await moveToBackground();
-  cleanup();
+  screen.unmount();
   await advanceTime(0);
   jest.clearAllTimers();
   writeSpy.mockRestore();
