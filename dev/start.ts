@@ -3,6 +3,7 @@ import { type ChildProcess, spawn, spawnSync } from 'node:child_process';
 import { setTimeout as waitForMilliseconds } from 'node:timers/promises';
 
 import './copy-public-directory';
+import { seedPatterns } from './seed-patterns';
 
 const WEB_PORT = Number(process.env.PORT ?? 8081);
 const API_PORT = WEB_PORT + 1;
@@ -43,6 +44,7 @@ async function main(): Promise<void> {
     'ignore',
   );
   await waitForApi();
+  await seedPatterns(API_URL);
   startProcess(
     'expo',
     ['start', 'dev', '--port', String(WEB_PORT)],

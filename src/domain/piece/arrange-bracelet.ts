@@ -6,7 +6,6 @@ import { getRowTop } from '../grid/positions';
 import { clampNumber } from '../math';
 import { EMPTY_CELL, type Pattern } from '../pattern/types';
 
-
 /** The length of a shortened band: this many widths, and at least `MIN_COMPACT_LENGTH` millimeters. */
 const COMPACT_ASPECT_RATIO = 3.4;
 const MIN_COMPACT_LENGTH = 55;
@@ -18,7 +17,12 @@ type Band = Pick<PieceParts, 'grid' | 'cells'>;
 function createRotation(rotation: number): PoseTransform {
   const cosine = Math.cos(rotation);
   const sine = Math.sin(rotation);
-  return ({ x, y, angle, scale }) => ({ x: x * cosine - y * sine, y: x * sine + y * cosine, angle: angle + rotation, scale });
+  return ({ x, y, angle, scale }) => ({
+    x: x * cosine - y * sine,
+    y: x * sine + y * cosine,
+    angle: angle + rotation,
+    scale,
+  });
 }
 
 function roundToPeriod(rowCount: number): number {
@@ -59,8 +63,12 @@ function createBandEnd(grid: GridLayout, side: 'top' | 'bottom'): Finding[] {
 }
 
 /** A band that lies diagonally, with end bars and a clasp. */
-export function arrangeBracelet({ cells }: Pattern, grid: GridLayout, { framing, aspectRatio }: PieceView): Arrangement {
-const tiltPose = createRotation(-Math.atan(aspectRatio));
+export function arrangeBracelet(
+  { cells }: Pattern,
+  grid: GridLayout,
+  { framing, aspectRatio }: PieceView,
+): Arrangement {
+  const tiltPose = createRotation(-Math.atan(aspectRatio));
   const band = framing === 'compact' ? shortenBand({ grid, cells }) : { grid, cells };
   const findings = [...createBandEnd(band.grid, 'top'), ...createBandEnd(band.grid, 'bottom')];
   return { ...band, transforms: [tiltPose], findings: transformFindings(findings, tiltPose) };

@@ -29,7 +29,7 @@ async function loadThumbnail(
   return enqueueRender(signal, async () => {
     const record = await findRecord(database, 'pattern', id);
     if (!record) throw new Error(`No pattern has id ${id}`);
-    const uri = await renderPieceUri(record.document, { ...THUMBNAIL_OPTIONS, signal });
+    const uri = await renderPieceUri(record.document, 'webp', { ...THUMBNAIL_OPTIONS, signal });
     // A thumbnail that cannot be stored is still shown, and is drawn again next time.
     await writeCacheEntry(database, cacheKey, { revision: record.revision, uri }).catch(() => undefined);
     return uri;

@@ -27,9 +27,16 @@ async function loadPicture(pattern: Pattern, options: PictureOptions, signal: Ab
   const key = JSON.stringify(options);
   const uris = urisByPattern.get(pattern) ?? new Map<string, string>();
   urisByPattern.set(pattern, uris);
-  const uri = uris.get(key) ?? (await enqueueRender(signal, () => renderPieceUri(pattern, { ...options, signal })));
+  const uri =
+    uris.get(key) ?? (await enqueueRender(signal, () => renderPieceUri(pattern, 'png', { ...options, signal })));
   uris.set(key, uri);
   return uri;
+}
+
+interface Picture {
+  pattern: Pattern;
+  /** Null if the render failed. */
+  uri: string | null;
 }
 
 interface PiecePictureProps {
@@ -39,6 +46,8 @@ interface PiecePictureProps {
   framing?: PieceFraming;
   /** How long `pattern` and the size must stay unchanged before the picture is drawn again. */
   redrawDelayMs?: number;
+  /** Each call of its listener, such as one for each move of a stroke, stops a pending redraw and restarts its delay. */
+  subscribeToActivity?: (listener: () => void) => () => void;
 }
 
 /** The finished piece on a transparent background. It is decorative, and keeps its last picture while it redraws. */
@@ -47,23 +56,40 @@ export function PiecePicture({
   style,
   framing = 'compact',
   redrawDelayMs = DEFAULT_REDRAW_DELAY_MS,
+  subscribeToActivity,
 }: PiecePictureProps): ReactNode {
   const [{ width, height }, setPixelSize] = useState({ width: 0, height: 0 });
-  const [picture, setPicture] = useState<{ uri: string } | 'loading' | 'failed'>('loading');
-  const getDelay = useEffectEvent(() => (picture === 'loading' ? 0 : redrawDelayMs));
+  const [picture, setPicture] = useState<Picture | null>(null);
+  const getDelay = useEffectEvent(() => (picture ? redrawDelayMs : 0));
 
   useEffect(() => {
     if (width === 0) return;
-    const controller = new AbortController();
-    const timer = setTimeout(async () => {
-      const uri = await loadPicture(pattern, { width, height, framing }, controller.signal).catch(() => null);
-      if (!controller.signal.aborted) setPicture(uri ? { uri } : 'failed');
-    }, getDelay());
+    let isPending = true;
+    function scheduleRedraw(): () => void {
+      const controller = new AbortController();
+      const timer = setTimeout(async () => {
+        const uri = await loadPicture(pattern, { width, height, framing }, controller.signal).catch(() => null);
+        if (controller.signal.aborted) return;
+        isPending = false;
+        setPicture({ pattern, uri });
+      }, getDelay());
+      return () => {
+        clearTimeout(timer);
+        controller.abort();
+      };
+    }
+
+    let cancelRedraw = scheduleRedraw();
+    const unsubscribe = subscribeToActivity?.(() => {
+      if (!isPending) return;
+      cancelRedraw();
+      cancelRedraw = scheduleRedraw();
+    });
     return () => {
-      clearTimeout(timer);
-      controller.abort();
+      unsubscribe?.();
+      cancelRedraw();
     };
-  }, [pattern, width, height, framing]);
+  }, [pattern, width, height, framing, subscribeToActivity]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A browser reports a size of zero while another screen covers this one.
@@ -73,14 +99,19 @@ export function PiecePicture({
   }
 
   return (
-    <View testID="piece-picture" onLayout={handleLayout} style={[styles.container, style]}>
-      {picture === 'loading' && width > 0 && <RenderSpinner />}
-      {picture === 'failed' && <Icon icon={ImageOff} color="textMuted" />}
-      {typeof picture === 'object' && (
+    <View
+      testID="piece-picture"
+      aria-busy={picture?.pattern !== pattern}
+      onLayout={handleLayout}
+      style={[styles.container, style]}
+    >
+      {!picture && width > 0 && <RenderSpinner />}
+      {picture?.uri === null && <Icon icon={ImageOff} color="textMuted" />}
+      {picture?.uri && (
         <Image
           testID="piece-image"
           accessibilityLabel=""
-          source={picture}
+          source={{ uri: picture.uri }}
           contentFit="contain"
           cachePolicy="none"
           style={StyleSheet.absoluteFill}

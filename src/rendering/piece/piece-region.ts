@@ -1,5 +1,5 @@
 /** Renders a rectangle of a piece, without its shadow. */
-import { FilterMode, MipmapMode, type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 
 import { mapColorsByIndex } from '@/domain/color/color-list';
 import type { Color } from '@/domain/color/types';
@@ -11,6 +11,7 @@ import { type BeadGroup, drawBeads } from './draw-beads';
 import { drawFinding } from './draw-findings';
 import { drawFlatTiles } from './draw-flat-tiles';
 import { type Checkpoint, createCheckpoint, type RenderControl } from './render-queue';
+import { renderImageAsync } from '../canvas/render-image-async';
 
 /** On a grid of more than `MAX_SMALL_GRID_CELL_COUNT` cells, beads of fewer pixels than this are drawn flat. */
 const MIN_SPRITE_PIXELS = 5;
@@ -64,11 +65,7 @@ export async function renderRegion(
   const tiles = listVisibleTiles(scene.layout, area);
   const isFlat = grid.outline.length > MAX_SMALL_GRID_CELL_COUNT && grid.beadDiameter * scale < MIN_SPRITE_PIXELS;
   const [width, height] = [area.width, area.height].map((side) => Math.max(Math.round(side * scale), 1));
-  const surface = Skia.Surface.Make(width, height);
-  if (!surface) throw new Error(`Cannot allocate a surface of ${width} × ${height} pixels`);
-  try {
-    const canvas = surface.getCanvas();
-    canvas.clear(Skia.Color('transparent'));
+  const image = await renderImageAsync(width, height, async (canvas) => {
     canvas.scale(width / area.width, height / area.height);
     canvas.translate(-area.x, -area.y);
     for (const finding of findings) {
@@ -77,10 +74,8 @@ export async function renderRegion(
     }
     if (isFlat) await drawFlatTiles(canvas, scene, tiles, checkpoint);
     await drawBeads(canvas, await groupBeads(scene, isFlat ? [] : tiles, checkpoint), scale, checkpoint);
-    return { image: surface.makeImageSnapshot(), area };
-  } finally {
-    surface.dispose();
-  }
+  });
+  return { image, area };
 }
 
 /** `canvas` is in millimeters. */

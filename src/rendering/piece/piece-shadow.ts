@@ -9,7 +9,7 @@ import { renderImage } from '../canvas/render-image';
 const SHADOW_COLOR = '#1E120A61';
 /** The blur's standard deviation, as a fraction of the piece's longer side and in pixels of the shadow's image. */
 const BLUR_FRACTION = 0.009;
-const BLUR_PIXELS = 2;
+const BLUR_PIXELS = 1.5;
 
 function getBlurRadius(bounds: GridRect): number {
   return BLUR_FRACTION * Math.max(bounds.width, bounds.height);

@@ -1,4 +1,4 @@
-import { ImageFormat, Skia, type SkImage } from '@shopify/react-native-skia';
+import { ClipOp, ImageFormat, Skia, type SkImage } from '@shopify/react-native-skia';
 
 import type { Pattern } from '@/domain/pattern/types';
 import { layoutPiece } from '@/domain/piece/layout-piece';
@@ -6,9 +6,12 @@ import type { PieceFraming } from '@/domain/piece/types';
 
 import { drawRegion, renderRegion } from './piece-region';
 import { addShadowMargin, renderShadow } from './piece-shadow';
-import type { RenderControl } from './render-queue';
-import { renderImage } from '../canvas/render-image';
+import { createCheckpoint, type RenderControl } from './render-queue';
+import { renderImageAsync } from '../canvas/render-image-async';
 
+/** The piece and its shadow are blended in bands of this many pixel rows, with a chance to yield after each. */
+const BAND_HEIGHT = 32;
+const IMAGE_FORMATS = { png: ImageFormat.PNG, webp: ImageFormat.WEBP };
 const WEBP_QUALITY = 92;
 
 interface PieceImageOptions extends RenderControl {
@@ -38,10 +41,17 @@ export async function renderPieceImage(pattern: Pattern, options: PieceImageOpti
   const piece = await renderRegion({ layout, colors: pattern.colors }, area, scale, options);
   const shadow = renderShadow(piece, layout.bounds);
   try {
-    return renderImage(width, height, (canvas) => {
+    return await renderImageAsync(width, height, async (canvas) => {
+      const checkpoint = createCheckpoint(options);
       canvas.clear(Skia.Color(backgroundColor));
-      drawRegion(canvas, { image: shadow.image, area: { x: 0, y: 0, width, height } });
-      canvas.drawImage(piece.image, 0, 0);
+      for (let y = 0; y < height; y += BAND_HEIGHT) {
+        canvas.save();
+        canvas.clipRect({ x: 0, y, width, height: BAND_HEIGHT }, ClipOp.Intersect, false);
+        drawRegion(canvas, { image: shadow.image, area: { x: 0, y: 0, width, height } });
+        canvas.drawImage(piece.image, 0, 0);
+        canvas.restore();
+        await checkpoint(1);
+      }
     });
   } finally {
     piece.image.dispose();
@@ -49,11 +59,15 @@ export async function renderPieceImage(pattern: Pattern, options: PieceImageOpti
   }
 }
 
-/** Like `renderPieceImage`, as a data URI that an image view can show without a GPU context. */
-export async function renderPieceUri(pattern: Pattern, options: PieceImageOptions): Promise<string> {
+/** Returns a data URI, which an image view shows without a GPU context. PNG encodes faster, and WebP is smaller. */
+export async function renderPieceUri(
+  pattern: Pattern,
+  format: keyof typeof IMAGE_FORMATS,
+  options: PieceImageOptions,
+): Promise<string> {
   const image = await renderPieceImage(pattern, options);
   try {
-    return `data:image/webp;base64,${image.encodeToBase64(ImageFormat.WEBP, WEBP_QUALITY)}`;
+    return `data:image/${format};base64,${image.encodeToBase64(IMAGE_FORMATS[format], WEBP_QUALITY)}`;
   } finally {
     image.dispose();
   }

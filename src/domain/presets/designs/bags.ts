@@ -1,12 +1,25 @@
 import { BEAD_COLORS } from './bead-colors';
-import {  getRepeatDistance, pickColor, pickRepeatingColor } from './motifs';
+import { getRepeatDistance, pickColor, pickRepeatingColor } from './motifs';
 import type { Design } from './types';
 
 const { blush, coral, garnet, gold, ivory, lilac, marigold, midnight, seaGlass, teal, terracotta, violet } =
   BEAD_COLORS;
 
 /** Fractions of the panel's width and height. */
-const STAR_POSITIONS = [[0.08, 0.14], [0.22, 0.09], [0.12, 0.38], [0.07, 0.58], [0.22, 0.65], [0.56, 0.36], [0.68, 0.27], [0.71, 0.44], [0.78, 0.1], [0.9, 0.22], [0.87, 0.4], [0.9, 0.62]];
+const STAR_POSITIONS = [
+  [0.08, 0.14],
+  [0.22, 0.09],
+  [0.12, 0.38],
+  [0.07, 0.58],
+  [0.22, 0.65],
+  [0.56, 0.36],
+  [0.68, 0.27],
+  [0.71, 0.44],
+  [0.78, 0.1],
+  [0.9, 0.22],
+  [0.87, 0.4],
+  [0.9, 0.62],
+];
 
 export const BAG_DESIGNS: Design[] = [
   {
@@ -27,7 +40,11 @@ export const BAG_DESIGNS: Design[] = [
     pieceType: 'bag',
     colors: { N: midnight, V: violet, L: lilac, B: blush, G: gold, I: ivory },
     createPainter: ({ width, wovenRowCount, wovenHeight, magnification }) => {
-const starCells = new Set(STAR_POSITIONS.map(([x, y]) => `${Math.floor((y * wovenRowCount) / magnification)} ${Math.floor((x * width) / magnification)}`));
+      const starCells = new Set(
+        STAR_POSITIONS.map(
+          ([x, y]) => `${Math.floor((y * wovenRowCount) / magnification)} ${Math.floor((x * width) / magnification)}`,
+        ),
+      );
       const radius = 0.29 * Math.min(wovenHeight, 1);
       return ({ row, column, x, y, tipDistance }) => {
         if (row >= wovenRowCount) return pickColor('GNNNVVVLLLB', tipDistance / magnification);
@@ -35,7 +52,7 @@ const starCells = new Set(STAR_POSITIONS.map(([x, y]) => `${Math.floor((y * wove
         const offsetY = y - wovenHeight * 0.4;
         const isInDisc = Math.hypot(x, offsetY) < radius;
         if (isInDisc && Math.hypot(x - radius * 0.48, offsetY + radius * 0.2) > radius * 0.82) return 'G';
-        
+
         const cloudDepth = y / wovenHeight - 0.8 + 0.06 * Math.abs(Math.cos(x * 3 * Math.PI));
         if (cloudDepth > 0) return pickColor('VLB', cloudDepth * 12);
         return starCells.has(`${Math.floor(row / magnification)} ${Math.floor(column / magnification)}`) ? 'I' : 'N';

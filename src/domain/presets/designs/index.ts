@@ -7,7 +7,7 @@ import { getDesignSettings, paintDesign } from './paint-design';
 import { PENDANT_DESIGNS } from './pendants';
 import { TAPESTRY_DESIGNS } from './tapestries';
 import type { Design } from './types';
-import type { Pattern } from '../../pattern/types';
+import type { Pattern, PieceType } from '../../pattern/types';
 
 export const DESIGNS: readonly Design[] = [
   ...BRACELET_DESIGNS,
@@ -20,6 +20,10 @@ export const DESIGNS: readonly Design[] = [
 ];
 
 const patternsByDesign = new Map<Design, Pattern>();
+
+export function listDesigns(pieceType: PieceType): Design[] {
+  return DESIGNS.filter((design) => design.pieceType === pieceType);
+}
 
 export function findDesign(designId: string | null | undefined): Design | undefined {
   return DESIGNS.find((design) => design.id === designId);

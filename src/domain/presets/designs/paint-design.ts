@@ -29,16 +29,20 @@ function describeGrid(design: Design, settings: PresetSettings, layout: GridLayo
   };
 }
 
-function paintCells(design: Design, grid: DesignGrid, layout: GridLayout): Uint16Array {
-  const { width, height, outline, rowPitch } = layout;
+function createRowPainter(
+  design: Design,
+  grid: DesignGrid,
+  layout: GridLayout,
+  cells: Uint16Array,
+): (row: number) => void {
+  const { width, outline, rowPitch } = layout;
   const paintCell = design.createPainter(grid);
   const indexByKey = Object.fromEntries(Object.keys(design.colors).map((key, position) => [key, position + 1]));
   const lastRows = findLastRows(layout);
   const columnShifts = Float32Array.from(lastRows, (_, column) => getColumnShift(layout, column) / 2);
   const centerShift = columnShifts[Math.floor(width / 2)];
   const trueWidth = width * layout.columnPitch;
-  const cells = new Uint16Array(width * height);
-  for (let row = 0; row < height; row += 1) {
+  return (row) => {
     const rowOutline = outline.subarray(row * width, (row + 1) * width);
     const firstColumn = rowOutline.indexOf(1);
     const lastColumn = rowOutline.lastIndexOf(1);
@@ -60,21 +64,30 @@ function paintCells(design: Design, grid: DesignGrid, layout: GridLayout): Uint1
       });
       cells[row * width + column] = indexByKey[key];
     }
-  }
-  return cells;
+  };
 }
 
-/** Paints `design` on its preset at any size and stitch. A pendant's loop takes the design's first color. */
-export function paintDesign(design: Design, settings: PresetSettings): Pattern {
+/** A design's pattern, whose cells are empty until `paintRow` has been called for each row. */
+interface DesignPainting {
+  pattern: Pattern;
+  paintRow: (row: number) => void;
+}
+
+/** Lets the caller yield between the rows of a large grid. A pendant's loop takes the design's first color. */
+export function startPainting(design: Design, settings: PresetSettings): DesignPainting {
   const blank = createPresetPattern(settings);
   const layout = buildGridLayout(blank);
   const colors = buildColors(Object.values(design.colors));
+  const pendantBeads = blank.pendantBeads.map((bead) => ({ ...bead, colorIndex: colors[0].index }));
   return {
-    ...blank,
-    name: design.name,
-    paletteId: null,
-    colors,
-    cells: paintCells(design, describeGrid(design, settings, layout), layout),
-    pendantBeads: blank.pendantBeads.map((bead) => ({ ...bead, colorIndex: colors[0].index })),
+    pattern: { ...blank, name: design.name, paletteId: null, colors, pendantBeads },
+    paintRow: createRowPainter(design, describeGrid(design, settings, layout), layout, blank.cells),
   };
+}
+
+/** Paints `design` on its preset, at any size and in any stitch. */
+export function paintDesign(design: Design, settings: PresetSettings): Pattern {
+  const { pattern, paintRow } = startPainting(design, settings);
+  for (let row = 0; row < pattern.height; row += 1) paintRow(row);
+  return pattern;
 }

@@ -8,7 +8,7 @@ const {
   emerald,
   garnet,
   gold,
-  
+
   ivory,
   jade,
   jet,

@@ -31,7 +31,10 @@ interface PieceCanvasProps {
 export function PieceCanvas({ pattern, insets, onRetry }: PieceCanvasProps): ReactNode {
   const { width, height } = useWindowDimensions();
   const aspectRatio = width > height ? LANDSCAPE_ASPECT_RATIO : 1 / LANDSCAPE_ASPECT_RATIO;
-const scene = useMemo(() => ({ layout: layoutPiece(pattern, { framing: 'whole', aspectRatio }), colors: pattern.colors }), [pattern, aspectRatio]);
+  const scene = useMemo(
+    () => ({ layout: layoutPiece(pattern, { framing: 'whole', aspectRatio }), colors: pattern.colors }),
+    [pattern, aspectRatio],
+  );
   const { bounds, grid } = scene.layout;
   const controller = useViewport({ content: bounds, insets, maxScale: MAX_BEAD_SIZE / grid.beadDiameter });
   const { viewport, frame } = controller;

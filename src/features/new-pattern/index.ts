@@ -1,0 +1,1 @@
+export { NewPatternScreen } from './components/new-pattern-screen';
