@@ -5,8 +5,8 @@ import { ListCard, ListRow } from '@/components/list-row';
 import { Notice } from '@/components/notice';
 import { Stepper } from '@/components/stepper';
 import { SwitchRow } from '@/components/switch-row';
-import { resolveGridSettings, resolveWidth } from '@/domain/pattern/grid-settings';
-import { formatLength, STITCH_LABELS } from '@/domain/pattern/labels';
+import { resolveWidth } from '@/domain/pattern/grid-settings';
+import { formatLength } from '@/domain/pattern/labels';
 import { gridSizeSchema } from '@/domain/pattern/schema';
 import { MAX_GRID_SIZE, type PieceType } from '@/domain/pattern/types';
 import { canUseGridSize, FREE_GRID_SIZE } from '@/domain/plans/limits';
@@ -14,9 +14,9 @@ import { getNecklaceHeight, getRowCountForLength, STRAP_LENGTHS, WRIST_LENGTHS }
 import { useLengthUnit } from '@/stores/preferences';
 import { usePlan } from '@/stores/session';
 
-import { openStitchPicker } from '../pickers';
 import type { NewPatternForm } from '../use-new-pattern-form';
 import { LengthRow } from './length-row';
+import { StitchRow } from './weave-rows';
 
 const DIMENSION_LABELS = { width: 'Width', height: 'Height' };
 const SHAPED_EDGE_LABELS: Partial<Record<PieceType, string>> = { bracelet: 'Tapered ends', collar: 'Pointed edge' };
@@ -55,13 +55,7 @@ export function SizeCard({ form }: { form: NewPatternForm }): ReactNode {
   const shapedEdgeLabel = SHAPED_EDGE_LABELS[settings.pieceType];
   return (
     <ListCard>
-      <ListRow
-        label="Stitch"
-        value={STITCH_LABELS[settings.stitch]}
-        onPress={() =>
-          openStitchPicker(settings.stitch, (stitch) => form.changeSettings(resolveGridSettings(settings, { stitch })))
-        }
-      />
+      <StitchRow settings={settings} onChange={form.changeSettings} />
       <DimensionRow form={form} dimension="width" />
       <DimensionRow form={form} dimension="height" />
       {settings.pieceType === 'bracelet' && (
