@@ -1,6 +1,7 @@
 /** The text of steps and runs, as Weaving mode and the PDF show it. */
 import type { WeaveDirection, WeaveRun, WeaveStep } from './types';
 import { EMPTY_CELL } from '../pattern/types';
+import { formatCount } from '../text';
 
 export const DIRECTION_LABELS: Record<WeaveDirection, string> = {
   leftToRight: 'Left to right',
@@ -45,4 +46,14 @@ export function listRowLabels(steps: readonly WeaveStep[]): RowLabel[] {
   return Array.from(centerRowsByNumber, ([number, centerRow]) => ({ number, centerRow })).sort(
     (first, second) => first.centerRow - second.centerRow,
   );
+}
+
+/** The text after the title: "of 20 · 13 beads", "of 85 · strap 2 · 7 beads". */
+export function formatStepDetail(step: WeaveStep, steps: readonly WeaveStep[]): string {
+  const beads = formatCount(step.beadCount, 'bead');
+  if (step.kind === 'pendant') return beads;
+  const lastNumber = steps
+    .filter(({ kind }) => kind === step.kind)
+    .reduce((max, { number, rowCount }) => Math.max(max, number + rowCount - 1), 0);
+  return `of ${lastNumber}${step.strapNumber === null ? '' : ` · strap ${step.strapNumber}`} · ${beads}`;
 }

@@ -1,0 +1,38 @@
+import { useEffect, useMemo } from 'react';
+import { withTiming } from 'react-native-reanimated';
+import { scheduleOnUI } from 'react-native-worklets';
+
+import type { GridLayout } from '@/domain/grid/grid-layout';
+import { getOutlineBounds, type GridPoint } from '@/domain/grid/positions';
+import { TIMING } from '@/lib/motion';
+import { SPACING } from '@/lib/theme';
+import { getInitialGridViewport, getMaxGridScale } from '@/rendering/grid/grid-zoom';
+import { RULER_WIDTH } from '@/rendering/grid/use-ruler-layer';
+import { useViewport, type ViewportController } from '@/rendering/viewport/use-viewport';
+
+import { getFollowViewport } from './follow-viewport';
+
+const INSETS = { top: SPACING.card, right: SPACING.card, bottom: SPACING.card, left: RULER_WIDTH + SPACING.gap };
+
+/** A chart viewport that moves to `focusPoint` whenever that or the view's size changes, at the user's zoom. */
+export function useFollowViewport(layout: GridLayout, focusPoint: GridPoint): ViewportController {
+  const controller = useViewport({
+    content: useMemo(() => getOutlineBounds(layout), [layout]),
+    insets: INSETS,
+    maxScale: getMaxGridScale(layout),
+    getInitialViewport: (frame) => getFollowViewport(frame, focusPoint, getInitialGridViewport(layout, frame).scale),
+  });
+  const { viewport, frame, size } = controller;
+  const { x, y } = focusPoint;
+
+  useEffect(() => {
+    if (size.width === 0) return;
+    // On a phone the initial viewport reaches the UI thread asynchronously, so the scale is read there.
+    scheduleOnUI(() => {
+      'worklet';
+      viewport.set(withTiming(getFollowViewport(frame, { x, y }, viewport.get().scale), TIMING.long));
+    });
+  }, [viewport, frame, size.width, x, y]);
+
+  return controller;
+}

@@ -1,0 +1,97 @@
+import { useFocusEffect, useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Card } from '@/components/card';
+import { useHasOverlay } from '@/components/overlays/overlay-store';
+import { Watermark } from '@/components/watermark';
+import { mapColorsByIndex } from '@/domain/color/color-list';
+import { moveToRun } from '@/domain/weave/progress';
+import { keepScreenAwake } from '@/lib/keep-awake';
+import { RADIUS, SIZE, SPACING } from '@/lib/theme';
+
+import { DictationBar } from './dictation-bar';
+import { RunList } from './run-list';
+import { StepControls } from './step-controls';
+import { StepHeading } from './step-heading';
+import { StrandChart } from './strand-chart';
+import { WeaveChart } from './weave-chart';
+import { WeaveHeader } from './weave-header';
+import { useDictation } from '../use-dictation';
+import type { WeaveSession } from '../weave-session';
+
+interface StepViewProps {
+  session: WeaveSession;
+  hasWatermark: boolean;
+  notice: ReactNode;
+  onBack?: () => void;
+}
+
+/** The chart with the current step's dictation below it or, in landscape, beside it. */
+export function StepView({ session, hasWatermark, notice, onBack }: StepViewProps): ReactNode {
+  const { pattern, steps, progress, saveProgress } = session;
+  const { currentRow, runIndex } = progress;
+  const step = steps[currentRow];
+  const colorsByIndex = mapColorsByIndex(pattern.colors);
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
+  const hasOverlay = useHasOverlay();
+  const isInteractive = useIsFocused() && !hasOverlay;
+  const selectRun = (index: number): void => saveProgress(moveToRun(progress, steps, index));
+
+  useFocusEffect(keepScreenAwake);
+  const dictation = useDictation({
+    step,
+    runIndex,
+    getColorName: (colorIndex) => colorsByIndex.get(colorIndex)?.name ?? '',
+    isEnabled: isInteractive,
+    onNextRun: () => selectRun(runIndex + 1),
+  });
+
+  return (
+    <View style={[styles.fill, isLandscape && styles.columns, { paddingBottom }]}>
+      <View style={styles.chartPane}>
+        <WeaveHeader session={session} dictation={dictation} onBack={onBack} />
+        <View style={styles.pane}>
+          {notice}
+          <Card style={styles.card}>
+            <View style={styles.cardContent}>
+              {step.kind === 'pendant' ? <StrandChart session={session} /> : <WeaveChart session={session} />}
+              {hasWatermark && <Watermark />}
+            </View>
+          </Card>
+        </View>
+      </View>
+      <View style={[styles.pane, isLandscape ? styles.sidePane : styles.bottomPane]}>
+        <StepHeading session={session} />
+        <Card style={styles.card}>
+          <View style={styles.cardContent}>
+            <RunList
+              key={currentRow}
+              runs={step.runs}
+              runIndex={runIndex}
+              colorsByIndex={colorsByIndex}
+              onSelectRun={selectRun}
+            />
+          </View>
+        </Card>
+        {dictation.status !== 'off' && <DictationBar dictation={dictation} />}
+        <StepControls session={session} hasKeys={isInteractive} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  columns: { flexDirection: 'row' },
+  chartPane: { flex: 1.05 },
+  pane: { flex: 1, gap: SPACING.small, paddingHorizontal: SPACING.gutter },
+  bottomPane: { paddingTop: SPACING.small },
+  sidePane: { maxWidth: SIZE.maxDialogWidth, paddingTop: SPACING.gap, paddingLeft: 0 },
+  card: { flex: 1, padding: 0 },
+  // Clipping an inner view leaves the card's shadow intact.
+  cardContent: { flex: 1, borderRadius: RADIUS.card - 1, overflow: 'hidden' },
+});

@@ -1,0 +1,2 @@
+export { WeaveScreen } from './components/weave-screen';
+export { useWeaveProgress } from './use-weave-progress';

@@ -1,0 +1,179 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import * as Speech from 'expo-speech';
+
+import { findRecord } from '@/data/records/read-records';
+import { saveRecord } from '@/data/records/write-records';
+import { buildColors } from '@/domain/color/color-list';
+import { parseRows } from '@/domain/testing/pattern-rows';
+import { getPauseDuration } from '@/domain/weave/dictation';
+import type { WeaveProgress } from '@/domain/weave/progress-schema';
+
+import { useWeaveSettings } from './store';
+import { advanceTime, createTestApp, pressControl } from '../../../test/test-app';
+
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
+
+const COLORS = buildColors([
+  ['Red', '#B5121B'],
+  ['White', '#FFFFFF'],
+]);
+const ROWS = ['AAABB', 'BBBBA', 'A...A', 'BBBBB'];
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  useWeaveSettings.setState(useWeaveSettings.getInitialState());
+});
+
+/** Opens Weaving mode offline. */
+async function openWeaving(progress?: WeaveProgress, rows = ROWS) {
+  const app = await createTestApp();
+  app.setOnline(false);
+  const id = await app.seedPattern(parseRows(rows, { colors: COLORS }));
+  if (progress) await saveRecord(app.database, 'weaveProgress', id, progress);
+  await app.renderRoute(`/pattern/${id}/weave`);
+  await screen.findByRole('heading', { name: 'Untitled' });
+  return { ...app, readProgress: async () => (await findRecord(app.database, 'weaveProgress', id))?.document };
+}
+
+describe('rows', () => {
+  test('the dictation list shows the runs of the current row', async () => {
+    await openWeaving({ currentRow: 2, doneRows: [], runIndex: 0 });
+    const labels = (await screen.findAllByRole('radio')).map((run) => run.props.accessibilityLabel);
+    expect(labels).toEqual(['1 × Red', 'skip 3', '1 × Red']);
+  });
+
+  test('marking a row done saves at once', async () => {
+    const { readProgress } = await openWeaving();
+    await pressControl('Row done');
+    expect(await readProgress()).toEqual({ currentRow: 1, doneRows: [0], runIndex: 0 });
+  });
+
+  test('Next row moves on without marking', async () => {
+    const { readProgress } = await openWeaving();
+    await pressControl('Next row');
+    expect(await readProgress()).toEqual({ currentRow: 1, doneRows: [], runIndex: 0 });
+  });
+
+  test('a done row can be unmarked', async () => {
+    await openWeaving({ currentRow: 1, doneRows: [0], runIndex: 0 });
+    await pressControl('Previous row');
+    await pressControl('Mark not done');
+    expect(screen.getByText('0%')).toBeOnTheScreen();
+  });
+
+  test('tapping a run saves the position within the row', async () => {
+    const { readProgress } = await openWeaving();
+    await pressControl('2 × White', 'radio');
+    expect(await readProgress()).toMatchObject({ runIndex: 1 });
+  });
+
+  test('a typed row number jumps to that row', async () => {
+    await openWeaving();
+    await pressControl(/Jump to a row$/);
+    fireEvent.changeText(screen.getByLabelText('Row number'), ' 3');
+    await act(async () => fireEvent(screen.getByLabelText('Row number'), 'submitEditing'));
+    expect(screen.getByRole('button', { name: /^Row 3 of 4/ })).toBeOnTheScreen();
+  });
+
+  test('progress beyond the end of a shortened pattern opens on its last row', async () => {
+    await openWeaving({ currentRow: 9, doneRows: [0, 7, 8], runIndex: 4 });
+    expect(screen.getByText('Row 4')).toBeOnTheScreen();
+    expect(screen.getByText('25%')).toBeOnTheScreen();
+  });
+
+  test('the last row leads to the finish screen', async () => {
+    await openWeaving({ currentRow: 3, doneRows: [0, 1, 2], runIndex: 0 });
+    await pressControl('Row done');
+    expect(screen.getByRole('heading', { name: 'Finished!' })).toBeOnTheScreen();
+  });
+
+  test('starting over clears the progress after a confirmation', async () => {
+    const { readProgress } = await openWeaving({ currentRow: 3, doneRows: [0, 1, 2, 3], runIndex: 0 });
+    await pressControl('Weave it again');
+    await pressControl('Start over');
+    expect(await readProgress()).toEqual({ currentRow: 0, doneRows: [], runIndex: 0 });
+  });
+
+  test('a failed save is shown and can be retried', async () => {
+    const { connection, readProgress } = await openWeaving();
+    jest.spyOn(connection, 'selectRows').mockRejectedValueOnce(new Error('database or disk is full'));
+    await pressControl('Row done');
+    await pressControl('Try again');
+    expect(await readProgress()).toMatchObject({ doneRows: [0] });
+  });
+
+  test('a pattern without beads has nothing to weave', async () => {
+    await openWeaving(undefined, ['...']);
+    expect(screen.getByText('Nothing to weave yet')).toBeOnTheScreen();
+  });
+
+  test('the screen stays awake', async () => {
+    await openWeaving();
+    expect(activateKeepAwakeAsync).toHaveBeenCalled();
+  });
+});
+
+describe('spoken dictation', () => {
+  const FIRST_UTTERANCE = 'Row 1. Left to right. 3 Red.';
+
+  async function startDictation() {
+    await openWeaving();
+    await pressControl('Read aloud', 'switch');
+  }
+
+  function listUtterances() {
+    return jest.mocked(Speech.speak).mock.calls.map(([text]) => text);
+  }
+
+  /** Ends the utterance, and advances the clock by the pause for `beadCount` beads. */
+  async function finishRun(beadCount: number) {
+    jest.mocked(Speech.speak).mock.lastCall?.[1]?.onDone?.();
+    await advanceTime(getPauseDuration({ colorIndex: 1, beadCount }, useWeaveSettings.getState().pace));
+  }
+
+  test('reads each run of the row, then waits', async () => {
+    await startDictation();
+    for (const beadCount of [3, 2, 5]) await finishRun(beadCount);
+    expect(listUtterances()).toEqual([FIRST_UTTERANCE, '2 White.', 'End of row.']);
+  });
+
+  test('continues with the next row when one is marked done', async () => {
+    await startDictation();
+    await pressControl('Row done');
+    expect(listUtterances()).toEqual([FIRST_UTTERANCE, 'Row 2. Left to right. 4 White.']);
+  });
+
+  test('a faster pace shortens the pause', async () => {
+    await startDictation();
+    await pressControl('Fast', 'radio');
+    jest.mocked(Speech.speak).mock.lastCall?.[1]?.onDone?.();
+    await advanceTime(getPauseDuration({ colorIndex: 1, beadCount: 3 }, 'medium') - 1);
+    expect(listUtterances()).toEqual([FIRST_UTTERANCE, '2 White.']);
+  });
+
+  test('after Pause, Play resumes at the same run', async () => {
+    await startDictation();
+    await pressControl('Pause');
+    await finishRun(3);
+    await pressControl('Play');
+    expect(listUtterances()).toEqual([FIRST_UTTERANCE, FIRST_UTTERANCE]);
+  });
+
+  test('Repeat reads the current run again', async () => {
+    await startDictation();
+    await finishRun(3);
+    await pressControl('Repeat');
+    expect(listUtterances()).toEqual([FIRST_UTTERANCE, '2 White.', '2 White.']);
+  });
+
+  test('a device without a voice says so', async () => {
+    await startDictation();
+    act(() => jest.mocked(Speech.speak).mock.lastCall?.[1]?.onError?.(new Error()));
+    expect(screen.getByText(/can’t read aloud/)).toBeOnTheScreen();
+  });
+});
