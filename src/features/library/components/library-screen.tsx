@@ -1,0 +1,48 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hash from 'lucide-react-native/icons/hash';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen/screen';
+import { TabHeader } from '@/components/screen/screen-header';
+import { SegmentedControl, type SegmentOption } from '@/components/segmented-control';
+import { useWindowClass } from '@/components/use-window-class';
+import { openCodeEntry } from '@/features/sharing';
+import { SPACING } from '@/lib/theme';
+import { useIsOnline } from '@/services/services';
+
+import { OwnShareGrid } from './own-share-grid';
+import { ReceivedShareGrid } from './received-share-grid';
+
+type Segment = 'received' | 'own';
+
+const SEGMENT_OPTIONS: SegmentOption<Segment>[] = [
+  { value: 'received', label: 'Shared with me' },
+  { value: 'own', label: 'Shared by me' },
+];
+
+export function LibraryScreen(): ReactNode {
+  const { isWide } = useWindowClass();
+  const isOnline = useIsOnline();
+  const [segment, setSegment] = useState<Segment>('received');
+  const segments = <SegmentedControl label="Library" options={SEGMENT_OPTIONS} value={segment} onChange={setSegment} />;
+  return (
+    <Screen width="wide">
+      <TabHeader title="Library">
+        {isWide && segments}
+        <Button isCompact icon={Hash} label="Enter code" onPress={openCodeEntry} />
+      </TabHeader>
+      {!isWide && <View style={styles.row}>{segments}</View>}
+      {!isOnline && (
+        <Notice icon={CloudOff} message="You’re offline. Patterns shared with you still open." style={styles.row} />
+      )}
+      {segment === 'received' ? <ReceivedShareGrid /> : <OwnShareGrid />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: SPACING.gutter, marginTop: SPACING.tiny, marginBottom: SPACING.small },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Notice } from '@/components/notice';
+import { Text } from '@/components/text';
+import type { Pattern } from '@/domain/pattern/types';
+import { RADIUS, SPACING } from '@/lib/theme';
+import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
+import { PiecePicture } from '@/rendering/piece/piece-picture';
+import { useIsOnline } from '@/services/services';
+
+import { describeFailure } from '../failure-messages';
+import { useCreateShare } from '../own-shares';
+import { SHARE_KINDS } from '../share-kinds';
+
+const PICTURE_HEIGHT = 210;
+
+interface NewShareCardProps {
+  patternId: string;
+  pattern: Pattern;
+  kind: 'link' | 'code';
+}
+
+/** Nothing is shared until the owner asks, so a link or a code starts with this card. */
+export function NewShareCard({ patternId, pattern, kind }: NewShareCardProps): ReactNode {
+  const backgroundColor = usePieceBackdrop(pattern.pieceType);
+  const isOnline = useIsOnline();
+  const { mutate: createShare, isPending, error } = useCreateShare(patternId);
+  return (
+    <Card style={styles.card}>
+      <PiecePicture pattern={pattern} style={[styles.picture, { backgroundColor }]} />
+      <View style={styles.body}>
+        <Text color="textMuted" align="center">
+          Anyone with the {kind} can view, weave and duplicate this pattern. Only you can change it.
+        </Text>
+        {error && isOnline && <Notice tone="danger" message={describeFailure(error, isOnline)} />}
+        <Button
+          icon={SHARE_KINDS[kind].icon}
+          label={`Create ${kind}`}
+          isBusy={isPending}
+          isDisabled={!isOnline}
+          onPress={() => createShare({ kind })}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.small },
+  picture: { height: PICTURE_HEIGHT, borderRadius: RADIUS.button, overflow: 'hidden' },
+  body: { gap: SPACING.gutter, padding: SPACING.gap, paddingTop: SPACING.gutter },
+});

@@ -1,0 +1,44 @@
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/card';
+import { LabeledValue } from '@/components/labeled-value';
+import { Text } from '@/components/text';
+import { getFinishedSize } from '@/domain/grid/positions';
+import { countBeads } from '@/domain/pattern/count-beads';
+import { formatBeadType, formatSize, PIECE_TYPE_LABELS, STITCH_LABELS } from '@/domain/pattern/labels';
+import type { Pattern } from '@/domain/pattern/types';
+import { formatNumber } from '@/domain/text';
+import { RADIUS, SPACING } from '@/lib/theme';
+import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
+import { PiecePicture } from '@/rendering/piece/piece-picture';
+import { useLengthUnit } from '@/stores/preferences';
+
+const PICTURE_SIZE = 88;
+
+export function SharedPatternSummary({ pattern }: { pattern: Pattern }): ReactNode {
+  const backgroundColor = usePieceBackdrop(pattern.pieceType);
+  const lengthUnit = useLengthUnit();
+  const beadCounts = useMemo(() => [...countBeads(pattern).values()], [pattern]);
+  return (
+    <Card style={styles.card}>
+      <PiecePicture pattern={pattern} style={[styles.picture, { backgroundColor }]} />
+      <View style={styles.facts}>
+        <Text variant="caption" color="textMuted">
+          {[PIECE_TYPE_LABELS[pattern.pieceType], STITCH_LABELS[pattern.stitch], formatBeadType(pattern)].join(' · ')}
+        </Text>
+        <View style={styles.figures}>
+          <LabeledValue label="Size" value={formatSize(getFinishedSize(pattern), lengthUnit)} />
+          <LabeledValue label="Beads" value={formatNumber(beadCounts.reduce((sum, count) => sum + count, 0))} />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gutter, padding: SPACING.small },
+  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: RADIUS.button, overflow: 'hidden' },
+  facts: { flex: 1, gap: SPACING.small },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.gap },
+});

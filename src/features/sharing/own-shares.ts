@@ -1,0 +1,92 @@
+/** The owner's side: listing, creating and revoking shares. */
+import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
+import { getRandomValues } from 'expo-crypto';
+import { z } from 'zod';
+
+import { showAlert } from '@/components/overlays/dialog';
+import { type ApiSchemas, hasErrorReason, unwrapResponse } from '@/data/api/api-error';
+import { readCacheEntry, writeCacheEntry } from '@/data/cache';
+import { findRecord } from '@/data/records/read-records';
+import { generateShareCode } from '@/domain/sharing/share-code';
+import { useSyncNow } from '@/features/sync';
+import { useDatabase, useDatabaseQuery } from '@/services/database-context';
+import { useServices } from '@/services/services';
+import { saveUnsavedWork } from '@/stores/unsaved-work';
+
+import { describeFailure } from './failure-messages';
+
+const CACHE_KEY = 'ownShares';
+const MAX_CODE_RETRY_COUNT = 3;
+
+export type Share = ApiSchemas['Share'];
+export type ShareDraft = Pick<ApiSchemas['ShareRequest'], 'kind' | 'recipientEmail'>;
+
+const shareListSchema: z.ZodType<Share[]> = z.array(
+  z.object({
+    id: z.string(),
+    patternId: z.string(),
+    patternName: z.string(),
+    kind: z.enum(['email', 'link', 'code']),
+    code: z.string(),
+    url: z.string(),
+    recipientEmail: z.string().nullable(),
+    createdAt: z.string(),
+  }),
+);
+
+function useOwnSharesKey(): string[] {
+  return ['remote', useDatabase().userId, CACHE_KEY];
+}
+
+/** The active shares, newest first. Until the server answers, and offline, they are those of its last answer. */
+export function useOwnShares(): { shares: Share[] | undefined; error: Error | null; refetch: () => Promise<unknown> } {
+  const { api } = useServices();
+  const database = useDatabase();
+  const cached = useDatabaseQuery('shares', { entity: 'cache', entityId: CACHE_KEY }, () =>
+    readCacheEntry(database, CACHE_KEY, shareListSchema),
+  );
+  const { data, error, refetch } = useQuery({
+    queryKey: useOwnSharesKey(),
+    queryFn: async ({ signal }) => {
+      const shares = await unwrapResponse(api.GET('/shares'));
+      if (!signal.aborted) await writeCacheEntry(database, CACHE_KEY, shares);
+      return shares;
+    },
+    gcTime: 0,
+  });
+  return { shares: data ?? cached.data ?? undefined, error, refetch };
+}
+
+/** Syncs the pattern if it has local changes, so that recipients see what the owner sees, and then shares it. */
+export function useCreateShare(patternId: string): UseMutationResult<Share, Error, ShareDraft> {
+  const { api, createId } = useServices();
+  const database = useDatabase();
+  const syncNow = useSyncNow();
+  const queryClient = useQueryClient();
+  const queryKey = useOwnSharesKey();
+  return useMutation({
+    mutationFn: async (draft) => {
+      await saveUnsavedWork();
+      if ((await findRecord(database, 'pattern', patternId))?.syncState === 'pending') await syncNow();
+      const code = generateShareCode((byteCount) => getRandomValues(new Uint8Array(byteCount)));
+      return unwrapResponse(api.POST('/shares', { body: { ...draft, id: createId(), patternId, code } }));
+    },
+    retry: (failureCount, error) => hasErrorReason(error, 'code_taken') && failureCount < MAX_CODE_RETRY_COUNT,
+    retryDelay: 0,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey }),
+  });
+}
+
+/** It shows a failure to the user itself. */
+export function useRevokeShares(): UseMutationResult<void, Error, Share[]> {
+  const { api, connectivity } = useServices();
+  const queryClient = useQueryClient();
+  const queryKey = useOwnSharesKey();
+  return useMutation({
+    mutationFn: async (shares) => {
+      for (const { id } of shares) await unwrapResponse(api.DELETE('/shares/{id}', { params: { path: { id } } }));
+    },
+    onError: (error) => showAlert('The share is still active', describeFailure(error, connectivity.isOnline())),
+    onSettled: () => queryClient.invalidateQueries({ queryKey }),
+  });
+}
