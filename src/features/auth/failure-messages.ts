@@ -9,7 +9,7 @@ export function describeFailure(error: Error): string {
   if (field === 'email') return INVALID_EMAIL_MESSAGE;
   switch (reason) {
     case 'wrong_code':
-      return 'That code isn’t right. Check the newest e-mail and try again.';
+      return 'That code isn’t right. Check it against the newest one we sent.';
     case 'expired_code':
       return 'That code has expired. Ask for a new one.';
     case 'wrong_password':

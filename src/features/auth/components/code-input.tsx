@@ -72,5 +72,11 @@ const useStyles = createStyles(({ colors }) => ({
   filled: { backgroundColor: colors.surfaceMuted },
   active: { borderWidth: 2, borderColor: colors.accent, backgroundColor: colors.accentMuted },
   // Safari zooms the page to an input whose font is smaller than 16 px.
-  input: { opacity: HIDDEN_INPUT_OPACITY, color: 'transparent', fontSize: TYPOGRAPHY.input.fontSize, outlineWidth: 0 },
+  input: {
+    opacity: HIDDEN_INPUT_OPACITY,
+    color: 'transparent',
+    fontSize: TYPOGRAPHY.input.fontSize,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 }));

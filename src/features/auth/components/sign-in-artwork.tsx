@@ -1,15 +1,18 @@
 import { type ReactNode, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/text';
 import { createDesignPattern } from '@/domain/presets/designs';
+import { SPACING } from '@/lib/theme';
 import { PiecePicture } from '@/rendering/piece/piece-picture';
 
 /** The artwork is laid out at this size and scaled down, so that the keyboard causes no new render of the collar. */
-const ARTWORK_SIZE = { width: 600, height: 480 };
-const WORDMARK_FONT_SIZE = 66;
-/** The collar may be this much wider than the screen, as its tips run off both edges. */
-const MAX_WIDTH_RATIO = 1.1;
+const ARTWORK_SIZE = { width: 600, height: 520 };
+const WORDMARK_FONT_SIZE = 68;
+/** How far the center of the neck opening lies above the center of the collar. */
+const OPENING_OFFSET = 50;
+/** Above the form, the collar may be this much wider than the screen, so that its tips run off both edges. */
+const MAX_WIDTH_RATIO = 1.14;
 const MIN_COLLAR_HEIGHT = 170;
 const MIN_WORDMARK_HEIGHT = 48;
 
@@ -26,16 +29,17 @@ function Wordmark({ fontSize }: { fontSize?: number }): ReactNode {
 }
 
 /** A beaded collar around the wordmark. It fits the space that the form leaves, down to the wordmark alone. */
-export function SignInArtwork({ style }: { style: StyleProp<ViewStyle> }): ReactNode {
+export function SignInArtwork({ isBesideForm }: { isBesideForm: boolean }): ReactNode {
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
-  const scale = Math.min(1, (width * MAX_WIDTH_RATIO) / ARTWORK_SIZE.width, height / ARTWORK_SIZE.height);
+  const maxWidth = isBesideForm ? width : width * MAX_WIDTH_RATIO;
+  const scale = Math.min(1, maxWidth / ARTWORK_SIZE.width, (height - SPACING.gutter) / ARTWORK_SIZE.height);
   return (
     <View
       accessible
       role="img"
       aria-label="Picot, bead by bead"
       onLayout={(event) => setLayout(event.nativeEvent.layout)}
-      style={[styles.centered, style]}
+      style={[styles.centered, styles.frame, !isBesideForm && styles.frameAboveForm]}
     >
       {height >= MIN_COLLAR_HEIGHT ? (
         <View style={[styles.centered, styles.artwork, { transform: [{ scale }] }]}>
@@ -56,7 +60,9 @@ export function SignInArtwork({ style }: { style: StyleProp<ViewStyle> }): React
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
+  frame: { flexGrow: 1 },
+  frameAboveForm: { maxHeight: ARTWORK_SIZE.height + 2 * SPACING.card },
   detached: { position: 'absolute' },
   artwork: { position: 'absolute', ...ARTWORK_SIZE, pointerEvents: 'none' },
-  opening: { alignItems: 'center', marginBottom: 100 },
+  opening: { alignItems: 'center', top: -OPENING_OFFSET },
 });

@@ -13,13 +13,13 @@ import { SignInArtwork } from './sign-in-artwork';
 import { SignInCard } from './sign-in-card';
 
 const MAX_FORM_WIDTH = 440;
-const MAX_ARTWORK_HEIGHT = 540;
+const MIN_SIDE_BY_SIDE_WIDTH = 640;
 
 export function SignInScreen(): ReactNode {
   const { width, height } = useWindowDimensions();
   const returnPath = parseReturnPath(useLocalSearchParams().returnTo);
   const isSignedIn = useUser() !== null;
-  const isSideBySide = width > height && width > 1.4 * MAX_FORM_WIDTH;
+  const isSideBySide = width > height && width >= MIN_SIDE_BY_SIDE_WIDTH;
 
   // `dismissTo` returns to the screen that opened this one with its state intact, and otherwise replaces this one.
   useFocusEffect(
@@ -31,7 +31,7 @@ export function SignInScreen(): ReactNode {
   return (
     <Screen width="wide">
       <ScreenScroll contentContainerStyle={[styles.content, isSideBySide && styles.row]}>
-        <SignInArtwork style={[styles.artwork, !isSideBySide && { maxHeight: Math.min(width, MAX_ARTWORK_HEIGHT) }]} />
+        <SignInArtwork isBesideForm={isSideBySide} />
         <View style={styles.form}>
           <SignInCard />
         </View>
@@ -48,7 +48,6 @@ export function SignInScreen(): ReactNode {
 const styles = StyleSheet.create({
   content: { justifyContent: 'center', gap: 0, paddingHorizontal: 0 },
   row: { flexDirection: 'row' },
-  artwork: { flexGrow: 1 },
   form: { width: '100%', maxWidth: MAX_FORM_WIDTH, alignSelf: 'center', paddingHorizontal: SPACING.gutter },
   backButton: { position: 'absolute', top: SPACING.gap, left: SPACING.gutter },
 });

@@ -17,13 +17,13 @@ import { usePlan } from '@/stores/session';
 const PICTURE_SIZE = 76;
 
 const PROMOTIONS = [
-  { designId: 'amulet-bag', title: 'Room for every idea', message: 'Unlimited patterns and palettes, and no ads.' },
+  { designId: 'jade-diamond', title: 'Room for every idea', message: 'Unlimited patterns, and no ads.' },
   {
     designId: 'low-sun',
     title: 'Go tapestry-sized',
-    message: `Chart pieces of up to ${MAX_GRID_SIZE} × ${MAX_GRID_SIZE} beads.`,
+    message: `Chart up to ${MAX_GRID_SIZE} × ${MAX_GRID_SIZE} beads.`,
   },
-  { designId: 'plum-fringe', title: 'Selling your patterns?', message: 'Make every PDF carry your own name.' },
+  { designId: 'plum-fringe', title: 'Selling your patterns?', message: 'Put your own name on every PDF.' },
 ] as const;
 
 function getDailyPromotion(): (typeof PROMOTIONS)[number] {

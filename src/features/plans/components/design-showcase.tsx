@@ -14,7 +14,7 @@ export function DesignShowcase(): ReactNode {
   const styles = useStyles();
   if (useWindowClass().isShort) return null;
   return (
-    <View aria-hidden style={styles.row}>
+    <View style={styles.row}>
       <DesignPicture designId="plum-fringe" style={[styles.tile, styles.left]} />
       <DesignPicture designId="poppy-collar" style={[styles.tile, styles.center]} />
       <DesignPicture designId="amulet-bag" style={[styles.tile, styles.right]} />

@@ -14,7 +14,7 @@ import { RADIUS, SIZE, SPACING } from '@/lib/theme';
 
 import { PLAN_LABELS } from '../plan-labels';
 
-const COLUMN_WIDTH_PERCENT = 19;
+const COLUMN_WIDTH_PERCENT = 20;
 
 type Allowance = number | 'unlimited' | 'included' | 'not included';
 

@@ -28,7 +28,7 @@ export function UsageMeter({ label, entity, limit }: UsageMeterProps): ReactNode
       <Text variant="label">{label}</Text>
       <Text variant="heading">
         {count === undefined ? '–' : formatNumber(count)}
-        <Text color="textMuted"> of {limit ?? 'unlimited'}</Text>
+        <Text color="textMuted"> {limit === null ? '· no limit' : `of ${limit}`}</Text>
       </Text>
       {limit !== null && (
         <View style={styles.beads}>
