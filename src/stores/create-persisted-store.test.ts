@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+import { plainStorage } from '@/lib/device-storage';
+
+import { createPersistedStore } from './create-persisted-store';
+
+const schema = z.object({ unit: z.enum(['cm', 'in']).catch('cm'), pace: z.number().catch(1) });
+
+test('a new store starts with what an earlier one saved', () => {
+  createPersistedStore('saved', schema).setState({ unit: 'in' });
+  expect(createPersistedStore('saved', schema).getState()).toEqual({ unit: 'in', pace: 1 });
+});
+
+test('only an invalid stored field returns to its default', () => {
+  plainStorage.setItem('invalid', JSON.stringify({ state: { unit: 'furlong', pace: 2 }, version: 0 }));
+  expect(createPersistedStore('invalid', schema).getState()).toEqual({ unit: 'cm', pace: 2 });
+});
