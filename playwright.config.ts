@@ -53,7 +53,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['screenshots/**', 'benchmarks/**'] },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 600_000, workers: 1 },
     createScreenshotProject('light', PHONE_VIEWPORT, 'light'),
     createScreenshotProject('dark', PHONE_VIEWPORT, 'dark'),
     createScreenshotProject('small', { width: 360, height: 640 }, 'light'),
