@@ -14,12 +14,18 @@ export function buildColors(entries: readonly (readonly [name: string, hex: stri
   }));
 }
 
-/** Completes `draft` with an index and a symbol that `colors` does not use. Returns null if `colors` is full. */
-export function createColor(colors: readonly Color[], draft: ColorDraft): Color | null {
-  if (colors.length >= MAX_COLOR_COUNT) return null;
+/** The result exceeds `MAX_COLOR_COUNT` if `colors` uses every index. */
+export function findUnusedIndex(colors: readonly Color[]): number {
   const usedIndexes = new Set(colors.map((color) => color.index));
   let index = 1;
   while (usedIndexes.has(index)) index += 1;
+  return index;
+}
+
+/** Completes `draft` with an index and a symbol that `colors` does not use. Returns null if `colors` is full. */
+export function createColor(colors: readonly Color[], draft: ColorDraft): Color | null {
+  if (colors.length >= MAX_COLOR_COUNT) return null;
+  const index = findUnusedIndex(colors);
   const { hex, name, symbol = '', productCode = null } = draft;
   const isSymbolAvailable = getSymbolPath(symbol) !== undefined && colors.every((color) => color.symbol !== symbol);
   return { index, hex, name, symbol: isSymbolAvailable ? symbol : findUnusedSymbol(colors), productCode };

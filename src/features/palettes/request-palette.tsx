@@ -26,7 +26,7 @@ export function requestPalette(title: string): Promise<PaletteChoice | null> {
 
 /** Asks for a palette, then for the colors to take from it. Resolves to null if the user dismisses either sheet. */
 export async function requestPaletteImport(
-  patternColors: readonly Color[],
+  existingColors: readonly Color[],
   usedColors: readonly Color[],
 ): Promise<PaletteImport | null> {
   const palette = await requestPalette('Take colors from');
@@ -39,7 +39,7 @@ export async function requestPaletteImport(
       renderContent: (close) => (
         <PaletteImportForm
           palette={palette}
-          patternColors={patternColors}
+          existingColors={existingColors}
           usedColors={usedColors}
           onSubmit={(paletteImport) => {
             resolve(paletteImport);

@@ -1,6 +1,6 @@
 /** What the user can do to one color of the open pattern. Each command is at most one undo step. */
 import Replace from 'lucide-react-native/icons/replace';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 
 import { requestChoice, showAlert } from '@/components/overlays/dialog';
 import { removeColor, replaceColor, setColor } from '@/domain/color/pattern-color-edits';
@@ -72,7 +72,7 @@ export function listColorActions(editor: Editor, color: Color): ColorAction[] {
   const replaceAction = { label: 'Replace', icon: Replace, onPress: () => void promptReplaceColor(editor, color) };
   return [
     ...(canReplace ? [replaceAction] : []),
-    { label: 'Remove', icon: Trash2, isDestructive: true, onPress: () => void promptRemoveColor(editor, color) },
+    { label: 'Remove', icon: Trash, isDestructive: true, onPress: () => void promptRemoveColor(editor, color) },
   ];
 }
 

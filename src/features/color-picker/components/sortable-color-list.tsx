@@ -2,7 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Pencil from 'lucide-react-native/icons/pencil';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -83,7 +83,7 @@ export function SortableColorList({
     const isFirst = position === 0;
     const isLast = position === colors.length - 1;
     openMenu(color.name, [
-      { label: 'Edit', icon: Pencil, onPress: () => onEdit(color) },
+      { label: 'Edit', icon: PencilLine, onPress: () => onEdit(color) },
       { label: 'Move to top', icon: ArrowUpToLine, isDisabled: isFirst, onPress: () => onMove(position, 0) },
       { label: 'Move up', icon: ArrowUp, isDisabled: isFirst, onPress: () => onMove(position, position - 1) },
       { label: 'Move down', icon: ArrowDown, isDisabled: isLast, onPress: () => onMove(position, position + 1) },
@@ -132,7 +132,7 @@ export function SortableColorList({
               </Touchable>
               <IconButton
                 icon={Ellipsis}
-                label={`Options for ${color.name}`}
+                label={`Actions for ${color.name}`}
                 color="textMuted"
                 onPress={() => openColorMenu(color, position)}
               />

@@ -18,10 +18,19 @@ export interface ColorTotalRowProps extends Omit<ColorTotal, 'quantities'> {
   /** The count that fills the bar. */
   maxBeadCount: number;
   detail?: string;
+  /** Truncates the name, for a row of fixed height. */
+  maxNameLines?: number;
 }
 
 /** The content of one row. The view or control around it carries the accessible name. */
-export function ColorTotalRow({ color, beadCount, grams, maxBeadCount, detail }: ColorTotalRowProps): ReactNode {
+export function ColorTotalRow({
+  color,
+  beadCount,
+  grams,
+  maxBeadCount,
+  detail,
+  maxNameLines,
+}: ColorTotalRowProps): ReactNode {
   const styles = useStyles();
   const isUsed = beadCount > 0;
   return (
@@ -29,7 +38,7 @@ export function ColorTotalRow({ color, beadCount, grams, maxBeadCount, detail }:
       <BeadSwatch hex={color.hex} symbol={color.symbol} />
       <View style={styles.description}>
         <View style={styles.names}>
-          <Text weight="medium" numberOfLines={1} style={styles.name}>
+          <Text weight="medium" numberOfLines={maxNameLines} style={styles.name}>
             {color.name}
           </Text>
           {color.productCode ? (

@@ -99,6 +99,9 @@ const useStyles = createStyles(({ colors }) => ({
   content: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.tiny },
   header: { paddingBottom: SPACING.gap },
   cardSlice: {
+    // The slices overlap, because fractional row offsets would leave seams between them.
+    marginBottom: -1,
+    paddingBottom: 1,
     paddingHorizontal: SPACING.card,
     borderLeftWidth: 1,
     borderRightWidth: 1,
@@ -116,7 +119,8 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingVertical: SPACING.gutter,
+    paddingTop: SPACING.gutter,
+    paddingBottom: SPACING.gutter,
     borderBottomWidth: 1,
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,

@@ -23,18 +23,23 @@ const MAX_PRESELECTED_COUNT = 24;
 
 interface PaletteImportFormProps {
   palette: PaletteChoice;
-  patternColors: readonly Color[];
-  /** The pattern's colors that have beads. */
+  existingColors: readonly Color[];
+  /** Those of `existingColors` that must stay. The form offers to replace the others. */
   usedColors: readonly Color[];
   onSubmit: (paletteImport: PaletteImport) => void;
 }
 
-export function PaletteImportForm({ palette, patternColors, usedColors, onSubmit }: PaletteImportFormProps): ReactNode {
+export function PaletteImportForm({
+  palette,
+  existingColors,
+  usedColors,
+  onSubmit,
+}: PaletteImportFormProps): ReactNode {
   const [selectedColors, setSelectedColors] = useState(
     palette.colors.length <= MAX_PRESELECTED_COUNT ? palette.colors : [],
   );
   const [replacesUnusedColors, setReplacesUnusedColors] = useState(false);
-  const keptColors = replacesUnusedColors ? usedColors : patternColors;
+  const keptColors = replacesUnusedColors ? usedColors : existingColors;
   const missingColors = palette.colors.filter((color) => !findMatchingColor(keptColors, color));
   const addedColors = missingColors.filter((color) => selectedColors.includes(color));
   const excessCount = keptColors.length + addedColors.length - MAX_COLOR_COUNT;
@@ -52,11 +57,11 @@ export function PaletteImportForm({ palette, patternColors, usedColors, onSubmit
         keyExtractor={(color) => String(color.index)}
         style={styles.list}
         ListHeaderComponent={
-          usedColors.length < patternColors.length ? (
+          usedColors.length < existingColors.length ? (
             <>
               <SwitchRow
                 label="Replace unused colors"
-                detail={`Removes ${formatCount(patternColors.length - usedColors.length, 'color')} with no beads`}
+                detail={`Removes ${formatCount(existingColors.length - usedColors.length, 'color')} with no beads`}
                 value={replacesUnusedColors}
                 onChange={setReplacesUnusedColors}
               />
@@ -71,7 +76,7 @@ export function PaletteImportForm({ palette, patternColors, usedColors, onSubmit
             <ListRow
               role="checkbox"
               label={color.name}
-              detail={isMissing ? (color.productCode ?? undefined) : 'Already in this pattern'}
+              detail={isMissing ? (color.productCode ?? undefined) : 'Already added'}
               leading={<BeadSwatch hex={color.hex} />}
               isSelected={isSelected}
               isDisabled={!isMissing}
@@ -85,7 +90,7 @@ export function PaletteImportForm({ palette, patternColors, usedColors, onSubmit
         }}
       />
       {excessCount > 0 && (
-        <Notice tone="warning" message={`A pattern holds ${MAX_COLOR_COUNT} colors. Choose ${excessCount} fewer.`} />
+        <Notice tone="warning" message={`The limit is ${MAX_COLOR_COUNT} colors. Choose ${excessCount} fewer.`} />
       )}
       <View style={styles.footer}>
         <Button

@@ -47,7 +47,7 @@ function PanelRow({
         onLongPress={() => promptEditColor(editor, color)}
         style={[styles.option, isSelected && styles.selected]}
       >
-        <ColorTotalRow color={color} beadCount={beadCount} grams={grams} maxBeadCount={maxBeadCount} />
+        <ColorTotalRow color={color} beadCount={beadCount} grams={grams} maxBeadCount={maxBeadCount} maxNameLines={1} />
       </Touchable>
       <View style={styles.divider}>{hasDivider && <Divider />}</View>
     </View>

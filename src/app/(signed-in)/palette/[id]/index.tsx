@@ -1,0 +1,1 @@
+export { PaletteScreen as default } from '@/features/palettes';
