@@ -12,6 +12,7 @@ import { createApiClient } from '@/data/api/api-client';
 import { saveRecord } from '@/data/records/write-records';
 import type { Pattern } from '@/domain/pattern/types';
 import type { Plan } from '@/domain/plans/limits';
+import { createDeviceDatabaseLock } from '@/services/device-database-lock';
 import { type Services, ServicesContext } from '@/services/services';
 import { usePreferences } from '@/stores/preferences';
 import { endSession, expireSession, getSessionToken, startSession } from '@/stores/session';
@@ -66,6 +67,7 @@ export async function createTestApp({ plan = 'pro' }: { plan?: Plan | null } = {
   const connection = await openMemoryConnection();
   const session = server.users.openSession('artist@picot.test', plan ?? 'free');
   const database = await createTestDatabase(session.user.id, connection);
+  const databaseLock = createDeviceDatabaseLock();
   const connectivityListeners = new Set<() => void>();
   let isOnline = true;
   if (plan) startSession(session);
@@ -86,6 +88,7 @@ export async function createTestApp({ plan = 'pro' }: { plan?: Plan | null } = {
         return () => connectivityListeners.delete(listener);
       },
     },
+    databaseLock,
     openConnection: async () => connection,
     openSocket: server.sync.openSocket,
     createId: randomUUID,
@@ -95,6 +98,7 @@ export async function createTestApp({ plan = 'pro' }: { plan?: Plan | null } = {
     server,
     billing,
     connection,
+    databaseLock,
     /** A second handle on the app's SQLite. Write through it before `renderRoute`; the app sees no change events from it. */
     database,
     user: session.user,

@@ -1,22 +1,33 @@
 import { randomUUID } from 'node:crypto';
 
-import initSqlJs from 'sql.js';
+import initSqlJs, { type Statement } from 'sql.js';
 
-import type { SqlConnection } from '@/data/database/connection';
+import type { SqlConnection, SqlValue } from '@/data/database/connection';
 import { openDatabase } from '@/data/database/database';
 import { createUserDatabase } from '@/data/database/user-database';
 
 /** Real SQLite, in memory. */
-export async function openMemoryConnection(): Promise<SqlConnection> {
+export async function openMemoryConnection(): Promise<SqlConnection & { close(): void }> {
   const database = new (await initSqlJs()).Database();
+  // sql.js keeps its database in an emulated file system, where journal files and locks are slow.
+  database.exec('PRAGMA journal_mode = MEMORY; PRAGMA temp_store = MEMORY; PRAGMA locking_mode = EXCLUSIVE');
+  const statementsBySql = new Map<string, Statement>();
+
+  function bindStatement(sql: string, parameters: SqlValue[]) {
+    const statement = statementsBySql.get(sql) ?? database.prepare(sql);
+    statementsBySql.set(sql, statement);
+    statement.bind(parameters);
+    return statement;
+  }
+
   return {
+    close: () => database.close(),
     executeScript: async (sql) => void database.exec(sql),
-    executeStatement: async (sql, parameters) => void database.run(sql, parameters),
+    executeStatement: async (sql, parameters) => void bindStatement(sql, parameters).run(),
     selectRows: async (sql, parameters) => {
-      const statement = database.prepare(sql, parameters);
+      const statement = bindStatement(sql, parameters);
       const rows = [];
       while (statement.step()) rows.push(statement.getAsObject());
-      statement.free();
       return rows;
     },
   };

@@ -21,7 +21,7 @@ export class FakeRecords {
   private sequence = 0;
   private purgedSequence = 0;
 
-  constructor(private readonly onChange: (record: SyncRecord, change: Change) => void) {}
+  constructor(private readonly onChange: (record: SyncRecord) => void) {}
 
   listRecords(): SyncRecord[] {
     return this.entries.map(({ record }) => record);
@@ -63,7 +63,7 @@ export class FakeRecords {
       { sequence: this.sequence, record },
     ];
     this.versionsByChangeId.set(change.id, record.version);
-    this.onChange(record, change);
+    this.onChange(record);
     return record.version;
   }
 

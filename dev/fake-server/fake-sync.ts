@@ -8,7 +8,7 @@ import { type Change, FakeRecords, type RecordOf } from './fake-records';
 import type { FakeRoute } from './fake-route';
 import type { FakeUsers } from './fake-users';
 
-type ChangeListener = (userId: string, record: ApiSchemas['SyncRecord'], change: Change) => void;
+type ChangeListener = (userId: string, record: ApiSchemas['SyncRecord']) => void;
 
 /** Holds the versioned records of `/sync`. */
 export class FakeSync {
@@ -47,7 +47,7 @@ export class FakeSync {
   getRecords(userId: string): FakeRecords {
     const records =
       this.recordsByUserId.get(userId) ??
-      new FakeRecords((record, change) => this.listeners.forEach((listener) => listener(userId, record, change)));
+      new FakeRecords((record) => this.listeners.forEach((listener) => listener(userId, record)));
     this.recordsByUserId.set(userId, records);
     return records;
   }

@@ -53,10 +53,12 @@ export const MIGRATIONS: readonly string[] = [
     PRIMARY KEY (user_id, entity, entity_id)
   );
 
-  CREATE TABLE sync_cursors (
+  CREATE TABLE sync_state (
     user_id TEXT PRIMARY KEY,
     cursor TEXT NOT NULL,
-    pulled_at TEXT NOT NULL
+    pulled_at TEXT NOT NULL,
+    -- The highest revision of a purged record. A record that is pulled again starts above it, and so reuses none.
+    purged_revision INTEGER NOT NULL DEFAULT 0
   );
 
   CREATE TABLE media (
@@ -64,8 +66,8 @@ export const MIGRATIONS: readonly string[] = [
     key TEXT NOT NULL,
     purpose TEXT NOT NULL,
     content_type TEXT NOT NULL,
-    is_uploaded INTEGER NOT NULL DEFAULT 0,
-    is_refused INTEGER NOT NULL DEFAULT 0,
+    -- 'local' until the server accepts a record that refers to the file, then 'queued', then 'uploaded' or 'refused'.
+    upload_state TEXT NOT NULL DEFAULT 'local',
     orphaned_at TEXT,
     bytes BLOB NOT NULL,
     PRIMARY KEY (user_id, key)

@@ -1,7 +1,7 @@
 import type { PieceType } from '@/domain/pattern/types';
 
 import { decodeDocument, type DocumentColumns, type Documents, type Entity } from './documents';
-import { SYNC_STATE } from './record-sql';
+import { METADATA_COLUMNS, PATTERN_SUMMARY_COLUMNS } from './record-sql';
 import type { UserDatabase } from '../database/user-database';
 
 export type SyncState = 'synced' | 'pending' | 'conflict';
@@ -27,12 +27,9 @@ export interface PatternSummary extends RecordMetadata {
   paletteId: string | null;
 }
 
-type RecordRow = RecordMetadata & DocumentColumns;
+export type RecordRow = RecordMetadata & DocumentColumns;
 
-const METADATA_COLUMNS = `
-  entity_id AS id, version, revision, updated_at AS updatedAt, deleted_at AS deletedAt, ${SYNC_STATE} AS syncState`;
-
-function decodeRecord<E extends Entity>(
+export function decodeRecord<E extends Entity>(
   entity: E,
   { fields, cells, ...metadata }: RecordRow,
 ): StoredRecord<Documents[E]> {
@@ -73,8 +70,7 @@ export async function listRecords<E extends Entity>(
 export function listPatternSummaries(database: UserDatabase): Promise<PatternSummary[]> {
   return database.runTransaction((connection) =>
     connection.selectRows<PatternSummary>(
-      `SELECT ${METADATA_COLUMNS}, fields ->> 'name' AS name, fields ->> 'pieceType' AS pieceType,
-         fields ->> 'paletteId' AS paletteId
+      `SELECT ${PATTERN_SUMMARY_COLUMNS}
        FROM records WHERE user_id = ? AND entity = 'pattern' AND deleted_at IS NULL ORDER BY updated_at DESC`,
       [database.userId],
     ),

@@ -17,6 +17,14 @@ export const HAS_PENDING_CHANGE = `EXISTS (SELECT 1 FROM pending_changes WHERE $
 export const SYNC_STATE = `
   CASE
     WHEN ${HAS_SNAPSHOT} THEN 'conflict'
-    WHEN ${HAS_PENDING_CHANGE} OR EXISTS (SELECT 1 FROM media WHERE ${SAME_MEDIA} AND NOT is_uploaded) THEN 'pending'
+    WHEN ${HAS_PENDING_CHANGE} THEN 'pending'
+    WHEN EXISTS (SELECT 1 FROM media WHERE ${SAME_MEDIA} AND upload_state != 'uploaded') THEN 'pending'
     ELSE 'synced'
   END`;
+
+export const METADATA_COLUMNS = `
+  entity_id AS id, version, revision, updated_at AS updatedAt, deleted_at AS deletedAt, ${SYNC_STATE} AS syncState`;
+
+export const PATTERN_SUMMARY_COLUMNS = `
+  ${METADATA_COLUMNS}, fields ->> 'name' AS name, fields ->> 'pieceType' AS pieceType,
+  fields ->> 'paletteId' AS paletteId`;

@@ -11,6 +11,7 @@ import { BY_KEY, HAS_SNAPSHOT, type RecordKey } from '../records/record-sql';
 const MAX_BATCH_BYTES = 1_000_000;
 /** An upper bound on the JSON around one payload. */
 const CHANGE_ENVELOPE_BYTES = 320;
+const CHANGES_WITH_RECORDS = 'pending_changes AS changes JOIN records USING (user_id, entity, entity_id)';
 
 export interface PendingChange extends DocumentColumns {
   id: string;
@@ -20,6 +21,8 @@ export interface PendingChange extends DocumentColumns {
   baseVersion: number;
   isForced: number;
   queuedAt: string;
+  /** A deletion carries the content too, so that every device can restore it, unless that content is invalid. */
+  hasPayload: number;
 }
 
 interface BatchCandidate {
@@ -47,7 +50,7 @@ export function claimBatch({ database, refusedIds }: SyncContext, includesForced
   return database.runTransaction(async (connection) => {
     const candidates = await connection.selectRows<BatchCandidate>(
       `SELECT id, octet_length(changes.fields) + coalesce(length(changes.cells), 0) * 4 / 3 AS byteCount
-       FROM pending_changes AS changes JOIN records USING (user_id, entity, entity_id)
+       FROM ${CHANGES_WITH_RECORDS}
        WHERE sequence IN (SELECT min(sequence) FROM pending_changes WHERE user_id = ? GROUP BY entity, entity_id)
          AND (is_sent OR NOT ${HAS_SNAPSHOT}) AND (? OR NOT is_forced)
        ORDER BY sequence`,
@@ -57,8 +60,8 @@ export function claimBatch({ database, refusedIds }: SyncContext, includesForced
     const inBatch = 'id IN (SELECT value FROM json_each(?))';
     const changes = await connection.selectRows<PendingChange>(
       `SELECT id, entity, entity_id AS entityId, op, base_version AS baseVersion, is_forced AS isForced,
-         queued_at AS queuedAt, fields, cells
-       FROM pending_changes WHERE ${inBatch} ORDER BY sequence`,
+         queued_at AS queuedAt, op = 'upsert' OR refusal IS NOT 'invalid' AS hasPayload, changes.fields, changes.cells
+       FROM ${CHANGES_WITH_RECORDS} WHERE ${inBatch} ORDER BY sequence`,
       [idsJson],
     );
     await connection.executeStatement(`UPDATE pending_changes SET is_sent = 1, is_forced = 0 WHERE ${inBatch}`, [
@@ -77,6 +80,12 @@ export async function applyAcceptance(
   const key: RecordKey = [database.userId, change.entity, change.entityId];
   await connection.executeStatement('DELETE FROM pending_changes WHERE id = ?', [change.id]);
   await updateBase(connection, key, version, change.op === 'upsert' ? change.fields : null);
+  // Other devices may now depend on the file, so it is uploaded even if a later edit removes it.
+  await connection.executeStatement(
+    `UPDATE media SET upload_state = 'queued'
+     WHERE user_id = ? AND key IN (? ->> 'referenceImageKey', ? ->> 'logoKey') AND upload_state = 'local'`,
+    [database.userId, change.fields, change.fields],
+  );
 }
 
 export async function applyRefusal(

@@ -3,10 +3,10 @@ import type { ApiClient } from '../api/api-client';
 import { hasErrorReason, unwrapResponse } from '../api/api-error';
 import type { ChangeEvent } from '../database/user-database';
 import { findMedia, type MediaFile } from '../media';
-import { HAS_SNAPSHOT, SAME_MEDIA } from '../records/record-sql';
+import { SAME_MEDIA } from '../records/record-sql';
 
-/** Resolves to false if the server refuses the file itself, so that a retry cannot succeed. */
-async function sendFile(api: ApiClient, key: string, file: MediaFile): Promise<boolean> {
+/** Resolves to `refused` if the server rejects the file itself, so that a retry cannot succeed. */
+async function sendFile(api: ApiClient, key: string, file: MediaFile): Promise<'uploaded' | 'refused'> {
   try {
     await unwrapResponse(
       api.PUT('/media/{key}', {
@@ -17,34 +17,31 @@ async function sendFile(api: ApiClient, key: string, file: MediaFile): Promise<b
         bodySerializer: () => file.bytes,
       }),
     );
-    return true;
+    return 'uploaded';
   } catch (error) {
-    if (hasErrorReason(error, 'unsupported_media') || hasErrorReason(error, 'payload_too_large')) return false;
+    if (hasErrorReason(error, 'unsupported_media') || hasErrorReason(error, 'payload_too_large')) return 'refused';
     throw error;
   }
 }
 
-/** Skips the files of refused and conflicting records: the server would purge them as orphans. */
 export async function uploadMedia(context: SyncContext): Promise<void> {
-  const { database, refusedIds } = context;
+  const { database } = context;
   const rows = await database.runTransaction((connection) =>
     connection.selectRows<{ key: string }>(
-      `SELECT DISTINCT key FROM records JOIN media ON ${SAME_MEDIA}
-       WHERE records.user_id = ? AND NOT is_uploaded AND refusal IS NULL AND NOT ${HAS_SNAPSHOT}
-       ORDER BY length(bytes)`,
+      "SELECT key FROM media WHERE user_id = ? AND upload_state = 'queued' ORDER BY length(bytes)",
       [database.userId],
     ),
   );
-  for (const { key } of rows.filter((row) => !refusedIds.has(row.key))) {
+  for (const { key } of rows) {
     const file = await findMedia(database, key);
     if (!file) continue;
-    const isUploaded = await callApi(context, (api) => sendFile(api, key, file));
-    if (!isUploaded) refusedIds.add(key);
+    const uploadState = await callApi(context, (api) => sendFile(api, key, file));
     const records = await database.runTransaction(async (connection) => {
-      await connection.executeStatement(
-        'UPDATE media SET is_uploaded = ?, is_refused = ? WHERE user_id = ? AND key = ?',
-        [Number(isUploaded), Number(!isUploaded), database.userId, key],
-      );
+      await connection.executeStatement('UPDATE media SET upload_state = ? WHERE user_id = ? AND key = ?', [
+        uploadState,
+        database.userId,
+        key,
+      ]);
       return connection.selectRows<ChangeEvent>(
         'SELECT entity, entity_id AS entityId FROM records WHERE user_id = ? AND media_key = ?',
         [database.userId, key],
@@ -62,7 +59,7 @@ async function downloadFile(context: SyncContext, key: string, purpose: MediaFil
   if (!data) throw new Error(`GET /media/${key} returned status ${response.status}`);
   await database.runTransaction((connection) =>
     connection.executeStatement(
-      'REPLACE INTO media (user_id, key, purpose, content_type, is_uploaded, bytes) VALUES (?, ?, ?, ?, 1, ?)',
+      "REPLACE INTO media (user_id, key, purpose, content_type, upload_state, bytes) VALUES (?, ?, ?, ?, 'uploaded', ?)",
       [database.userId, key, purpose, response.headers.get('Content-Type'), new Uint8Array(data)],
     ),
   );

@@ -8,7 +8,7 @@ const INITIAL_CURSOR = '0';
 
 async function readCursor(database: UserDatabase): Promise<string> {
   const [row] = await database.runTransaction((connection) =>
-    connection.selectRows<{ cursor: string }>('SELECT cursor FROM sync_cursors WHERE user_id = ?', [database.userId]),
+    connection.selectRows<{ cursor: string }>('SELECT cursor FROM sync_state WHERE user_id = ?', [database.userId]),
   );
   return row?.cursor ?? INITIAL_CURSOR;
 }
@@ -25,11 +25,11 @@ async function applyPage(database: UserDatabase, page: ApiSchemas['PullPage']): 
     for (const record of page.records) {
       await reconcileRecord(database, connection, [userId, record.entity, record.entityId], decodeRemoteRecord(record));
     }
-    await connection.executeStatement('REPLACE INTO sync_cursors (user_id, cursor, pulled_at) VALUES (?, ?, ?)', [
-      userId,
-      page.cursor,
-      database.getTimestamp(),
-    ]);
+    await connection.executeStatement(
+      `INSERT INTO sync_state (user_id, cursor, pulled_at) VALUES (?, ?, ?)
+       ON CONFLICT DO UPDATE SET cursor = excluded.cursor, pulled_at = excluded.pulled_at`,
+      [userId, page.cursor, database.getTimestamp()],
+    );
     if (page.hasMore) return page.records;
 
     const purgedRecords = await connection.selectRows<{ entity: Entity; entityId: string }>(

@@ -2,10 +2,10 @@ import { purgeRecord } from './record-updates';
 import { emitSyncChanges } from './sync-context';
 import type { SqlConnection } from '../database/connection';
 import type { UserDatabase } from '../database/user-database';
+import { DELETION_RETENTION_DAYS } from '../records/deleted-records';
 import type { Entity } from '../records/documents';
 import { HAS_PENDING_CHANGE } from '../records/record-sql';
 
-export const DELETION_RETENTION_DAYS = 30;
 /** Covers a photo whose pattern is not saved yet, and a removed photo that an undo brings back. */
 const ORPHAN_RETENTION_DAYS = 7;
 
@@ -13,14 +13,15 @@ async function purgeOrphanedMedia(connection: SqlConnection, userId: string, now
   const isReferenced = `(user_id, key) IN (
     SELECT user_id, media_key FROM records UNION SELECT user_id, fields ->> 'referenceImageKey' FROM server_snapshots
   )`;
-  await connection.executeStatement(
-    `UPDATE media SET orphaned_at = NULL WHERE user_id = ? AND orphaned_at IS NOT NULL AND ${isReferenced}`,
-    [userId],
-  );
   // The server purges its copy of an orphan too, so a file that is referenced again is uploaded again.
   await connection.executeStatement(
-    `UPDATE media SET orphaned_at = ?, is_uploaded = 0
-     WHERE user_id = ? AND orphaned_at IS NULL AND (${isReferenced}) IS NOT TRUE`,
+    `UPDATE media SET orphaned_at = NULL, upload_state = iif(upload_state = 'uploaded', 'queued', upload_state)
+     WHERE user_id = ? AND orphaned_at IS NOT NULL AND ${isReferenced}`,
+    [userId],
+  );
+  await connection.executeStatement(
+    `UPDATE media SET orphaned_at = ?
+     WHERE user_id = ? AND orphaned_at IS NULL AND upload_state != 'queued' AND (${isReferenced}) IS NOT TRUE`,
     [now, userId],
   );
   await connection.executeStatement(

@@ -6,9 +6,10 @@ import { convertColumnsToPayload } from '../records/documents';
 
 type ApiChange = ApiSchemas['PushRequest']['changes'][number];
 
-function encodeChange({ fields, cells, isForced, ...change }: PendingChange): ApiChange {
+function encodeChange({ fields, cells, isForced, hasPayload, ...change }: PendingChange): ApiChange {
+  const payload = hasPayload ? convertColumnsToPayload({ fields, cells }) : null;
   // `fields` was encoded from a document of `change.entity`.
-  return { ...change, force: isForced === 1, payload: convertColumnsToPayload({ fields, cells }) } as ApiChange;
+  return { ...change, force: isForced === 1, payload } as ApiChange;
 }
 
 /** A refusal has an error status, but the same body as a success. */

@@ -1,12 +1,19 @@
 /** Decides what the server's state of one record means for the local one. Pulls and refused pushes share it. */
 import { mergeFields } from './merge-documents';
-import { purgeRecord, type RecordContent, requeueMedia, updateBase, writeContent } from './record-updates';
+import {
+  discardLocalChange,
+  purgeRecord,
+  type RecordContent,
+  requeueMedia,
+  updateBase,
+  writeContent,
+} from './record-updates';
 import type { ApiSchemas } from '../api/api-error';
 import type { SqlConnection } from '../database/connection';
 import type { UserDatabase } from '../database/user-database';
 import { areDocumentsEqual, convertPayloadToColumns, isMergedEntity } from '../records/documents';
 import { BY_KEY, HAS_PENDING_CHANGE, HAS_SNAPSHOT, type RecordKey } from '../records/record-sql';
-import { deleteUnsentChange, enqueueChange } from '../records/write-records';
+import { enqueueChange } from '../records/write-records';
 
 export interface RemoteRecord extends RecordContent {
   version: number;
@@ -30,11 +37,6 @@ export function decodeRemoteRecord({ version, updatedAt, deletedAt, payload }: A
 
 function getActiveFields(content: RecordContent | null): string | null {
   return content?.deletedAt === null ? content.fields : null;
-}
-
-export async function discardLocalChange(connection: SqlConnection, key: RecordKey): Promise<void> {
-  await deleteUnsentChange(connection, key);
-  await connection.executeStatement(`DELETE FROM server_snapshots WHERE ${BY_KEY}`, key);
 }
 
 async function reconcileConcurrentEdits(

@@ -2,6 +2,7 @@
 import type { SqlConnection } from '../database/connection';
 import { type DocumentColumns, isMergedEntity } from '../records/documents';
 import { BY_KEY, type RecordKey } from '../records/record-sql';
+import { deleteUnsentChange } from '../records/write-records';
 
 export interface RecordContent extends DocumentColumns {
   updatedAt: string;
@@ -31,16 +32,27 @@ export async function updateBase(
 export function writeContent(connection: SqlConnection, key: RecordKey, content: RecordContent): Promise<void> {
   return connection.executeStatement(
     `INSERT INTO records (user_id, entity, entity_id, version, revision, updated_at, deleted_at, fields, cells)
-     VALUES (?, ?, ?, 0, 1, ?, ?, ?, ?)
+     VALUES (?1, ?, ?, 0, 1 + coalesce((SELECT purged_revision FROM sync_state WHERE user_id = ?1), 0), ?, ?, ?, ?)
      ON CONFLICT DO UPDATE SET revision = revision + 1, updated_at = excluded.updated_at,
        deleted_at = excluded.deleted_at, fields = excluded.fields, cells = excluded.cells`,
     [...key, content.updatedAt, content.deletedAt, content.fields, content.cells],
   );
 }
 
+/** Drops the record's unsent change, and with it the conflict. */
+export async function discardLocalChange(connection: SqlConnection, key: RecordKey): Promise<void> {
+  await deleteUnsentChange(connection, key);
+  await connection.executeStatement(`DELETE FROM server_snapshots WHERE ${BY_KEY}`, key);
+}
+
 /** Removes the record for good, with the cache entries whose key names it. */
 export async function purgeRecord(connection: SqlConnection, key: RecordKey): Promise<void> {
   const [userId, , entityId] = key;
+  await connection.executeStatement(
+    `UPDATE sync_state SET purged_revision = max(purged_revision, revision)
+     FROM (SELECT revision FROM records WHERE ${BY_KEY}) WHERE user_id = ?`,
+    [...key, userId],
+  );
   for (const table of ['records', 'pending_changes', 'server_snapshots']) {
     await connection.executeStatement(`DELETE FROM ${table} WHERE ${BY_KEY}`, key);
   }
@@ -53,7 +65,8 @@ export async function purgeRecord(connection: SqlConnection, key: RecordKey): Pr
 /** Uploads the record's media again, because the server purges a file that none of its records refers to. */
 export function requeueMedia(connection: SqlConnection, key: RecordKey): Promise<void> {
   return connection.executeStatement(
-    `UPDATE media SET is_uploaded = 0 WHERE (user_id, key) IN (SELECT user_id, media_key FROM records WHERE ${BY_KEY})`,
+    `UPDATE media SET upload_state = 'queued'
+     WHERE (user_id, key) IN (SELECT user_id, media_key FROM records WHERE ${BY_KEY})`,
     key,
   );
 }

@@ -1,4 +1,5 @@
 import type { ApiClient } from '../api/api-client';
+import { enforceRequestTimeout } from '../api/request-timeout';
 import type { ChangeEvent, UserDatabase } from '../database/user-database';
 
 /** What every step of a sync receives. */
@@ -7,7 +8,7 @@ export interface SyncContext {
   api: ApiClient;
   /** Tells whether `api` still sends the token of `database.userId`. */
   isSessionActive: () => boolean;
-  /** Refused changes and media keys, which are skipped until the set is cleared. */
+  /** The ids of refused changes, which are skipped until the set is cleared. */
   refusedIds: Set<string>;
 }
 
@@ -21,7 +22,7 @@ export async function callApi<Result>(
   sendRequest: (api: ApiClient) => Promise<Result>,
 ): Promise<Result> {
   assertSessionActive(context);
-  const result = await sendRequest(context.api);
+  const result = await enforceRequestTimeout(sendRequest(context.api));
   assertSessionActive(context);
   return result;
 }

@@ -22,7 +22,7 @@ export interface SyncSummary {
 export function readSyncSummary(database: UserDatabase): Promise<SyncSummary> {
   return database.runTransaction(async (connection) => {
     const [cursor] = await connection.selectRows<{ pulledAt: string }>(
-      'SELECT pulled_at AS pulledAt FROM sync_cursors WHERE user_id = ?',
+      'SELECT pulled_at AS pulledAt FROM sync_state WHERE user_id = ?',
       [database.userId],
     );
     const unsyncedRecords = await connection.selectRows<UnsyncedRecord>(
@@ -31,7 +31,7 @@ export function readSyncSummary(database: UserDatabase): Promise<SyncSummary> {
            WHEN ${HAS_SNAPSHOT} THEN 'conflict'
            WHEN deleted_at IS NOT NULL THEN NULL
            WHEN refusal IS NOT NULL THEN refusal
-           WHEN EXISTS (SELECT 1 FROM media WHERE ${SAME_MEDIA} AND is_refused) THEN 'invalidMedia'
+           WHEN EXISTS (SELECT 1 FROM media WHERE ${SAME_MEDIA} AND upload_state = 'refused') THEN 'invalidMedia'
          END AS blocker
        FROM records WHERE user_id = ? AND ${SYNC_STATE} != 'synced' ORDER BY updated_at DESC`,
       [database.userId],

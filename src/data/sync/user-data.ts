@@ -1,7 +1,7 @@
 import type { UserDatabase } from '../database/user-database';
 import { SYNC_STATE } from '../records/record-sql';
 
-const USER_TABLES = ['records', 'pending_changes', 'server_snapshots', 'sync_cursors', 'media', 'cache_entries'];
+const USER_TABLES = ['records', 'pending_changes', 'server_snapshots', 'sync_state', 'media', 'cache_entries'];
 
 /** Counts the records that are pending or in conflict. */
 export async function countUnsyncedChanges(database: UserDatabase): Promise<number> {

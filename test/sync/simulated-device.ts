@@ -1,0 +1,99 @@
+import { convertPayloadToColumns, decodeDocument } from '@/data/records/documents';
+
+import type { SeededRandom } from './seeded-random';
+import { createSimulatedUser, type EditLog, listEditIds } from './simulated-user';
+import { createTestDevice, DAY_MS, flushPromises, type TestAccount } from './test-device';
+
+const DROP_PROBABILITY = 0.12;
+const CLOCK_OFFSETS_DAYS = [-400, -45, -1, 0, 1, 45, 400];
+
+export type SimulatedDevice = Awaited<ReturnType<typeof createSimulatedDevice>>;
+
+/** A running device whose every request and response waits in the network until a step delivers or drops it. */
+export async function createSimulatedDevice(account: TestAccount, random: SeededRandom, log: EditLog) {
+  const device = await createTestDevice(account);
+  const user = createSimulatedUser(device.database, random, log);
+  const heldMessages: { deliver: () => void; drop: () => void }[] = [];
+  let lastPulledRecords = account.records.listRecords();
+  let stopEngine = device.engine.start();
+
+  const crossNetwork = () =>
+    new Promise<void>((deliver, reject) =>
+      heldMessages.push({ deliver, drop: () => reject(new TypeError('Dropped')) }),
+    );
+
+  /** "Keep mine" also discards an edit that reaches the server between this device's pull and its forced push. */
+  async function discardOverwrittenEdits(push: Request) {
+    for (const { entity, entityId, baseVersion, force } of (await push.clone().json()).changes) {
+      const record = account.records.findRecord(entity, entityId);
+      const pulledVersion = lastPulledRecords.find((pulled) => pulled.entityId === entityId)?.version ?? 0;
+      if (!force || !record || record.version === baseVersion || pulledVersion !== baseVersion) continue;
+      const document = decodeDocument(entity, convertPayloadToColumns(record.payload));
+      for (const editId of listEditIds(document)) log.discardedIds.add(editId);
+    }
+  }
+
+  device.transport = async (request) => {
+    await crossNetwork();
+    if (request.url.includes('/sync?')) lastPulledRecords = account.records.listRecords();
+    if (request.method === 'POST') await discardOverwrittenEdits(request);
+    const response = await account.server.sendRequest(request);
+    await crossNetwork();
+    return response;
+  };
+
+  async function advanceNetwork() {
+    do {
+      const message = heldMessages.shift();
+      if (random.nextBoolean(DROP_PROBABILITY)) message?.drop();
+      else message?.deliver();
+      await flushPromises();
+    } while (heldMessages.length > 0 && random.nextBoolean(0.8));
+  }
+
+  function restartApp() {
+    stopEngine();
+    heldMessages.length = 0;
+    device.engine = device.createEngine();
+    stopEngine = device.engine.start();
+  }
+
+  const actionWeights: [action: () => unknown, weight: number][] = [
+    [advanceNetwork, 22],
+    [() => void device.engine.requestSync(), 10],
+    [restartApp, 2],
+    [() => (device.isOnline = random.nextBoolean(0.7)), 3],
+    [() => (device.clockOffsetMs = random.pickItem(CLOCK_OFFSETS_DAYS) * DAY_MS), 2],
+    [() => account.records.purgeDeletedRecords(), 1],
+    [user.createRandomRecord, 2],
+    [user.editRandomRecord, 8],
+    [user.openEditor, 2],
+    [user.closeEditor, 2],
+    [user.deleteRandomRecord, 2],
+    [user.restoreRandomRecord, 2],
+    [user.resolveRandomConflict, 4],
+    [user.markRow, 3],
+    [user.unmarkRow, 1],
+  ];
+  const actions = actionWeights.flatMap(([action, weight]) => Array(weight).fill(action));
+
+  return {
+    device,
+    user,
+    async performRandomAction() {
+      await random.pickItem(actions)();
+      await flushPromises();
+    },
+    async restoreNetwork() {
+      device.transport = account.server.sendRequest;
+      device.isOnline = true;
+      restartApp();
+      await user.closeEditor();
+      await flushPromises();
+    },
+    dispose() {
+      stopEngine();
+      device.connection.close();
+    },
+  };
+}
