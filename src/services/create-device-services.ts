@@ -7,6 +7,7 @@ import { expireSession, getSessionToken } from '@/stores/session';
 
 import type { Billing } from './billing';
 import { createDeviceConnectivity } from './device-connectivity';
+import { createDeviceDatabaseLock } from './device-database-lock';
 import type { Services } from './services';
 
 export function createDeviceServices(apiUrl: string, billing: Billing): Services {
@@ -20,6 +21,7 @@ export function createDeviceServices(apiUrl: string, billing: Billing): Services
     }),
     billing,
     connectivity: createDeviceConnectivity(),
+    databaseLock: createDeviceDatabaseLock(),
     openConnection: openSqliteConnection,
     openSocket: openWebSocket,
     createId: randomUUID,

@@ -6,6 +6,8 @@ import type { UserDatabase } from '@/data/database/user-database';
 export type DatabaseState =
   | { status: 'signedOut' | 'opening' }
   | { status: 'failed'; retry: () => void }
+  /** Another browser tab has the database. `requestTransfer` resolves to false if that tab keeps it. */
+  | { status: 'locked'; requestTransfer: () => Promise<boolean> }
   | { status: 'ready'; database: UserDatabase };
 
 export const DatabaseContext = createContext<DatabaseState>({ status: 'signedOut' });

@@ -6,6 +6,7 @@ import type { OpenSocket } from '@/data/sync/live-updates';
 
 import type { Billing } from './billing';
 import type { Connectivity } from './connectivity';
+import type { DatabaseLock } from './database-lock';
 
 /** Everything that an entry point or a test hands to the app. */
 export interface Services {
@@ -13,6 +14,7 @@ export interface Services {
   api: ApiClient;
   billing: Billing;
   connectivity: Connectivity;
+  databaseLock: DatabaseLock;
   openConnection: () => Promise<SqlConnection>;
   openSocket: OpenSocket;
   createId: () => string;

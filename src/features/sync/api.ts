@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import type { SyncEngine } from '@/data/sync/sync-engine';
 import { readSyncSummary, type SyncSummary } from '@/data/sync/sync-summary';
 import { EVERY_ENTITY, useDatabaseQuery } from '@/services/database-context';
+import { useIsOnline } from '@/services/services';
 
 /** Null while no database is open. */
 export const SyncEngineContext = createContext<SyncEngine | null>(null);
@@ -22,4 +23,11 @@ export function useSyncFailureCount(): number {
 
 export function useSyncSummary(): SyncSummary | undefined {
   return useDatabaseQuery('syncSummary', EVERY_ENTITY, readSyncSummary).data;
+}
+
+/** True until this device's first pull for the account ends or fails. Meanwhile an empty list means nothing. */
+export function useIsFirstSyncRunning(): boolean {
+  const hasPulled = Boolean(useSyncSummary()?.lastPulledAt);
+  const hasFailed = useSyncFailureCount() > 0;
+  return useIsOnline() && !hasPulled && !hasFailed;
 }

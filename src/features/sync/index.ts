@@ -1,4 +1,8 @@
-export { useSyncNow } from './api';
+export { useIsFirstSyncRunning, useSyncNow } from './api';
+export { OtherTabScreen } from './components/other-tab-screen';
+export { PaletteConflictScreen } from './components/palette-conflict-screen';
+export { PatternConflictScreen } from './components/pattern-conflict-screen';
+export { RecentlyDeletedScreen } from './components/recently-deleted-screen';
 export { SyncBadge } from './components/sync-badge';
 export { SyncNotice } from './components/sync-notice';
 export { SyncProvider } from './components/sync-provider';

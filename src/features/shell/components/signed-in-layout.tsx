@@ -4,9 +4,16 @@ import { type ReactNode, use } from 'react';
 import { EmptyState } from '@/components/empty-state';
 import { LoadingScreen } from '@/components/screen/loading-screen';
 import { Screen } from '@/components/screen/screen';
+import { useRecoveryCopy } from '@/features/editor';
+import { OtherTabScreen } from '@/features/sync';
 import { DatabaseContext } from '@/services/database-context';
 
 import { ThemedStack } from './themed-stack';
+
+function SignedInStack(): ReactNode {
+  useRecoveryCopy();
+  return <ThemedStack />;
+}
 
 /** Renders its routes only when `useDatabase` can answer. */
 export function SignedInLayout(): ReactNode {
@@ -26,7 +33,9 @@ export function SignedInLayout(): ReactNode {
           />
         </Screen>
       );
+    case 'locked':
+      return <OtherTabScreen />;
     case 'ready':
-      return <ThemedStack key={state.database.userId} />;
+      return <SignedInStack key={state.database.userId} />;
   }
 }

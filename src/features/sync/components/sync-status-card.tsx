@@ -14,6 +14,7 @@ import type { ColorToken } from '@/lib/theme';
 import { useIsOnline } from '@/services/services';
 
 import { useSyncFailureCount, useSyncNow, useSyncSummary } from '../api';
+import { listBlockerNotices } from '../blocker-notices';
 import { formatTimestamp } from '../format-time';
 
 function describeStatus(
@@ -45,6 +46,11 @@ export function SyncStatusCard(): ReactNode {
       >
         <Button variant="plain" label="Sync now" isBusy={isPending} isDisabled={!isOnline} onPress={() => syncNow()} />
       </ListRow>
+      {listBlockerNotices(summary?.unsyncedRecords ?? []).map(({ key, message, action }) => (
+        <ListRow key={key} label={message} color="textMuted">
+          {action && <Button variant="plain" {...action} />}
+        </ListRow>
+      ))}
     </ListCard>
   );
 }

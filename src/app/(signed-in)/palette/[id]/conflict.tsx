@@ -1,0 +1,1 @@
+export { PaletteConflictScreen as default } from '@/features/sync';

@@ -1,0 +1,1 @@
+export { PatternConflictScreen as default } from '@/features/sync';
