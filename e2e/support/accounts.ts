@@ -29,8 +29,7 @@ export function createAccount(plan: Plan, email = createEmail()): Promise<Sessio
 }
 
 /** Stores the record on the server, from which the app pulls it. Returns its id. */
-export async function seedRecord(session: Session, entity: string, payload: unknown) {
-  const entityId = randomUUID();
+export async function seedRecord(session: Session, entity: string, payload: unknown, entityId: string = randomUUID()) {
   const change = {
     id: randomUUID(),
     entity,

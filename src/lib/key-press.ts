@@ -4,6 +4,8 @@ export interface KeyPress {
   /** Control, or Command on a Mac. */
   hasCommand: boolean;
   hasShift: boolean;
+  /** True for the automatic repeats of a held key. */
+  isRepeat: boolean;
 }
 
 /** Returns true if it handled the key, which suppresses the browser's default action. */

@@ -12,6 +12,7 @@ export function useKeyPress(handler: KeyPressHandler, isEnabled: boolean): void 
       key: event.key.toLowerCase(),
       hasCommand: event.ctrlKey || event.metaKey,
       hasShift: event.shiftKey,
+      isRepeat: event.repeat,
     });
     if (isHandled) {
       event.preventDefault();
