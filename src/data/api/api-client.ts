@@ -1,8 +1,7 @@
 import createClient, { type Client } from 'openapi-fetch';
 
+import { REQUEST_TIMEOUT_MS } from './request-timeout';
 import type { paths } from './schema.generated';
-
-const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiClient = Client<paths>;
 

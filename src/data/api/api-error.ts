@@ -1,3 +1,4 @@
+import { enforceRequestTimeout } from './request-timeout';
 import type { components } from './schema.generated';
 
 export type ApiSchemas = components['schemas'];
@@ -26,7 +27,7 @@ function isErrorBody(value: unknown): value is ErrorBody {
 export async function unwrapResponse<Data>(
   request: Promise<{ data?: Data; error?: unknown; response: Response }>,
 ): Promise<Data> {
-  const { data, error, response } = await request.catch((cause: unknown) => {
+  const { data, error, response } = await enforceRequestTimeout(request).catch((cause: unknown) => {
     throw new ApiError({ reason: 'service_down', message: `Request failed: ${String(cause)}` });
   });
   if (response.ok) return data as Data;
