@@ -6,6 +6,8 @@ export interface Crop {
   /** Clockwise rotation of the photo, from 0 to 3. It applies before `rect`. */
   quarterTurnCount: number;
   rect: ImageRect;
+  /** The width over the height that dragging keeps, or null for any shape. */
+  aspectRatio: number | null;
 }
 
 interface Vector {
@@ -16,11 +18,9 @@ interface Vector {
 /** On each axis, -1 drags the start edge, 1 the end edge and 0 neither. With 0 on both, the rectangle moves. */
 export type CropHandle = Vector;
 
-export interface CropLimits {
+interface CropLimits extends Pick<Crop, 'aspectRatio'> {
   photoSize: ImageSize;
   minSize: number;
-  /** Width over height, or null for any shape. */
-  aspectRatio: number | null;
 }
 
 export function getRotatedSize({ width, height }: ImageSize, quarterTurnCount: number): ImageSize {
@@ -45,7 +45,7 @@ export function createCrop(photoSize: ImageSize, quarterTurnCount = 0, aspectRat
   const width = shape.width * scale;
   const height = shape.height * scale;
   const rect = roundCropRect({ x: (bounds.width - width) / 2, y: (bounds.height - height) / 2, width, height });
-  return { quarterTurnCount, rect };
+  return { quarterTurnCount, rect, aspectRatio };
 }
 
 /** The middle half of a side never grabs an edge, so that a small rectangle can still be moved. */

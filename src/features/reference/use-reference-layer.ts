@@ -7,7 +7,7 @@ import type { Editor } from '@/domain/editor/types';
 import type { ReferenceTransform } from '@/domain/pattern/types';
 import { getGridBounds, getReferenceRect } from '@/domain/photo/reference';
 import type { CanvasLayer } from '@/rendering/canvas/canvas-layer';
-import { drawPhoto, getImageSize } from '@/rendering/photo/draw-photo';
+import { convertToScreenRect, drawPhoto, getImageSize } from '@/rendering/photo/draw-photo';
 import { usePhotoImage } from '@/rendering/photo/use-photo-image';
 import type { ViewportController } from '@/rendering/viewport/use-viewport';
 
@@ -49,13 +49,8 @@ export function useReferenceLayer(editor: Editor, { viewport }: ViewportControll
       'worklet';
       const currentImage = image.get();
       if (!currentImage || opacity === 0) return;
-      const { x, y, scale } = viewport.get();
-      const target = getReferenceRect(bounds, getImageSize(currentImage), transform.get());
-      canvas.save();
-      canvas.translate(x, y);
-      canvas.scale(scale, scale);
-      drawPhoto(canvas, currentImage, target, { opacity });
-      canvas.restore();
+      const rect = getReferenceRect(bounds, getImageSize(currentImage), transform.get());
+      drawPhoto(canvas, currentImage, convertToScreenRect(viewport.get(), rect), { opacity });
     };
     return { drawLayer, inputs: [viewport, image, transform] };
   }, [layout, opacity, viewport, image, transform]);

@@ -4,6 +4,7 @@ import { getRotatedSize } from '@/domain/photo/crop';
 import type { ImageRect, ImageSize } from '@/domain/photo/image';
 
 import { drawWithPaint } from '../canvas/canvas-layer';
+import { convertToScreenPoint, type Viewport } from '../viewport/viewport';
 
 /** Returns null if `bytes` is not an image. The caller disposes the result. */
 export function decodeImage(bytes: Uint8Array): SkImage | null {
@@ -17,6 +18,12 @@ export function decodeImage(bytes: Uint8Array): SkImage | null {
 export function getImageSize(image: SkImage): ImageSize {
   'worklet';
   return { width: image.width(), height: image.height() };
+}
+
+export function convertToScreenRect(viewport: Viewport, rect: ImageRect): ImageRect {
+  'worklet';
+  const { screenX, screenY } = convertToScreenPoint(viewport, rect);
+  return { x: screenX, y: screenY, width: rect.width * viewport.scale, height: rect.height * viewport.scale };
 }
 
 interface PhotoAppearance {

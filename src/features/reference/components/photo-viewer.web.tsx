@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '@/components/use-theme';
-import { drawPhoto } from '@/rendering/photo/draw-photo';
+import { convertToScreenRect, drawPhoto } from '@/rendering/photo/draw-photo';
 import { usePhotoImage } from '@/rendering/photo/use-photo-image';
 import { useViewport } from '@/rendering/viewport/use-viewport';
 import { ZoomableCanvas } from '@/rendering/viewport/zoomable-canvas';
@@ -22,15 +22,14 @@ function openDialog(dialog: HTMLDialogElement | null): void {
 /** Shows the photo in a modal dialog that fills the window, with touch, wheel and trackpad zoom. */
 export function PhotoViewer({ photo, onClose }: PhotoViewerProps): ReactNode {
   const styles = useStyles();
-  const { width, height } = photo;
+  const content = { x: 0, y: 0, width: photo.width, height: photo.height };
   const image = usePhotoImage(photo.bytes);
-  const controller = useViewport({ content: { x: 0, y: 0, width, height }, insets: INSETS, maxScale: MAX_SCALE });
+  const controller = useViewport({ content, insets: INSETS, maxScale: MAX_SCALE });
   const { viewport } = controller;
 
   const drawLayer = (canvas: SkCanvas): void => {
     const currentImage = image.get();
-    const { x, y, scale } = viewport.get();
-    if (currentImage) drawPhoto(canvas, currentImage, { x, y, width: width * scale, height: height * scale }, {});
+    if (currentImage) drawPhoto(canvas, currentImage, convertToScreenRect(viewport.get(), content), {});
   };
 
   return (

@@ -1,0 +1,1 @@
+export { PhotoImportScreen } from './components/photo-import-screen';
