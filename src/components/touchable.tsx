@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -30,15 +30,23 @@ export function Touchable({
   isDisabled = false,
   isBusy = false,
   onPress,
+  onLongPress,
   style,
   ...props
 }: TouchableProps): ReactNode {
   const pressProgress = useSharedValue(0);
+  const isLongPress = useRef(false);
   const pressStyle = useAnimatedStyle(() => ({
     opacity: isDisabled ? DISABLED_OPACITY : interpolate(pressProgress.get(), [0, 1], [1, PRESSED_OPACITY]),
     transform: [{ scale: interpolate(pressProgress.get(), [0, 1], [1, PRESSED_SCALE]) }],
   }));
   const isCheckable = role === 'radio' || role === 'switch' || role === 'checkbox';
+
+  function handleLongPress(): void {
+    isLongPress.current = true;
+    onLongPress?.();
+  }
+
   return (
     <AnimatedPressable
       {...props}
@@ -49,6 +57,14 @@ export function Touchable({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
+      onLongPress={onLongPress && handleLongPress}
+      // A browser would follow the release with a click on whatever the long press has opened under the finger.
+      onTouchEnd={(event) => {
+        if (isLongPress.current) event.preventDefault();
+      }}
+      onTouchStart={() => {
+        isLongPress.current = false;
+      }}
       onPressIn={() => pressProgress.set(withTiming(1, TIMING.short))}
       onPressOut={() => pressProgress.set(withTiming(0, TIMING.medium))}
       style={[style, pressStyle]}
