@@ -23,8 +23,8 @@ const WIDE_SHEET_WIDTH = 480;
 export function OverlayPanel({ overlay, isTopmost }: { overlay: Overlay; isTopmost: boolean }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isWide } = useWindowClass();
-  const { id, title, message, presentation, isScrollable = true } = overlay;
+  const { isWide, isShort } = useWindowClass();
+  const { id, title, message, presentation, isScrollable = true, hasScrim = true } = overlay;
   const isDocked = presentation === 'sheet' && !isWide;
   const entryProgress = useSharedValue(0);
   const dragDistance = useSharedValue(0);
@@ -51,14 +51,15 @@ export function OverlayPanel({ overlay, isTopmost }: { overlay: Overlay; isTopmo
     transform: [{ translateY: (1 - entryProgress.get()) * ENTRY_DISTANCE + dragDistance.get() }],
   }));
 
+  const sheetWidth = isShort && overlay.isWideWhenShort ? SIZE.maxContentWidth : WIDE_SHEET_WIDTH;
   const panelStyle = isDocked
     ? styles.docked
-    : { maxWidth: presentation === 'sheet' ? WIDE_SHEET_WIDTH : SIZE.maxDialogWidth };
+    : { maxWidth: presentation === 'sheet' ? sheetWidth : SIZE.maxDialogWidth };
   const contentStyle = [styles.content, isDocked && { paddingBottom: Math.max(insets.bottom, SPACING.card) }];
   const content = overlay.renderContent(closePanel);
   return (
     <>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
+      {hasScrim && <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Pressable accessible={false} tabIndex={-1} onPress={dismissPanel} style={StyleSheet.absoluteFill} />
         <View

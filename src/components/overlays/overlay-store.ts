@@ -10,6 +10,10 @@ export interface OverlayOptions {
   renderContent: (close: () => void) => ReactNode;
   /** Set to false if the content has its own list or scroll view. It then needs `flexShrink: 1`. */
   isScrollable?: boolean;
+  /** Set to false to show the screen behind in its true colors. */
+  hasScrim?: boolean;
+  /** Set if the content lays out in two columns on a phone in landscape. */
+  isWideWhenShort?: boolean;
   /** Runs when the user dismisses the overlay, which stays open unless it resolves to true. `close` skips it. */
   confirmDismiss?: () => Promise<boolean>;
   /** Runs once, however the overlay closes. */
