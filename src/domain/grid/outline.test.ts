@@ -51,3 +51,8 @@ test('clipping empties the cells outside the outline', () => {
   const pattern = parseRows(['ABC'], { sections: [createSection({ endRow: 0, width: 1 })] });
   expect(formatRows(clipToOutline(pattern))).toEqual(['.B.']);
 });
+
+test('fringe hangs only from cells that exist', () => {
+  const sections = [createSection({ endRow: 0, width: 3 })];
+  expect(formatOutline({ width: 5, height: 3, fringeStartRow: 1, sections })).toEqual(['.AAA.', '.AAA.', '.AAA.']);
+});
