@@ -1,7 +1,6 @@
 /** Gives each test login a set of patterns, through the API. */
 import { randomUUID } from 'node:crypto';
 
-
 import { unwrapResponse } from '@/data/api/api-error';
 import type { paths } from '@/data/api/schema.generated';
 import { encodePatternPayload } from '@/data/records/documents';
@@ -20,7 +19,7 @@ const FEATURED_DESIGN_IDS = [
   'amulet-bag',
   'low-sun',
   'jade-diamond',
-  'rambling-rose',
+  'wild-rose',
 ];
 
 /** The Free login stays below its pattern limit. */

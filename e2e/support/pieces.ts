@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 /** Waits until Preview has drawn its piece. */
 export async function waitForPreview(page: Page) {
   await expect(page.getByRole('img', { name: /, finished piece$/ })).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: 'Drawing the piece' })).toHaveCount(0);
+  await waitForPictures(page);
 }
 
 /** Waits until every picture of a piece shows its current pattern. */

@@ -11,7 +11,7 @@ const MIN_JOINED_STRAP_LENGTH = 310;
 /** A strap that is shorter than this many times its width cannot bend around the neck. */
 const MIN_JOINED_ASPECT_RATIO = 12;
 
-/** The straps are the leading rows that are open in the middle. Without them both values are 0. */
+/** The straps are the rows above the medallion, which are open in the middle. Without them both values are 0. */
 function measureStraps(grid: GridLayout): { length: number; width: number } {
   const { width, height, outline } = grid;
   const centerColumn = Math.floor(width / 2);
@@ -22,6 +22,7 @@ function measureStraps(grid: GridLayout): { length: number; width: number } {
     columnCount = Math.max(columnCount, leftHalf.lastIndexOf(1) - leftHalf.indexOf(1) + 1);
     rowCount += 1;
   }
+  if (rowCount === height) return { length: 0, width: 0 };
   return { length: getRowTop(grid, rowCount), width: columnCount * grid.columnPitch };
 }
 

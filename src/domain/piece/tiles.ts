@@ -23,7 +23,7 @@ function overlapsArea([first, second, third, fourth]: GridPoint[], area: GridRec
 
 export function listVisibleTiles({ grid, transforms }: PieceLayout, area: GridRect): PieceTile[] {
   // Offset beads and the bulge of a bent tile reach beyond its corners.
-  const margin = 3 * Math.max(grid.beadLength, grid.beadDiameter);
+  const margin = 0.6 * TILE_SIZE * Math.max(grid.beadLength, grid.beadDiameter);
   const tiles: PieceTile[] = [];
   for (const transform of transforms) {
     const getCorner = (column: number, y: number): GridPoint =>

@@ -18,8 +18,8 @@ const LINEN: Background = {
   id: 'linen',
   label: 'Linen',
   scheme: 'light',
-  centerColor: '#F4ECDF',
-  edgeColor: '#E6DAC7',
+  centerColor: '#F7F1E6',
+  edgeColor: '#EAE0D0',
   threadColor: '#8A7350',
 };
 const WHITE: Background = {

@@ -1,13 +1,33 @@
-import { type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
+/** Draws on a CPU surface, which needs no GPU context and gives an image that any thread can use. */
+import { type SkCanvas, Skia, type SkImage, type SkSurface } from '@shopify/react-native-skia';
 
-/** Draws on a CPU surface, which needs no GPU context and gives an image that any thread can use. The caller disposes it. */
-export function renderImage(width: number, height: number, drawContent: (canvas: SkCanvas) => void): SkImage {
+function createSurface(width: number, height: number): SkSurface {
   const surface = Skia.Surface.Make(width, height);
   if (!surface) throw new Error(`Cannot allocate a surface of ${width} × ${height} pixels`);
+  surface.getCanvas().clear(Skia.Color('transparent'));
+  return surface;
+}
+
+/** The caller disposes the image. */
+export function renderImage(width: number, height: number, drawContent: (canvas: SkCanvas) => void): SkImage {
+  const surface = createSurface(width, height);
   try {
-    const canvas = surface.getCanvas();
-    canvas.clear(Skia.Color('transparent'));
-    drawContent(canvas);
+    drawContent(surface.getCanvas());
+    return surface.makeImageSnapshot();
+  } finally {
+    surface.dispose();
+  }
+}
+
+/** Like `renderImage`, for drawing that yields to the event loop. */
+export async function renderImageAsync(
+  width: number,
+  height: number,
+  drawContent: (canvas: SkCanvas) => Promise<void>,
+): Promise<SkImage> {
+  const surface = createSurface(width, height);
+  try {
+    await drawContent(surface.getCanvas());
     return surface.makeImageSnapshot();
   } finally {
     surface.dispose();

@@ -1,8 +1,8 @@
-import { type SkCanvas, Skia, type SkPaint, StrokeCap, StrokeJoin, TileMode } from '@shopify/react-native-skia';
+import { type SkCanvas, Skia, type SkPaint, StrokeCap, StrokeJoin } from '@shopify/react-native-skia';
 
 import type { Finding } from '@/domain/piece/types';
-import { applyOpacity } from '@/lib/theme';
 
+import { compileShader } from '../bead-shading';
 import { drawWithPaint } from '../canvas/canvas-layer';
 
 /** Each stroke is narrower, lighter and nearer to the light than the last. Both numbers are fractions of the thickness. */
@@ -22,15 +22,19 @@ const STROKES: Record<Finding['material'], [color: string, width: number, offset
 };
 
 /** A cord is far longer than the picture, so it fades out toward its top. */
-function fadeUpward(paint: SkPaint, color: string, { points }: Finding): void {
+const fadeEffect = compileShader(`
+uniform float4 color;
+uniform float top;
+uniform float bottom;
+
+half4 main(float2 point) {
+  return half4(color * smoothstep(top, mix(top, bottom, 0.5), point.y));
+}
+`);
+
+function applyCordFade(paint: SkPaint, color: string, { points }: Finding): void {
   const heights = points.map((point) => point.y);
-  const shader = Skia.Shader.MakeLinearGradient(
-    { x: 0, y: Math.min(...heights) },
-    { x: 0, y: Math.max(...heights) },
-    [Skia.Color(applyOpacity(color, 0)), Skia.Color(color)],
-    [0, 0.45],
-    TileMode.Clamp,
-  );
+  const shader = fadeEffect.makeShader([...Skia.Color(color), Math.min(...heights), Math.max(...heights)]);
   paint.setShader(shader);
   shader.dispose();
 }
@@ -45,7 +49,7 @@ export function drawFinding(canvas: SkCanvas, finding: Finding): void {
     drawWithPaint({ color, strokeWidth: width * thickness }, (paint) => {
       paint.setStrokeCap(StrokeCap.Round);
       paint.setStrokeJoin(StrokeJoin.Round);
-      if (material === 'cord') fadeUpward(paint, color, finding);
+      if (material === 'cord') applyCordFade(paint, color, finding);
       canvas.drawPath(path, paint);
     });
     canvas.restore();

@@ -12,7 +12,7 @@ import { createTexture } from '../grid/grid-textures';
 
 const BATCH_TILE_COUNT = 100;
 /** The average color of an unpainted bead's sprite, as premultiplied RGBA. */
-const UNPAINTED_PIXEL = 0x403d3a58;
+const UNPAINTED_PIXEL = 0x6c6c6e80;
 const TRIANGLE_CORNERS = [0, 1, 2, 0, 2, 3];
 
 function buildPixels({ grid: { outline }, cells }: PieceLayout, colors: readonly Color[]): Uint8Array {

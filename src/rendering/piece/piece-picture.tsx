@@ -18,6 +18,7 @@ interface PictureOptions {
   width: number;
   height: number;
   framing: PieceFraming;
+  padding: number;
 }
 
 /** A pattern is immutable, so its pictures stay valid for as long as something refers to it. */
@@ -44,6 +45,8 @@ interface PiecePictureProps {
   /** Gives the picture its size. */
   style?: StyleProp<ViewStyle>;
   framing?: PieceFraming;
+  /** Free space around the piece, as a fraction of the shorter side. Cropped straps run through it. */
+  margin?: number;
   /** How long `pattern` and the size must stay unchanged before the picture is drawn again. */
   redrawDelayMs?: number;
   /** Each call of its listener, such as one for each move of a stroke, stops a pending redraw and restarts its delay. */
@@ -55,6 +58,7 @@ export function PiecePicture({
   pattern,
   style,
   framing = 'compact',
+  margin = 0,
   redrawDelayMs = DEFAULT_REDRAW_DELAY_MS,
   subscribeToActivity,
 }: PiecePictureProps): ReactNode {
@@ -64,11 +68,12 @@ export function PiecePicture({
 
   useEffect(() => {
     if (width === 0) return;
+    const options = { width, height, framing, padding: margin * Math.min(width, height) };
     let isPending = true;
     function scheduleRedraw(): () => void {
       const controller = new AbortController();
       const timer = setTimeout(async () => {
-        const uri = await loadPicture(pattern, { width, height, framing }, controller.signal).catch(() => null);
+        const uri = await loadPicture(pattern, options, controller.signal).catch(() => null);
         if (controller.signal.aborted) return;
         isPending = false;
         setPicture({ pattern, uri });
@@ -89,7 +94,7 @@ export function PiecePicture({
       unsubscribe?.();
       cancelRedraw();
     };
-  }, [pattern, width, height, framing, subscribeToActivity]);
+  }, [pattern, width, height, framing, margin, subscribeToActivity]);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A browser reports a size of zero while another screen covers this one.

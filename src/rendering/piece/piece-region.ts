@@ -11,7 +11,7 @@ import { type BeadGroup, drawBeads } from './draw-beads';
 import { drawFinding } from './draw-findings';
 import { drawFlatTiles } from './draw-flat-tiles';
 import { type Checkpoint, createCheckpoint, type RenderControl } from './render-queue';
-import { renderImageAsync } from '../canvas/render-image-async';
+import { renderImageAsync } from '../canvas/render-image';
 
 /** On a grid of more than `MAX_SMALL_GRID_CELL_COUNT` cells, beads of fewer pixels than this are drawn flat. */
 const MIN_SPRITE_PIXELS = 5;

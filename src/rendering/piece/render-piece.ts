@@ -7,7 +7,7 @@ import type { PieceFraming } from '@/domain/piece/types';
 import { drawRegion, renderRegion } from './piece-region';
 import { addShadowMargin, renderShadow } from './piece-shadow';
 import { createCheckpoint, type RenderControl } from './render-queue';
-import { renderImageAsync } from '../canvas/render-image-async';
+import { renderImageAsync } from '../canvas/render-image';
 
 /** The piece and its shadow are blended in bands of this many pixel rows, with a chance to yield after each. */
 const BAND_HEIGHT = 32;

@@ -1,21 +1,17 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { useTheme } from '@/components/use-theme';
 
-const SPINNER_DELAY_MS = 300;
+import { useIsSlow } from './use-is-slow';
 
-/** Stands in for a picture that is being drawn. Most pictures arrive before it starts to spin. */
+/** Stands in for a picture that is being drawn. */
 export function RenderSpinner(): ReactNode {
   const { colors } = useTheme();
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isSlow = useIsSlow();
   return (
     <View role="progressbar" aria-label="Loading">
-      {isVisible && <ActivityIndicator aria-hidden color={colors.borderStrong} />}
+      {isSlow && <ActivityIndicator aria-hidden color={colors.borderStrong} />}
     </View>
   );
 }

@@ -19,8 +19,8 @@ const MIN_DETAIL_ZOOM = 1.05;
 
 type RegionRenderer = (control: RenderControl) => Promise<PieceRegion[]>;
 
-/** A number is the progress, from 0 to 1. */
-export type RenderStatus = number | 'done' | 'failed';
+/** A number is the progress, from 0 to 1. `moving` lasts until the viewport has settled. */
+export type RenderStatus = number | 'moving' | 'done' | 'failed';
 
 function replaceRegions(sharedRegions: SharedValue<PieceRegion[]>, regions: PieceRegion[]): void {
   'worklet';
@@ -51,7 +51,7 @@ function useRegions(renderRegions: RegionRenderer | null): [SharedValue<PieceReg
     return () => controller.abort();
   }, [renderRegions, sharedRegions]);
 
-  if (!renderRegions) return [sharedRegions, 'done'];
+  if (!renderRegions) return [sharedRegions, 'moving'];
   return [sharedRegions, report?.renderRegions === renderRegions ? report.status : 0];
 }
 

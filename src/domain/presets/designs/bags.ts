@@ -32,7 +32,7 @@ export const BAG_DESIGNS: Design[] = [
       ({ row, tipDistance, stepsAcross, stepsDown }) =>
         row >= wovenRowCount
           ? pickColor('CCMISTN', tipDistance / magnification)
-          : pickRepeatingColor('NNNNTSSIMMCC', stepsDown + getRepeatDistance(stepsAcross, 10)),
+          : pickRepeatingColor('NNNNNTSSIMMCC', stepsDown + getRepeatDistance(stepsAcross, 10)),
   },
   {
     id: 'moon-pouch',

@@ -1,5 +1,5 @@
 import { BEAD_COLORS } from './bead-colors';
-import { findStarPart, getRepeatDistance, pickColor, pickRepeatingColor, readChart } from './motifs';
+import { getRepeatDistance, isInsideStar, pickColor, pickRepeatingColor, readChart } from './motifs';
 import type { Design } from './types';
 
 const {
@@ -52,8 +52,8 @@ export const BRACELET_DESIGNS: Design[] = [
     },
   },
   {
-    id: 'rambling-rose',
-    name: 'Rambling rose',
+    id: 'wild-rose',
+    name: 'Wild rose',
     pieceType: 'bracelet',
     settings: { width: 15, height: 98 },
     colors: { I: ivory, R: rose, B: blush, D: garnet, L: leaf, E: emerald, G: gold },
@@ -80,14 +80,12 @@ export const BRACELET_DESIGNS: Design[] = [
         const across = centerDistance / magnification;
         const along = getRepeatDistance((row - Math.floor(height / 2)) / magnification + 8, 16);
         if (across + along < 1) return 'G';
-        return findStarPart(across, along, 3) === 'arm'
-          ? 'I'
-          : pickColor('GCCN', getRepeatDistance(across, 7) + 8 - along);
+        return isInsideStar(across, along, 3) ? 'I' : pickColor('GCCN', getRepeatDistance(across, 7) + 8 - along);
       },
   },
   {
-    id: 'emerald-arrow',
-    name: 'Emerald arrow',
+    id: 'jade-arrow',
+    name: 'Jade arrow',
     pieceType: 'bracelet',
     settings: { hasShapedEdge: true },
     colors: { J: jet, G: gold, E: emerald, A: jade, S: seaGlass, I: ivory },

@@ -64,7 +64,7 @@ export const EARRING_DESIGNS: Design[] = [
       const horizon = totalHeight * 0.47;
       return ({ row, x, y, tipDistance }) => {
         if (tipDistance < magnification) return 'G';
-        if (y < horizon) return pickColor('GGGIAACCCR', (Math.hypot(x, y - horizon) / horizon) * 12);
+        if (y < horizon) return pickColor('IIIIAACCCR', (Math.hypot(x, y - horizon + 0.05) / horizon) * 13);
         const depth = (y - horizon) / (totalHeight - horizon);
         const isReflection = Math.floor(row / magnification) % 2 === 1 && Math.abs(x) < 0.27 - depth * 0.5;
         return isReflection ? 'I' : pickColor('STTNN', depth * 5);
@@ -72,8 +72,8 @@ export const EARRING_DESIGNS: Design[] = [
     },
   },
   {
-    id: 'monarch-wing',
-    name: 'Monarch wing',
+    id: 'monarch',
+    name: 'Monarch',
     pieceType: 'earrings',
     settings: { width: 13, height: 38 },
     colors: { J: jet, C: coral, M: marigold, P: pearl },

@@ -21,10 +21,9 @@ export function readChart(chart: readonly string[], row: number, column: number)
   return key === '.' ? undefined : key;
 }
 
-/** Classifies a cell of the eight-pointed folk star, whose radius is twice `armWidth`. Offsets are from its center. */
-export function findStarPart(offsetX: number, offsetY: number, armWidth: number): 'arm' | 'seam' | 'outside' {
-  const near = Math.floor(Math.min(Math.abs(offsetX), Math.abs(offsetY)));
-  const far = Math.floor(Math.max(Math.abs(offsetX), Math.abs(offsetY)));
-  if (near > armWidth || far - near > armWidth) return 'outside';
-  return near === 0 || near === far ? 'seam' : 'arm';
+/** The eight-pointed folk star, whose radius is twice `armWidth`. The distances are from its center. */
+export function isInsideStar(across: number, along: number, armWidth: number): boolean {
+  const axisDistance = Math.floor(Math.min(across, along));
+  const diagonalDistance = Math.floor(Math.max(across, along)) - axisDistance;
+  return Math.min(axisDistance, diagonalDistance) > 0 && Math.max(axisDistance, diagonalDistance) <= armWidth;
 }

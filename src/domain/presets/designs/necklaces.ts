@@ -1,5 +1,5 @@
 import { BEAD_COLORS } from './bead-colors';
-import { findStarPart, getRepeatDistance, pickColor, pickRepeatingColor } from './motifs';
+import { getRepeatDistance, isInsideStar, pickColor, pickRepeatingColor } from './motifs';
 import type { CellPainter, Design, DesignGrid } from './types';
 import { measureNecklace } from '../outlines';
 
@@ -50,9 +50,8 @@ export const NECKLACE_DESIGNS: Design[] = [
         paintMedallion: (across, along) => {
           if (across >= 10 || along === 10 || along >= 12) return 'J';
           if (along === 11) return pickRepeatingColor('PG', across);
-          if (across + along <= 1) return 'G';
-          const part = findStarPart(across, along, 4);
-          if (part !== 'outside') return part === 'arm' ? 'P' : 'J';
+          if (across + along === 0) return 'J';
+          if (isInsideStar(across, along, 4)) return 'P';
           return pickColor('GJI', Math.abs(across - 7) + Math.abs(along - 7));
         },
         fringe: 'GPPPJIIJP',

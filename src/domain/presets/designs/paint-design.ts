@@ -15,7 +15,9 @@ export function getDesignSettings({ pieceType, settings = {} }: Design): PresetS
 
 function describeGrid(design: Design, settings: PresetSettings, layout: GridLayout): DesignGrid {
   const { width, height, offsetLines } = layout;
-  const magnification = Math.max(Math.floor(width / getDesignSettings(design).width + 0.25), 1);
+  const ownSize = getDesignSettings(design);
+  const sizeRatio = Math.min(width / ownSize.width, height / Math.min(ownSize.width, ownSize.height));
+  const magnification = Math.max(Math.floor(sizeRatio + 0.25), 1);
   const wovenRowCount = Math.min(layout.fringeStartRow, height);
   return {
     ...settings,

@@ -7,6 +7,9 @@ import { SPACING } from '@/lib/theme';
 
 import type { NewPatternForm } from '../use-new-pattern-form';
 
+/** A bracelet of 16.3 cm counts as one of 16.5 cm. */
+const LENGTH_TOLERANCE = 0.015;
+
 interface LengthRowProps {
   form: NewPatternForm;
   label: string;
@@ -26,7 +29,7 @@ export function LengthRow({ form, label, options }: LengthRowProps): ReactNode {
             key={optionLabel}
             role="radio"
             label={optionLabel}
-            isSelected={height === form.values.settings.height}
+            isSelected={Math.abs(form.values.settings.height / height - 1) < LENGTH_TOLERANCE}
             onPress={() => form.changeSettings({ height })}
             style={styles.chip}
           />

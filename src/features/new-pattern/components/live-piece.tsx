@@ -9,6 +9,8 @@ import { PiecePicture } from '@/rendering/piece/piece-picture';
 import { useLivePiece } from '../build-pattern';
 import type { NewPatternValues } from '../form-values';
 
+const PICTURE_MARGIN = 0.04;
+
 interface LivePieceProps {
   values: NewPatternValues;
   framing: PieceFraming;
@@ -25,7 +27,15 @@ export function LivePiece({ values: { settings, designId }, framing, style }: Li
       aria-label={`${PIECE_TYPE_LABELS[settings.pieceType]} preview`}
       style={[styles.frame, { backgroundColor }, style]}
     >
-      {piece && <PiecePicture pattern={piece} framing={framing} redrawDelayMs={0} style={styles.picture} />}
+      {piece && (
+        <PiecePicture
+          pattern={piece}
+          framing={framing}
+          margin={PICTURE_MARGIN}
+          redrawDelayMs={0}
+          style={styles.picture}
+        />
+      )}
     </View>
   );
 }

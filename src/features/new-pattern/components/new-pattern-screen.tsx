@@ -28,7 +28,7 @@ import { type NewPatternForm, useNewPatternForm } from '../use-new-pattern-form'
 import { BeadCard } from './bead-card';
 import { LivePiece } from './live-piece';
 import { PieceCard } from './piece-card';
-import { PresetPicker } from './preset-picker';
+import { DesignPicker, PresetPicker } from './preset-picker';
 import { SizeCard, SizeLimitNotice } from './size-card';
 
 const FORM_COLUMN_WIDTH = 420;
@@ -84,6 +84,7 @@ function NewPatternContent({ template, existingNames }: { template: Template; ex
           <ScreenScroll contentContainerStyle={styles.fields}>
             {!hasPresetBar && <PresetPicker form={form} />}
             <PieceCard form={form} hasPicture={!isWide} />
+            {form.values.designId !== null && <DesignPicker form={form} />}
             <SizeCard form={form} />
             <BeadCard form={form} />
           </ScreenScroll>
@@ -118,7 +119,6 @@ const styles = StyleSheet.create({
     flex: 1,
     marginLeft: SPACING.gutter,
     marginTop: SPACING.tiny,
-    padding: SPACING.gap,
     borderRadius: RADIUS.card,
   },
   sideColumn: { width: FORM_COLUMN_WIDTH },

@@ -12,7 +12,6 @@ import { useLengthUnit } from '@/stores/preferences';
 
 import type { NewPatternForm } from '../use-new-pattern-form';
 import { LivePiece } from './live-piece';
-import { DesignTile } from './picture-tile';
 
 const CARD_PADDING = 6;
 const START_OPTIONS = [
@@ -29,53 +28,36 @@ export function PieceCard({ form, hasPicture }: { form: NewPatternForm; hasPictu
   const hasDesign = values.designId !== null;
   return (
     <Card style={styles.card}>
-      <View style={styles.summary}>
-        {hasPicture && <LivePiece values={values} framing="compact" style={styles.picture} />}
-        <View style={styles.fields}>
-          <FormTextField
-            control={form.control}
-            name="name"
-            label="Name"
-            variant="subheading"
-            returnKeyType="done"
-            selectTextOnFocus
-          />
-          <Text variant="caption" color="textMuted">
-            {finishedSize
-              ? `About ${formatSize(finishedSize, lengthUnit)}${pieceType === 'earrings' ? ' each' : ''}`
-              : 'Check the size below'}
-          </Text>
-          <SegmentedControl
-            label="Start from"
-            options={START_OPTIONS}
-            value={hasDesign}
-            onChange={(isDesign) =>
-              selectTemplate({ pieceType, designId: isDesign ? (values.designId ?? designs[0].id) : null })
-            }
-          />
-        </View>
+      {hasPicture && <LivePiece values={values} framing="compact" style={styles.picture} />}
+      <View style={styles.fields}>
+        <FormTextField
+          control={form.control}
+          name="name"
+          label="Name"
+          variant="subheading"
+          returnKeyType="done"
+          selectTextOnFocus
+        />
+        <Text variant="caption" color="textMuted">
+          {finishedSize
+            ? `About ${formatSize(finishedSize, lengthUnit)}${pieceType === 'earrings' ? ' each' : ''}`
+            : 'Check the size below'}
+        </Text>
+        <SegmentedControl
+          label="Start from"
+          options={START_OPTIONS}
+          value={hasDesign}
+          onChange={(isDesign) =>
+            selectTemplate({ pieceType, designId: isDesign ? (values.designId ?? designs[0].id) : null })
+          }
+        />
       </View>
-      {hasDesign && (
-        <View role="radiogroup" aria-label="Designs" style={styles.designs}>
-          {designs.map(({ id, name }) => (
-            <DesignTile
-              key={id}
-              label={name}
-              designId={id}
-              isSelected={id === values.designId}
-              onPress={() => selectTemplate({ pieceType, designId: id })}
-            />
-          ))}
-        </View>
-      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: CARD_PADDING, gap: SPACING.tiny },
-  summary: { flexDirection: 'row', gap: SPACING.tiny },
+  card: { flexDirection: 'row', padding: CARD_PADDING, gap: SPACING.tiny },
   picture: { width: '42%', borderRadius: RADIUS.card - CARD_PADDING },
   fields: { flex: 1, gap: CARD_PADDING, padding: SPACING.gutter - CARD_PADDING },
-  designs: { flexDirection: 'row', gap: CARD_PADDING, padding: SPACING.tiny },
 });

@@ -46,6 +46,22 @@ export function PresetPicker({
   );
 }
 
+export function DesignPicker({ form }: { form: NewPatternForm }): ReactNode {
+  return (
+    <View role="radiogroup" aria-label="Designs" style={styles.row}>
+      {listDesigns(form.values.settings.pieceType).map(({ id, name, pieceType }) => (
+        <DesignTile
+          key={id}
+          label={name}
+          designId={id}
+          isSelected={id === form.values.designId}
+          onPress={() => form.selectTemplate({ pieceType, designId: id })}
+        />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   rows: { gap: SPACING.small },
   row: { flexDirection: 'row', gap: SPACING.small },

@@ -36,7 +36,6 @@ function DimensionRow({ form, dimension }: { form: NewPatternForm; dimension: 'w
       error={gridSizeSchema.safeParse(value).error?.issues[0].message}
     >
       <Stepper
-        key={settings.pieceType}
         label={label}
         value={value}
         min={1}

@@ -6,24 +6,26 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/icon-button';
+import { Notice } from '@/components/notice';
 import { ScreenHeader } from '@/components/screen/screen-header';
-import { SegmentedControl } from '@/components/segmented-control';
 import { ColorSchemeContext } from '@/components/use-theme';
 import { useWindowClass } from '@/components/use-window-class';
 import { Watermark } from '@/components/watermark';
 import type { Pattern } from '@/domain/pattern/types';
-import { RADIUS, SIZE, SPACING } from '@/lib/theme';
+import { SIZE, SPACING } from '@/lib/theme';
+import { ZoomableCanvas } from '@/rendering/viewport/zoomable-canvas';
 
-import { BACKGROUNDS, selectBackground, useBackground } from '../backgrounds';
-import { PieceCanvas } from './piece-canvas';
+import { useBackground } from '../backgrounds';
+import { usePieceCanvas } from '../use-piece-canvas';
 import { PieceFacts } from './piece-facts';
 import { HeaderScrim, PreviewBackground } from './preview-background';
+import { PreviewControls } from './preview-controls';
+import { RenderProgress } from './render-progress';
 
-const BACKGROUND_OPTIONS = BACKGROUNDS.map((value) => ({ value, label: value.label }));
 const HEADER_HEIGHT = SIZE.target + 2 * SPACING.gutter;
-const SIDE_PANEL_WIDTH = 300;
+const SIDE_PANEL_WIDTH = 330;
 /** At the default text size. It is measured once the panel has been laid out. */
-const INITIAL_PANEL_HEIGHT = 131;
+const INITIAL_PANEL_HEIGHT = 133;
 
 interface PreviewScreenProps {
   pattern: Pattern;
@@ -32,13 +34,18 @@ interface PreviewScreenProps {
   hasWatermark?: boolean;
 }
 
-export function PreviewScreen({ pattern, onBack, onExport, hasWatermark = false }: PreviewScreenProps): ReactNode {
+function PreviewContent({
+  pattern,
+  onBack,
+  onExport,
+  hasWatermark,
+  onRetry,
+}: PreviewScreenProps & { onRetry: () => void }): ReactNode {
   const background = useBackground();
   const isFocused = useIsFocused();
   const safeArea = useSafeAreaInsets();
   const { isShort } = useWindowClass();
   const [panelHeight, setPanelHeight] = useState(INITIAL_PANEL_HEIGHT);
-  const [attemptCount, setAttemptCount] = useState(0);
 
   const margins = {
     left: safeArea.left + SPACING.gutter,
@@ -51,6 +58,7 @@ export function PreviewScreen({ pattern, onBack, onExport, hasWatermark = false 
     right: margins.right + (isShort ? SIDE_PANEL_WIDTH + SPACING.gutter : 0),
     bottom: margins.bottom + (isShort ? 0 : panelHeight + SPACING.card),
   };
+  const { controller, layers, status } = usePieceCanvas(pattern, canvasInsets);
 
   return (
     <ColorSchemeContext value={background.scheme}>
@@ -69,32 +77,38 @@ export function PreviewScreen({ pattern, onBack, onExport, hasWatermark = false 
             {onExport && <IconButton variant="raised" icon={Download} label="Export" onPress={onExport} />}
           </ScreenHeader>
         </View>
-        <PieceCanvas
-          key={attemptCount}
-          pattern={pattern}
-          insets={canvasInsets}
-          onRetry={() => setAttemptCount(attemptCount + 1)}
-        />
-        {hasWatermark && <Watermark />}
+        <View aria-busy={status !== 'done' && status !== 'failed'} style={StyleSheet.absoluteFill}>
+          <ZoomableCanvas label={`${pattern.name}, finished piece`} controller={controller} layers={layers} />
+        </View>
+        <View style={[styles.canvasOverlay, canvasInsets]}>
+          {hasWatermark && <Watermark />}
+          {typeof status === 'number' && <RenderProgress fraction={status} />}
+          {status === 'failed' && (
+            <Notice
+              tone="danger"
+              message="The piece wasn’t drawn. This device may be short of memory."
+              action={{ label: 'Try again', onPress: onRetry }}
+            />
+          )}
+        </View>
         <View style={[styles.panelFrame, margins, isShort && styles.sidePanelFrame]}>
           <View
             onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height || panelHeight)}
             style={[styles.panel, isShort && styles.sidePanel]}
           >
-            <View style={[styles.backgroundPicker, { backgroundColor: background.edgeColor }]}>
-              <SegmentedControl
-                label="Background"
-                options={BACKGROUND_OPTIONS}
-                value={background}
-                onChange={selectBackground}
-              />
-            </View>
+            <PreviewControls controller={controller} />
             <PieceFacts pattern={pattern} />
           </View>
         </View>
       </View>
     </ColorSchemeContext>
   );
+}
+
+/** The finished piece as it is worn, zoomable, on a choice of backgrounds. */
+export function PreviewScreen(props: PreviewScreenProps): ReactNode {
+  const [retryCount, setRetryCount] = useState(0);
+  return <PreviewContent key={retryCount} {...props} onRetry={() => setRetryCount(retryCount + 1)} />;
 }
 
 const styles = StyleSheet.create({
@@ -104,5 +118,5 @@ const styles = StyleSheet.create({
   sidePanelFrame: { alignItems: 'flex-end' },
   panel: { width: '100%', maxWidth: SIZE.maxDialogWidth, gap: SPACING.gap },
   sidePanel: { width: SIDE_PANEL_WIDTH },
-  backgroundPicker: { borderRadius: RADIUS.control },
+  canvasOverlay: { position: 'absolute', pointerEvents: 'box-none' },
 });

@@ -1,0 +1,65 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { parseRows } from '@/domain/testing/pattern-rows';
+import { renderPieceUri } from '@/rendering/piece/render-piece';
+
+import { advanceTime, createTestApp, pressControl } from '../../../test/test-app';
+
+jest.mock('@/rendering/piece/render-piece');
+const renderUri = jest.mocked(renderPieceUri);
+
+beforeEach(() => {
+  renderUri.mockReset().mockImplementation(async (pattern) => pattern.name);
+});
+
+function waitForThumbnail(uri: string) {
+  return waitFor(() => expect(screen.getByTestId('thumbnail-image').props.source[0].uri).toBe(uri));
+}
+
+async function openPatterns() {
+  const app = await createTestApp({ plan: 'premium' });
+  const id = await app.seedPattern(parseRows(['A'], { name: 'first' }));
+  await app.renderRoute('/');
+  await waitForThumbnail('first');
+  await screen.findByRole('button', { name: /synced$/ });
+  const editOnOtherDevice = async () => {
+    app.server.sync.saveRecord(app.user.id, 'pattern', id, parseRows(['B'], { name: 'second' }));
+    await screen.findAllByText('second', { includeHiddenElements: true });
+  };
+  return { app, id, editOnOtherDevice };
+}
+
+test('a thumbnail is read from the device after a restart', async () => {
+  const { app } = await openPatterns();
+  screen.unmount();
+  await app.renderRoute('/');
+  await waitForThumbnail('first');
+  expect(renderUri).toHaveBeenCalledTimes(1);
+});
+
+test('a changed pattern gets a new thumbnail', async () => {
+  const { editOnOtherDevice } = await openPatterns();
+  await editOnOtherDevice();
+  await waitForThumbnail('second');
+  expect(renderUri).toHaveBeenCalledTimes(2);
+});
+
+test('a covered screen draws no thumbnail until it is shown again', async () => {
+  const { id, editOnOtherDevice } = await openPatterns();
+  act(() => router.push(`/pattern/${id}/preview`));
+  await editOnOtherDevice();
+  await advanceTime(5000);
+  expect(renderUri).toHaveBeenCalledTimes(1);
+  await pressControl('Back');
+  await waitForThumbnail('second');
+});
+
+test('a thumbnail that cannot be stored is still shown', async () => {
+  const app = await createTestApp();
+  await app.seedPattern(parseRows(['A'], { name: 'first' }));
+  app.setOnline(false);
+  jest.spyOn(app.connection, 'executeStatement').mockRejectedValue(new Error('database or disk is full'));
+  await app.renderRoute('/');
+  expect(await screen.findByTestId('thumbnail-image')).toBeOnTheScreen();
+});
