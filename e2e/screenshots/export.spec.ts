@@ -10,6 +10,10 @@ test('export: formats @main', async ({ page, signIn }) => {
   await captureScreen(page, 'export-pdf');
   await page.getByRole('button', { name: 'Next page' }).tap();
   await captureScreen(page, 'export-pdf-chart');
+  await page.getByRole('button', { name: 'Enlarge the preview' }).tap();
+  await expect(page.getByRole('img', { name: 'Enlarged preview' })).toBeVisible();
+  await captureScreen(page, 'export-enlarged');
+  await page.getByRole('button', { name: 'Close' }).tap();
   await page.getByRole('radio', { name: 'PNG' }).tap();
   await waitForPreview(page);
   await captureScreen(page, 'export-png');
@@ -20,7 +24,7 @@ test('export: formats @main', async ({ page, signIn }) => {
 test('export: Free plan', async ({ page, signIn }) => {
   await openExport(page, await signIn('free'), createDesignPattern('poppy-collar'));
   for (const name of ['Title and facts', 'Bead list', 'Chart']) await page.getByRole('switch', { name }).tap();
-  await page.getByText('No pages').scrollIntoViewIfNeeded();
+  await page.getByText('Turn on at least one part').evaluate((element) => element.scrollIntoView({ block: 'end' }));
   await captureScreen(page, 'export-pdf-empty');
   await page.getByRole('radio', { name: 'PNG' }).tap();
   await page.getByRole('radio', { name: 'Finished piece' }).tap();

@@ -10,7 +10,7 @@ import { seedPattern } from './accounts';
 type InputFile = Parameters<Page['setInputFiles']>[1];
 
 export async function waitForPreview(page: Page) {
-  await expect(page.getByRole('img', { name: /^Preview/ }).first()).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Enlarge the preview' }).locator('img').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 }
 

@@ -18,7 +18,7 @@ export const WATERMARK_TEXT = 'Made with Picot';
 
 const MAX_PIXEL_RATIO = 3;
 const MIN_SYMBOL_BEAD_PIXELS = 13;
-const MAX_CHART_AREA = { width: 1100, height: 1100 };
+const MAX_CHART_AREA = { width: 1280, height: 1280 };
 const LEGEND_COLUMN_LENGTH = 50;
 const MARGIN = 36;
 const PIECE_SIZE = 512;

@@ -6,8 +6,8 @@ import { enqueueRender, type RenderControl } from '@/rendering/piece/render-queu
 export type RenderPage = (pageIndex: number, pixelRatio: number, control: RenderControl) => Promise<string>;
 
 interface PreviewImage {
-  /** The latest finished picture, which stays while the next one is drawn. */
-  uri: string | null;
+  /** The latest finished PNG, which stays while the next one is drawn. */
+  base64: string | null;
   status: 'loading' | 'ready' | 'failed';
 }
 
@@ -15,7 +15,7 @@ interface RenderResult {
   renderPage: RenderPage;
   pageIndex: number;
   /** Null if the render failed. */
-  uri: string | null;
+  base64: string | null;
 }
 
 /** Draws the page again whenever an argument changes. A `pixelRatio` of 0 means that the view is not measured yet. */
@@ -29,13 +29,13 @@ export function usePreviewImage(renderPage: RenderPage, pageIndex: number, pixel
     void enqueueRender(signal, () => renderPage(pageIndex, pixelRatio, { signal }))
       .catch(() => null)
       .then((base64) => {
-        if (!signal.aborted) setResult({ renderPage, pageIndex, uri: base64 && `data:image/png;base64,${base64}` });
+        if (!signal.aborted) setResult({ renderPage, pageIndex, base64 });
       });
     return () => controller.abort();
   }, [renderPage, pageIndex, pixelRatio]);
 
   if (result?.renderPage !== renderPage || result.pageIndex !== pageIndex) {
-    return { uri: result?.uri ?? null, status: 'loading' };
+    return { base64: result?.base64 ?? null, status: 'loading' };
   }
-  return { uri: result.uri, status: result.uri ? 'ready' : 'failed' };
+  return { base64: result.base64, status: result.base64 ? 'ready' : 'failed' };
 }

@@ -10,6 +10,10 @@ import { drawPhoto } from '../photo/draw-photo';
 import { createBeadSprite } from '../piece/bead-sprite';
 
 const STAMP_PADDING_PIXELS = 2;
+/** On a smaller bead, the edge and the symbol would only darken its color. */
+const MIN_DETAILED_BEAD_PIXELS = 5;
+/** Closes the gaps between plain beads, through which the paper would wash out the picture. */
+const PLAIN_BEAD_GROWTH_PIXELS = 0.6;
 
 /** Fills the path, or strokes it if `strokeWidth` is given. */
 export function drawPathData(canvas: SkCanvas, pathData: string, color: string, strokeWidth?: number): void {
@@ -17,6 +21,15 @@ export function drawPathData(canvas: SkCanvas, pathData: string, color: string, 
   if (!path) throw new Error(`Invalid path data: ${pathData}`);
   drawWithPaint({ color, strokeWidth }, (paint) => canvas.drawPath(path, paint));
   path.dispose();
+}
+
+function drawPlainBead(canvas: SkCanvas, style: BeadStyle, hex: string, pixelRatio: number): void {
+  const growth = PLAIN_BEAD_GROWTH_PIXELS / pixelRatio;
+  drawPathData(
+    canvas,
+    buildBeadPath({ ...style, length: style.length + growth, diameter: style.diameter + growth }),
+    hex,
+  );
 }
 
 function drawFlatBead(canvas: SkCanvas, style: BeadStyle): void {
@@ -49,14 +62,16 @@ export function createBeadStamp(style: BeadStyle, pixelRatio: number, isShaded: 
     style.length * cosine + style.diameter * sine,
     style.length * sine + style.diameter * cosine,
   ].map((side) => Math.ceil(side * pixelRatio) + 2 * STAMP_PADDING_PIXELS);
+  const isDetailed = Math.min(style.length, style.diameter) * pixelRatio >= MIN_DETAILED_BEAD_PIXELS;
   return renderImage(width, height, (canvas) => {
     canvas.translate(width / 2, height / 2);
     canvas.scale(pixelRatio, pixelRatio);
     canvas.save();
     canvas.rotate(style.angle, 0, 0);
-    if (isShaded && style.fill) drawShadedBead(canvas, style, style.fill, pixelRatio);
+    if (!isDetailed && style.fill) drawPlainBead(canvas, style, style.fill, pixelRatio);
+    else if (isShaded && style.fill) drawShadedBead(canvas, style, style.fill, pixelRatio);
     else drawFlatBead(canvas, style);
     canvas.restore();
-    drawSymbol(canvas, style);
+    if (isDetailed) drawSymbol(canvas, style);
   });
 }

@@ -1,4 +1,4 @@
-import { type SkFont, Skia } from '@shopify/react-native-skia';
+import { FontHinting, type SkFont, Skia } from '@shopify/react-native-skia';
 import { fromByteArray } from 'base64-js';
 
 import type { FontName } from '@/domain/export/drawing/shapes';
@@ -22,7 +22,9 @@ async function loadFont(moduleId: number): Promise<ExportFont> {
   const bytes = await readAsset(moduleId);
   const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(bytes));
   if (!typeface) throw new Error(`Cannot read a font of ${bytes.length} bytes`);
-  return { skiaFont: Skia.Font(typeface, REFERENCE_FONT_SIZE), base64: fromByteArray(bytes) };
+  const skiaFont = Skia.Font(typeface, REFERENCE_FONT_SIZE);
+  skiaFont.setHinting(FontHinting.None);
+  return { skiaFont, base64: fromByteArray(bytes) };
 }
 
 /** The fonts stay loaded for the life of the app. */

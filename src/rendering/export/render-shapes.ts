@@ -16,6 +16,7 @@ import { createBeadStamp, drawPathData } from './bead-stamp';
 import { drawGlyphRun, drawText } from './draw-text';
 import { type ExportFonts, loadExportFonts } from './export-fonts';
 import { drawWithPaint } from '../canvas/canvas-layer';
+import { renderImageAsync } from '../canvas/render-image-async';
 import { drawPhoto } from '../photo/draw-photo';
 import type { Checkpoint } from '../piece/render-queue';
 
@@ -98,16 +99,10 @@ export async function renderShapes(shapes: Shape[], size: Size, options: RenderO
     0,
   );
   const { width, height } = getPixelSize(size, options.pixelRatio);
-  const surface = Skia.Surface.Make(width, height);
-  if (!surface) throw new Error(`Cannot allocate a surface of ${width} × ${height} pixels`);
-  try {
-    const canvas = surface.getCanvas();
+  return renderImageAsync(width, height, async (canvas) => {
     canvas.clear(Skia.Color(INK.paper));
     canvas.scale(options.pixelRatio, options.pixelRatio);
     const context = { ...options, canvas, fonts, beadCount, drawnBeadCount: 0 };
     for (const shape of shapes) await drawShape(context, shape);
-    return surface.makeImageSnapshot();
-  } finally {
-    surface.dispose();
-  }
+  });
 }

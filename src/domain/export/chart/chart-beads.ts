@@ -1,9 +1,7 @@
-import { type Chart, type ChartView, getRangeBounds } from './chart';
+import { type Chart, type ChartView, locateCell } from './chart';
 import { mapColorsByIndex } from '../../color/color-list';
-import { MAX_COLOR_COUNT } from '../../color/types';
 import type { CellRange } from '../../grid/cell-range';
 import { getHoleAngle } from '../../grid/grid-layout';
-import { getCellCenter } from '../../grid/positions';
 import { fadeBeadInk, getBeadInk, type InkOptions } from '../drawing/bead-style';
 import type { Shape } from '../drawing/shapes';
 
@@ -22,25 +20,32 @@ interface BeadGroup {
 }
 
 /** Groups the cells of `range` by color and hole angle. */
-function groupBeads({ pattern, layout }: Chart, view: ChartView, range: CellRange, stride: number): BeadGroup[] {
-  const origin = getRangeBounds(layout, view.range);
+function groupBeads(
+  { pattern: { cells }, layout }: Chart,
+  view: ChartView,
+  range: CellRange,
+  stride: number,
+): BeadGroup[] {
+  const { outline, width } = layout;
+  const columnPitch = layout.columnPitch * view.scale;
   const holeAngles = [...new Set([...layout.holeAngles, layout.fringeHoleAngle])];
   const groups = new Map<number, BeadGroup>();
   const inset = Math.floor(stride / 2);
   for (let row = range.startRow + inset; row <= range.endRow; row += stride) {
+    // Within a row, the y and the hole angle depend only on the parity of the column.
+    const firstCenters = [0, 1].map((column) => locateCell(layout, view, row, column));
+    const angleIndexes = [0, 1].map((column) => holeAngles.indexOf(getHoleAngle(layout, row, column)));
     for (let column = range.startColumn + inset; column <= range.endColumn; column += stride) {
-      const cellIndex = row * layout.width + column;
-      if (layout.outline[cellIndex] === 0) continue;
-      const colorIndex = pattern.cells[cellIndex];
-      const holeAngle = getHoleAngle(layout, row, column);
-      const key = holeAngles.indexOf(holeAngle) * (MAX_COLOR_COUNT + 1) + colorIndex;
+      if (outline[row * width + column] === 0) continue;
+      const colorIndex = cells[row * width + column];
+      const angleIndex = angleIndexes[column % 2];
+      const key = colorIndex * holeAngles.length + angleIndex;
       let group = groups.get(key);
       if (!group) {
-        group = { colorIndex, holeAngle, centers: [] };
+        group = { colorIndex, holeAngle: holeAngles[angleIndex], centers: [] };
         groups.set(key, group);
       }
-      const { x, y } = getCellCenter(layout, row, column);
-      group.centers.push((x - origin.x) * view.scale, (y - origin.y) * view.scale);
+      group.centers.push(firstCenters[0].x + column * columnPitch, firstCenters[column % 2].y);
     }
   }
   return [...groups.values()];

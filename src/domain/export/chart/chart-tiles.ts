@@ -9,7 +9,7 @@ export const MIN_BEAD_SIZE = 8.25;
 const PREFERRED_BEAD_SIZE = 12;
 const MAX_BEAD_SIZE = 20;
 const BEAD_SIZE_STEP = 0.25;
-export const OVERLAP_LINE_COUNT = 2;
+const OVERLAP_LINE_COUNT = 2;
 export const TILE_CAPTION_HEIGHT = 20;
 
 export interface Tile {

@@ -58,7 +58,7 @@ export async function writePdfHtml(
   const viewBox = `0 0 ${document.width} ${document.height - PAGE_HEIGHT_TOLERANCE}`;
   const pages: string[] = [];
   for (let pageIndex = 0; pageIndex < document.pageCount; pageIndex += 1) {
-    const svg = writeElement('svg', { viewBox }, writeShapes(document.drawPage(pageIndex), context));
+    const svg = writeElement('svg', { viewBox, fill: 'none' }, writeShapes(document.drawPage(pageIndex), context));
     pages.push(writeElement('div', { class: 'page' }, svg));
     await reportProgress?.((pageIndex + 1) / document.pageCount);
   }

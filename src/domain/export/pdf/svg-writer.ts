@@ -58,7 +58,7 @@ function writeMarker(id: string, style: BeadStyle, context: SvgContext): string 
 
 function registerMarker(style: BeadStyle, context: SvgContext): string {
   const key = JSON.stringify(style);
-  const id = context.markers.get(key)?.id ?? `bead${context.markers.size}`;
+  const id = context.markers.get(key)?.id ?? `b${context.markers.size}`;
   if (!context.markers.has(key)) context.markers.set(key, { id, markup: writeMarker(id, style, context) });
   return id;
 }
@@ -93,7 +93,7 @@ function writeShape(shape: Shape, context: SvgContext): string {
     }
     case 'stroke': {
       const stroke = resolvePaint(shape.color, context);
-      return writeElement('path', { d: shape.pathData, fill: 'none', stroke, 'stroke-width': shape.width });
+      return writeElement('path', { d: shape.pathData, stroke, 'stroke-width': shape.width });
     }
     case 'image': {
       const { name, x, y, width, height } = shape;
@@ -107,11 +107,12 @@ function writeShape(shape: Shape, context: SvgContext): string {
     }
     case 'beads': {
       const marker = `url(#${registerMarker(shape.style, context)})`;
-      return writeElement('path', { d: writeVertices(shape.centers), fill: 'none', 'marker-mid': marker });
+      return writeElement('path', { d: writeVertices(shape.centers), 'marker-mid': marker });
     }
   }
 }
 
+/** The enclosing element must set `fill="none"`. */
 export function writeShapes(shapes: readonly Shape[], context: SvgContext): string {
   return shapes.map((shape) => writeShape(shape, context)).join('');
 }

@@ -5,11 +5,12 @@ import { createText, type Shape, TEXT_STYLES } from '../drawing/shapes';
 
 export const SWATCH_SIZE = 10.5;
 
-const COUNT_STYLE = { ...TEXT_STYLES.body, size: 9 };
-const DIGIT_WIDTH = 5.3;
-const DIGIT_ONE_WIDTH = 3.7;
+const COUNT_STYLE = { ...TEXT_STYLES.body, size: 8.5 };
+/** Widths are whole points, which keeps the coordinates in a long word chart short. */
+const DIGIT_WIDTH = 5;
+const DIGIT_ONE_WIDTH = 4;
 const SWATCH_WIDTH = 12;
-const RUN_GAP = 4.4;
+const RUN_GAP = 5;
 const SKIP_LABEL_WIDTH = 17;
 const THROUGH_LABEL_WIDTH = 30;
 const SIZE_LABEL_WIDTH = 26;

@@ -27,7 +27,7 @@ export function BrandingSample({ signature, link, logo }: BrandingSampleProps): 
       <View style={styles.paper}>
         {isEmpty && (
           <Text align="center" style={styles.placeholder}>
-            Your logo, signature and link go here.
+            Your logo, signature and link
           </Text>
         )}
         {logoUri && (

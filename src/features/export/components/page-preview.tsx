@@ -2,19 +2,23 @@ import { Image } from 'expo-image';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
-import { ActivityIndicator, PixelRatio, StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/icon-button';
-import { Text } from '@/components/text';
-import { createStyles, useTheme } from '@/components/use-theme';
+import { openSheet } from '@/components/overlays/overlay-store';
+import { Touchable } from '@/components/touchable';
 import { fitSize, INK, type Size } from '@/domain/export/drawing/shapes';
-import { RADIUS, SHADOW, SIZE, SPACING } from '@/lib/theme';
+import { clampNumber } from '@/domain/math';
+import { SHADOW, SPACING } from '@/lib/theme';
+import { RenderSpinner } from '@/rendering/piece/render-spinner';
 
-import { PreviewMessage, PreviewStage } from './preview-stage';
+import { EnlargedPage } from './enlarged-page';
+import { PreviewFailure, PreviewStage } from './preview-stage';
 import { type RenderPage, usePreviewImage } from '../use-preview-image';
 
-/** Small print stays legible if it is drawn finer than a low-density screen shows it. */
-const MIN_SCREEN_PIXEL_RATIO = 2;
+/** The longer side of the picture in pixels. Glyphs snap to pixels, so a smaller one would space them unevenly. */
+const MIN_PICTURE_SIZE = 1000;
+const MAX_PICTURE_SIZE = 1800;
 
 interface PagePreviewProps {
   /** In points. */
@@ -27,15 +31,23 @@ interface PagePreviewProps {
 }
 
 export function PagePreview({ pageSize, pageCount = 1, caption, renderPage }: PagePreviewProps): ReactNode {
-  const styles = useStyles();
-  const { colors } = useTheme();
   const [area, setArea] = useState<Size>({ width: 0, height: 0 });
   const [requestedIndex, setRequestedIndex] = useState(0);
   const pageIndex = Math.min(requestedIndex, pageCount - 1);
   const size = fitSize(pageSize, area);
-  const pixelRatio = (size.width / pageSize.width) * Math.max(PixelRatio.get(), MIN_SCREEN_PIXEL_RATIO);
-  const { uri, status } = usePreviewImage(renderPage, pageIndex, pixelRatio);
+  const displayedSize = Math.max(size.width, size.height) * PixelRatio.get();
+  const pictureSize = displayedSize > 0 ? clampNumber(displayedSize, MIN_PICTURE_SIZE, MAX_PICTURE_SIZE) : 0;
+  const pixelRatio = pictureSize / Math.max(pageSize.width, pageSize.height);
+  const { base64, status } = usePreviewImage(renderPage, pageIndex, pixelRatio);
   const label = caption ?? `Page ${pageIndex + 1} of ${pageCount}`;
+
+  function openEnlargedPage(): void {
+    openSheet({
+      title: label,
+      isScrollable: false,
+      renderContent: () => <EnlargedPage pageSize={pageSize} pageIndex={pageIndex} renderPage={renderPage} />,
+    });
+  }
 
   return (
     <PreviewStage caption={label}>
@@ -50,24 +62,22 @@ export function PagePreview({ pageSize, pageCount = 1, caption, renderPage }: Pa
         )}
         <View testID="preview-area" style={styles.area} onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
           {status === 'failed' ? (
-            <PreviewMessage message="The preview couldn’t be drawn. You can still try the export." />
+            <PreviewFailure />
           ) : (
-            <View style={[styles.page, size]}>
-              {uri && (
+            <Touchable label="Enlarge the preview" onPress={openEnlargedPage} style={[styles.page, size]}>
+              {base64 !== null && (
                 <Image
                   accessible
                   accessibilityLabel={`Preview: ${label}`}
-                  source={{ uri }}
+                  source={{ uri: `data:image/png;base64,${base64}` }}
                   contentFit="contain"
                   cachePolicy="none"
                   style={StyleSheet.absoluteFill}
                 />
               )}
-            </View>
+            </Touchable>
           )}
-          {status === 'loading' && (
-            <ActivityIndicator aria-label="Loading" color={colors.accent} style={styles.spinner} />
-          )}
+          {status === 'loading' && <RenderSpinner />}
         </View>
         {pageCount > 1 && (
           <IconButton
@@ -82,7 +92,7 @@ export function PagePreview({ pageSize, pageCount = 1, caption, renderPage }: Pa
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   area: {
     flex: 1,
@@ -92,5 +102,4 @@ const useStyles = createStyles(({ colors }) => ({
     marginHorizontal: SPACING.small,
   },
   page: { position: 'absolute', backgroundColor: INK.paper, boxShadow: SHADOW.raised },
-  spinner: { width: SIZE.target, height: SIZE.target, borderRadius: RADIUS.round, backgroundColor: colors.surface },
-}));
+});

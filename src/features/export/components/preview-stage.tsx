@@ -29,6 +29,10 @@ export function PreviewMessage({ message }: { message: string }): ReactNode {
   );
 }
 
+export function PreviewFailure(): ReactNode {
+  return <PreviewMessage message="The preview couldn’t be drawn. You can still try the export." />;
+}
+
 const useStyles = createStyles(({ colors }) => ({
   stage: {
     flexGrow: 1,

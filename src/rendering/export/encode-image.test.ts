@@ -1,0 +1,24 @@
+import { toByteArray } from 'base64-js';
+import { createWorkletRuntime } from 'react-native-worklets';
+
+import { detectImageType } from '@/domain/export/image-type';
+
+import { encodeImage } from './encode-image';
+import { renderImage } from '../canvas/render-image';
+
+jest.mock('react-native-worklets', () => ({
+  ...jest.requireActual('react-native-worklets'),
+  createWorkletRuntime: jest.fn(() => ({})),
+  runOnRuntimeAsync: async (_runtime, worklet, ...parameters) => worklet(...parameters),
+}));
+
+const image = renderImage(2, 2, () => undefined);
+
+test.each(['image/png', 'image/jpeg'] as const)('an image is encoded as %s', async (mimeType) => {
+  expect(detectImageType(toByteArray(await encodeImage(image, mimeType)))).toBe(mimeType);
+});
+
+test('all encodings share one thread', async () => {
+  await Promise.all([encodeImage(image, 'image/png'), encodeImage(image, 'image/png')]);
+  expect(createWorkletRuntime).toHaveBeenCalledTimes(1);
+});
