@@ -1,20 +1,33 @@
-/** Builds the production bundles for iOS, Android and web, and fails if one holds development or test code. */
+/**
+ * Builds the production bundles, and fails if one holds development or test code. The arguments select platforms.
+ * The web build calls the API of the end-to-end tests, which reload it offline.
+ */
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { API_PORT, API_URL } from '../e2e/support/environment';
+
 const OUTPUT_DIRECTORY = 'build/production';
-const PLATFORMS = ['ios', 'android', 'web'];
+/** Metro caches the API address in the temporary directory, so each address needs its own. */
+const TEMPORARY_DIRECTORY = path.join(tmpdir(), `picot-bundles-${API_PORT}`);
+const PLATFORMS = process.argv.length > 2 ? process.argv.slice(2) : ['ios', 'android', 'web'];
 const FORBIDDEN_SOURCE = /^\/?(dev|test|e2e|src\/domain\/testing)\/|^\/?src\/.*\.test\.tsx?$/;
 
+mkdirSync(TEMPORARY_DIRECTORY, { recursive: true });
+const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
 execFileSync(
   'expo',
-  ['export', '--platform', 'all', '--source-maps', '--no-bytecode', '--output-dir', OUTPUT_DIRECTORY],
+  ['export', ...platformOptions, '--source-maps', '--no-bytecode', '--output-dir', OUTPUT_DIRECTORY],
   {
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://api.picot.example' },
+    env: { ...process.env, EXPO_PUBLIC_API_URL: API_URL, TMPDIR: TEMPORARY_DIRECTORY },
   },
 );
+if (PLATFORMS.includes('web')) {
+  execFileSync('tsx', ['scripts/build-service-worker.ts', OUTPUT_DIRECTORY], { stdio: 'inherit' });
+}
 
 for (const platform of PLATFORMS) {
   const bundleDirectory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
