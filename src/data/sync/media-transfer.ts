@@ -1,6 +1,7 @@
 import { callApi, emitSyncChanges, type SyncContext } from './sync-context';
 import type { ApiClient } from '../api/api-client';
 import { hasErrorReason, unwrapResponse } from '../api/api-error';
+import { enforceRequestTimeout } from '../api/request-timeout';
 import type { ChangeEvent } from '../database/user-database';
 import { findMedia, type MediaFile } from '../media';
 import { SAME_MEDIA } from '../records/record-sql';
@@ -54,7 +55,7 @@ export async function uploadMedia(context: SyncContext): Promise<void> {
 async function downloadFile(context: SyncContext, key: string, purpose: MediaFile['purpose']): Promise<void> {
   const { database } = context;
   const { data, response } = await callApi(context, (api) =>
-    api.GET('/media/{key}', { params: { path: { key } }, parseAs: 'arrayBuffer' }),
+    enforceRequestTimeout(api.GET('/media/{key}', { params: { path: { key } }, parseAs: 'arrayBuffer' })),
   );
   if (!data) throw new Error(`GET /media/${key} returned status ${response.status}`);
   await database.runTransaction((connection) =>

@@ -2,6 +2,7 @@ import { applyAcceptance, applyRefusal, claimBatch, type PendingChange } from '.
 import { callApi, emitSyncChanges, type SyncContext } from './sync-context';
 import type { ApiClient } from '../api/api-client';
 import type { ApiSchemas } from '../api/api-error';
+import { enforceRequestTimeout } from '../api/request-timeout';
 import { convertColumnsToPayload } from '../records/documents';
 
 type ApiChange = ApiSchemas['PushRequest']['changes'][number];
@@ -14,7 +15,8 @@ function encodeChange({ fields, cells, isForced, hasPayload, ...change }: Pendin
 
 /** A refusal has an error status, but the same body as a success. */
 async function sendBatch(api: ApiClient, batch: readonly PendingChange[]): Promise<ApiSchemas['PushResult']> {
-  const { data, error, response } = await api.POST('/sync/push', { body: { changes: batch.map(encodeChange) } });
+  const changes = batch.map(encodeChange);
+  const { data, error, response } = await enforceRequestTimeout(api.POST('/sync/push', { body: { changes } }));
   const body = data ?? error;
   if (typeof body === 'object' && 'accepted' in body) return body;
   throw new Error(`POST /sync/push returned status ${response.status} without a result`);

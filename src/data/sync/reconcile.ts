@@ -58,7 +58,7 @@ async function reconcileConcurrentEdits(
   if (localFields === null && remoteFields === null) {
     await discardLocalChange(connection, key);
     await (remote ? writeContent(connection, key, remote) : purgeRecord(connection, key));
-  } else if (remote && localFields && remoteFields && areDocumentsEqual(entity, local, remote)) {
+  } else if (remote && localFields && remoteFields && areDocumentsEqual(local, remote)) {
     await discardLocalChange(connection, key);
   } else if (isMergedEntity(entity)) {
     const fields = mergeFields(entity, { base: local.baseFields, local: localFields, remote: remoteFields });

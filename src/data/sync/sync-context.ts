@@ -1,5 +1,4 @@
 import type { ApiClient } from '../api/api-client';
-import { enforceRequestTimeout } from '../api/request-timeout';
 import type { ChangeEvent, UserDatabase } from '../database/user-database';
 
 /** What every step of a sync receives. */
@@ -22,7 +21,7 @@ export async function callApi<Result>(
   sendRequest: (api: ApiClient) => Promise<Result>,
 ): Promise<Result> {
   assertSessionActive(context);
-  const result = await enforceRequestTimeout(sendRequest(context.api));
+  const result = await sendRequest(context.api);
   assertSessionActive(context);
   return result;
 }

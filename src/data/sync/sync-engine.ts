@@ -9,7 +9,7 @@ import { pushChanges } from './push';
 import { createSerialTask } from './serial-task';
 import type { SyncContext } from './sync-context';
 
-const PULL_INTERVAL_MS = 30_000;
+export const PULL_INTERVAL_MS = 30_000;
 
 export interface SyncActivity {
   /** Consecutive failed syncs. */

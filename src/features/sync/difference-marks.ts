@@ -18,7 +18,7 @@ const MAX_RING_COUNT = 3000;
 /** Beads of context around the differences. */
 const CONTEXT_BEAD_COUNT = 3;
 /** The width of a bead, in points, up to which a chart zooms in on the differences. */
-const READABLE_BEAD_WIDTH = 14;
+const READABLE_BEAD_WIDTH = 10;
 
 export interface DifferenceMarks {
   cellOpacities: Uint8Array;
@@ -71,11 +71,11 @@ function clampCenter(center: number, windowLength: number, contentStart: number,
 /** Shows all of `bounds`, and as much of the chart around it as keeps the beads readable. */
 export function getDifferenceViewport(layout: GridLayout, frame: ViewportFrame, bounds: GridRect): Viewport {
   const { content, clearArea } = frame;
-  const coverScale = Math.max(clearArea.width / content.width, clearArea.height / content.height);
-  const scale = Math.max(
-    getFitScale(frame),
-    Math.min(getFitScale({ ...frame, content: bounds }), coverScale, READABLE_BEAD_WIDTH / layout.columnPitch),
+  const boundsScale = Math.min(
+    clearArea.width / Math.min(bounds.width, content.width),
+    clearArea.height / Math.min(bounds.height, content.height),
   );
+  const scale = Math.max(getFitScale(frame), Math.min(boundsScale, READABLE_BEAD_WIDTH / layout.columnPitch));
   const center = {
     x: clampCenter(bounds.x + bounds.width / 2, clearArea.width / scale, content.x, content.width),
     y: clampCenter(bounds.y + bounds.height / 2, clearArea.height / scale, content.y, content.height),

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/empty-state';
 import { LoadingScreen } from '@/components/screen/loading-screen';
 import { Screen } from '@/components/screen/screen';
 import { useRecoveryCopy } from '@/features/editor';
+import { useLibraryRefresh } from '@/features/sharing';
 import { OtherTabScreen } from '@/features/sync';
 import { DatabaseContext } from '@/services/database-context';
 
@@ -12,6 +13,7 @@ import { ThemedStack } from './themed-stack';
 
 function SignedInStack(): ReactNode {
   useRecoveryCopy();
+  useLibraryRefresh();
   return <ThemedStack />;
 }
 

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -47,7 +48,7 @@ export function SyncStatusCard(): ReactNode {
         <Button variant="plain" label="Sync now" isBusy={isPending} isDisabled={!isOnline} onPress={() => syncNow()} />
       </ListRow>
       {listBlockerNotices(summary?.unsyncedRecords ?? []).map(({ key, message, action }) => (
-        <ListRow key={key} label={message} color="textMuted">
+        <ListRow key={key} label={message} leading={<Icon icon={CircleAlert} color="warning" />}>
           {action && <Button variant="plain" {...action} />}
         </ListRow>
       ))}
