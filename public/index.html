@@ -8,6 +8,8 @@
     />
     <meta name="theme-color" content="#F3F0EA" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#191715" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Picot</title>
     <style>
       html,

@@ -32,6 +32,10 @@ export function getSessionToken(): string | null {
   return useSessionStore.getState().session?.token ?? null;
 }
 
+export function isUserSignedIn(userId: string): boolean {
+  return useSessionStore.getState().session?.user.id === userId;
+}
+
 export function startSession(session: Session): void {
   useSessionStore.setState({ session, expiredEmail: null });
 }

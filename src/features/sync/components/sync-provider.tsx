@@ -6,7 +6,7 @@ import { subscribeToLiveUpdates } from '@/data/sync/live-updates';
 import { createSyncEngine } from '@/data/sync/sync-engine';
 import { useOptionalDatabase } from '@/services/database-context';
 import { useIsOnline, useServices } from '@/services/services';
-import { usePlan, useSessionStore } from '@/stores/session';
+import { isUserSignedIn, usePlan, useSessionStore } from '@/stores/session';
 
 import { SyncEngineContext } from '../api';
 import { refreshUser } from '../refresh-user';
@@ -60,8 +60,4 @@ export function SyncProvider({ children }: { children: ReactNode }): ReactNode {
   }, [engine, token, isActive, plan, apiUrl, openSocket]);
 
   return <SyncEngineContext value={engine}>{children}</SyncEngineContext>;
-}
-
-function isUserSignedIn(userId: string): boolean {
-  return useSessionStore.getState().session?.user.id === userId;
 }
