@@ -1,5 +1,6 @@
 import { findUnusedSymbol, getSymbolPath, SYMBOLS } from './symbols';
-import { type Color, MAX_COLOR_COUNT } from './types';
+import { type Color, MAX_COLOR_COUNT, MAX_COLOR_NAME_LENGTH } from './types';
+import { truncateText } from '../text';
 
 export type ColorDraft = Pick<Color, 'hex' | 'name'> & Partial<Pick<Color, 'symbol' | 'productCode'>>;
 
@@ -55,11 +56,23 @@ export function upsertColor(colors: readonly Color[], color: Color): Color[] {
   return previous ? updatedColors : [...updatedColors, color];
 }
 
+/** Numbers `name` if it is in `usedNames`, because dictation tells colors apart by name. */
+export function createUniqueName(name: string, usedNames: readonly string[]): string {
+  let uniqueName = name;
+  for (let number = 2; usedNames.includes(uniqueName); number += 1) {
+    const suffix = ` ${number}`;
+    uniqueName = truncateText(name, MAX_COLOR_NAME_LENGTH - suffix.length).trimEnd() + suffix;
+  }
+  return uniqueName;
+}
+
 /** Appends a copy of each of `sourceColors` that `colors` lacks, up to `MAX_COLOR_COUNT`. */
 export function appendColors(colors: readonly Color[], sourceColors: readonly Color[]): Color[] {
   const mergedColors = [...colors];
   for (const source of sourceColors) {
-    const color = findMatchingColor(colors, source) ? null : createColor(mergedColors, source);
+    if (findMatchingColor(colors, source)) continue;
+    const usedNames = mergedColors.map(({ name }) => name);
+    const color = createColor(mergedColors, { ...source, name: createUniqueName(source.name, usedNames) });
     if (color) mergedColors.push(color);
   }
   return mergedColors;

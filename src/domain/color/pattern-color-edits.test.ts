@@ -97,6 +97,11 @@ test('an import can replace the unused colors', () => {
   ]);
 });
 
+test('an import numbers a name that the pattern uses for another color', () => {
+  const colors = buildColors([['Red', '#FF0000']]);
+  expect(listNames(importColors(parseRows(['A']), { ...IMPORT, colors })).at(-1)).toBe('Red 2');
+});
+
 test('an import stops at the color limit', () => {
   const pattern = parseRows(['A'], { colors: createRainbowColors(MAX_COLOR_COUNT - 1) });
   expect(importColors(pattern, IMPORT).colors).toHaveLength(MAX_COLOR_COUNT);

@@ -46,6 +46,8 @@ export function openColorForm({ colors, color, actions = [], onSave, onPreview }
   openSheet({
     title: isNew ? 'New color' : 'Edit color',
     isScrollable: false,
+    isWideWhenShort: true,
+    hasScrim: !onPreview,
     confirmDismiss,
     onClose: () => onPreview?.(null),
     renderContent: (close) => (

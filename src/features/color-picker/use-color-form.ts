@@ -20,7 +20,7 @@ export interface ColorFormInput {
   onPreview?: (hex: string) => void;
 }
 
-interface ColorFormState {
+export interface ColorFormState {
   control: Control<z.input<typeof colorFormSchema>, unknown, z.output<typeof colorFormSchema>>;
   /** The last valid value of the hex field. */
   hex: string;

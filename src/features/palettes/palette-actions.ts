@@ -18,20 +18,22 @@ import { playHaptic } from '@/lib/haptics';
 
 import { addPalette, showSaveFailure } from './api';
 
-async function addAndOpenPalette(database: UserDatabase, palette: Palette): Promise<void> {
-  const id = await addPalette(database, palette);
-  if (id !== null) router.navigate(`/palette/${id}`);
+/** Asks for a name and stores `palette` under it. Resolves to its id, or to null if it was cancelled or refused. */
+export async function promptAddPalette(database: UserDatabase, { name, colors }: Palette): Promise<string | null> {
+  if (!(await checkPaletteCount(database).catch(showSaveFailure))) return null;
+  const chosenName = await requestName({ title: 'New palette', initialName: name, confirmLabel: 'Create' });
+  return chosenName === null ? null : addPalette(database, { name: chosenName, colors });
 }
 
 export async function createPalette(database: UserDatabase): Promise<void> {
-  if (!(await checkPaletteCount(database))) return;
-  const name = await requestName({ title: 'New palette', initialName: 'My palette', confirmLabel: 'Create' });
-  if (name !== null) await addAndOpenPalette(database, { name, colors: [] });
+  const id = await promptAddPalette(database, { name: 'My palette', colors: [] });
+  if (id !== null) router.navigate(`/palette/${id}`);
 }
 
 export async function duplicatePalette(database: UserDatabase, { name, colors }: Palette): Promise<void> {
   const existingNames = (await listRecords(database, 'palette')).map(({ document }) => document.name);
-  await addAndOpenPalette(database, { name: createCopyName(name, existingNames), colors });
+  const id = await addPalette(database, { name: createCopyName(name, existingNames), colors });
+  if (id !== null) router.navigate(`/palette/${id}`);
 }
 
 async function renamePalette(database: UserDatabase, { id, document, revision }: StoredRecord<Palette>): Promise<void> {

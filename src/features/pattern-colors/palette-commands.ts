@@ -1,12 +1,11 @@
 /** What the user can do to the whole color list of the open pattern. Each command is at most one undo step. */
-import { requestName } from '@/components/overlays/name-dialog';
 import { showToast } from '@/components/overlays/toast';
 import type { UserDatabase } from '@/data/database/user-database';
 import { importColors, linkPalette, listUsedColors, removeUnusedColors } from '@/domain/color/pattern-color-edits';
 import type { Editor } from '@/domain/editor/types';
 import { formatCount } from '@/domain/text';
 import { showUndoToast } from '@/features/color-picker';
-import { addPalette, requestPaletteImport } from '@/features/palettes';
+import { promptAddPalette, requestPaletteImport } from '@/features/palettes';
 
 export async function promptImportColors(editor: Editor): Promise<void> {
   const { pattern } = editor.store.getState();
@@ -18,12 +17,10 @@ export async function promptImportColors(editor: Editor): Promise<void> {
 
 export async function promptSaveAsPalette(editor: Editor, database: UserDatabase): Promise<void> {
   const { pattern } = editor.store.getState();
-  const name = await requestName({ title: 'Save as a palette', initialName: pattern.name, confirmLabel: 'Save' });
-  if (name === null) return;
-  const paletteId = await addPalette(database, { name, colors: pattern.colors });
+  const paletteId = await promptAddPalette(database, pattern);
   if (paletteId === null) return;
   editor.applyEdit((current) => linkPalette(current, paletteId));
-  showToast(`${name} is in your palettes`);
+  showToast('Saved to your palettes');
 }
 
 export function pruneColors(editor: Editor): void {

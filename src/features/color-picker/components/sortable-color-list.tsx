@@ -98,6 +98,7 @@ export function SortableColorList({
       ref={scrollRef}
       alwaysBounceVertical={false}
       onScroll={handleScroll}
+      scrollEventThrottle={1}
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       onContentSizeChange={revealAddedColors}
       style={styles.list}

@@ -18,7 +18,7 @@ import { RADIUS, SIZE, SPACING } from '@/lib/theme';
 import { useDatabase } from '@/services/database-context';
 import { usePlan } from '@/stores/session';
 
-import { showSaveFailure, usePaletteRecords } from '../api';
+import { usePaletteRecords } from '../api';
 import { createPalette } from '../palette-actions';
 import { BuiltInPaletteCard, UserPaletteCard } from './palette-cards';
 
@@ -89,7 +89,7 @@ function PaletteGrid({ onCreate }: { onCreate: () => void }): ReactNode {
 export function PalettesScreen(): ReactNode {
   const styles = useStyles();
   const database = useDatabase();
-  const handleCreate = (): void => void createPalette(database).catch(showSaveFailure);
+  const handleCreate = (): void => void createPalette(database);
   return (
     <Screen width="wide">
       <TabHeader title="Palettes">

@@ -13,6 +13,7 @@ function openColorList(editor: Editor): void {
   openSheet({
     title: 'Pattern colors',
     isScrollable: false,
+    isWideWhenShort: true,
     renderContent: (close) => <PatternColorList editor={editor} onSelect={close} />,
   });
 }

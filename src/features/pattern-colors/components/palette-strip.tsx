@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -18,16 +18,29 @@ const SWATCH_SIZE = 28;
 const SELECTED_SWATCH_SIZE = 30;
 const INITIAL_ITEM_COUNT = 20;
 
+/** If the colors overflow, the last visible one is cut in half, which shows that the strip scrolls. */
+function getItemWidth(stripWidth: number, colorCount: number): number {
+  const capacity = stripWidth / SIZE.target;
+  return capacity < 1 || colorCount <= capacity ? SIZE.target : stripWidth / (Math.round(capacity) - 0.5);
+}
+
 /** The floating bar of colors in the phone editor. */
 export function PaletteStrip({ editor }: { editor: Editor }): ReactNode {
   const styles = useStyles();
   const colors = useStore(editor.store, (state) => state.pattern.colors);
   const colorIndex = useStore(editor.store, (state) => state.colorIndex);
   const position = colors.findIndex((color) => color.index === colorIndex);
-  const revealProps = useRevealItem<Color>({ position, itemLength: SIZE.target, isHorizontal: true });
+  const [stripWidth, setStripWidth] = useState(0);
+  const itemWidth = getItemWidth(stripWidth, colors.length);
+  const revealProps = useRevealItem<Color>({ position, itemLength: itemWidth, isHorizontal: true });
   return (
     <FloatingBar style={styles.bar}>
-      <View role="radiogroup" aria-label="Colors" style={styles.colors}>
+      <View
+        role="radiogroup"
+        aria-label="Colors"
+        onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
+        style={styles.colors}
+      >
         <FlatList
           {...revealProps}
           data={colors}
@@ -41,6 +54,7 @@ export function PaletteStrip({ editor }: { editor: Editor }): ReactNode {
               isSelected={color.index === colorIndex}
               onPress={() => selectOrEditColor(editor, color)}
               onLongPress={() => promptEditColor(editor, color)}
+              style={{ marginHorizontal: (itemWidth - SIZE.target) / 2 }}
             >
               <BeadSwatch
                 hex={color.hex}

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 
 import { Chip } from '@/components/chip';
 import { createStyles } from '@/components/use-theme';
+import { useWindowClass } from '@/components/use-window-class';
 import { moveColor } from '@/domain/color/pattern-color-edits';
 import type { Editor } from '@/domain/editor/types';
 import { countBeads } from '@/domain/pattern/count-beads';
@@ -28,6 +29,7 @@ interface PatternColorListProps {
 export function PatternColorList({ editor, onSelect }: PatternColorListProps): ReactNode {
   const styles = useStyles();
   const database = useDatabase();
+  const actionStyle = useWindowClass().isShort ? styles.rowAction : styles.gridAction;
   const pattern = useStore(editor.store, (state) => state.pattern);
   const beadCounts = countBeads(pattern);
   const hasRemovableColors = pattern.colors.length > Math.max(beadCounts.size, 1);
@@ -50,25 +52,25 @@ export function PatternColorList({ editor, onSelect }: PatternColorListProps): R
         />
       </View>
       <View style={styles.actions}>
-        <Chip label="New color" icon={Plus} onPress={() => promptAddColor(editor)} style={styles.action} />
+        <Chip label="New color" icon={Plus} onPress={() => promptAddColor(editor)} style={actionStyle} />
         <Chip
           label="From a palette"
           icon={SwatchBook}
           onPress={() => void promptImportColors(editor)}
-          style={styles.action}
+          style={actionStyle}
         />
         <Chip
           label="Remove unused"
           icon={ListX}
           isDisabled={!hasRemovableColors}
           onPress={() => pruneColors(editor)}
-          style={styles.action}
+          style={actionStyle}
         />
         <Chip
           label="Save as palette"
           icon={BookmarkPlus}
           onPress={() => void promptSaveAsPalette(editor, database)}
-          style={styles.action}
+          style={actionStyle}
         />
       </View>
     </>
@@ -78,5 +80,6 @@ export function PatternColorList({ editor, onSelect }: PatternColorListProps): R
 const useStyles = createStyles(({ colors }) => ({
   list: { flexShrink: 1, marginHorizontal: -SPACING.card, borderBottomWidth: 1, borderColor: colors.border },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
-  action: { flexGrow: 1, minWidth: '45%' },
+  rowAction: { flexGrow: 1 },
+  gridAction: { flexGrow: 1, flexBasis: '45%' },
 }));
