@@ -95,6 +95,7 @@ const useStyles = createStyles(({ colors }) => ({
   track: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceMuted,
   },

@@ -18,7 +18,7 @@ import { ShortcutList } from './shortcut-list';
 
 const HAS_KEYBOARD = Platform.OS === 'web';
 
-const RENAME_ACTION: EditorAction = {
+export const RENAME_ACTION: EditorAction = {
   label: 'Rename',
   icon: TextCursorInput,
   async runAction({ editor }) {
