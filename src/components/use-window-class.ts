@@ -2,6 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_WIDE_WIDTH = 700;
 const MIN_TALL_HEIGHT = 500;
+/** A browser's keyboard can make an upright phone's window wider than it is tall. */
+const MIN_LANDSCAPE_WIDTH = 560;
 
 export interface WindowClass {
   /** A tablet, a desktop window or a large phone in landscape. */
@@ -12,5 +14,6 @@ export interface WindowClass {
 
 export function useWindowClass(): WindowClass {
   const { width, height } = useWindowDimensions();
-  return { isWide: width >= MIN_WIDE_WIDTH, isShort: height < MIN_TALL_HEIGHT && width > height };
+  const isLandscape = width > height && width >= MIN_LANDSCAPE_WIDTH;
+  return { isWide: width >= MIN_WIDE_WIDTH, isShort: isLandscape && height < MIN_TALL_HEIGHT, isLandscape };
 }

@@ -5,6 +5,8 @@ import type { FontName } from '@/domain/export/drawing/shapes';
 import { FONT_ASSETS } from '@/lib/fonts';
 import { readAsset } from '@/lib/read-asset';
 
+import { createFont } from '../typefaces';
+
 /** Text is measured at this size and scaled down, so that its advances are not rounded to pixels. */
 export const REFERENCE_FONT_SIZE = 200;
 
@@ -20,9 +22,7 @@ let loadedFonts: ExportFonts | undefined;
 
 async function loadFont(moduleId: number): Promise<ExportFont> {
   const bytes = await readAsset(moduleId);
-  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(bytes));
-  if (!typeface) throw new Error(`Cannot read a font of ${bytes.length} bytes`);
-  const skiaFont = Skia.Font(typeface, REFERENCE_FONT_SIZE);
+  const skiaFont = createFont(bytes, REFERENCE_FONT_SIZE);
   skiaFont.setHinting(FontHinting.None);
   return { skiaFont, base64: fromByteArray(bytes) };
 }

@@ -1,14 +1,14 @@
 /** Row and column numbers. They follow the grid's edges, and stay in view once those have scrolled out. */
-import { type SkCanvas, type SkFont, type SkPaint, useFont } from '@shopify/react-native-skia';
+import { type SkCanvas, type SkFont, type SkPaint } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 
 import { useTheme } from '@/components/use-theme';
 import { getGridGeometry, type GridGeometry, type GridLayout } from '@/domain/grid/grid-layout';
 import { getRowAt, getRowTop } from '@/domain/grid/positions';
-import { FONT_ASSETS } from '@/lib/fonts';
-import { applyOpacity, TYPOGRAPHY } from '@/lib/theme';
+import { applyOpacity } from '@/lib/theme';
 
 import { type CanvasLayer, drawWithPaint } from '../canvas/canvas-layer';
+import { useRulerFont } from '../typefaces';
 import type { ViewportController } from '../viewport/use-viewport';
 import type { Viewport } from '../viewport/viewport';
 
@@ -87,7 +87,7 @@ export function useRulerLayer(
   backgroundColor: string,
 ): CanvasLayer {
   const textColor = useTheme().colors.textMuted;
-  const font = useFont(FONT_ASSETS.Outfit_400Regular, TYPOGRAPHY.tiny.fontSize);
+  const font = useRulerFont();
   // The column numbers stay above content that rises over the grid, such as a pendant's loop.
   const contentTop = Math.min(frame.content.y, 0);
   return useMemo(() => {

@@ -11,6 +11,7 @@ import { closeAllOverlays } from '@/components/overlays/overlay-store';
 import { hideToast } from '@/components/overlays/toast';
 import { useTheme } from '@/components/use-theme';
 import { SyncProvider } from '@/features/sync';
+import { RULER_FONT_QUERY } from '@/rendering/typefaces';
 import { usePreferences } from '@/stores/preferences';
 import { useSessionStore } from '@/stores/session';
 
@@ -32,6 +33,7 @@ export function RootLayout(): ReactNode {
   const themePreference = usePreferences((preferences) => preferences.theme);
   const [queryClient] = useState(createQueryClient);
 
+  useEffect(() => void queryClient.prefetchQuery(RULER_FONT_QUERY), [queryClient]);
   useEffect(() => void setBackgroundColorAsync(colors.background), [colors.background]);
 
   // System views, such as the tab bar and the share sheet, follow the override too.

@@ -1,11 +1,10 @@
-import { type SkCanvas, type SkPaint, useFont } from '@shopify/react-native-skia';
+import { type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 
 import { useTheme } from '@/components/use-theme';
 import { listRowLabels, type RowLabel } from '@/domain/weave/step-labels';
 import type { WeaveStep } from '@/domain/weave/types';
-import { FONT_ASSETS } from '@/lib/fonts';
-import { SPACING, TYPOGRAPHY } from '@/lib/theme';
+import { SPACING } from '@/lib/theme';
 import { type CanvasLayer, drawWithPaint } from '@/rendering/canvas/canvas-layer';
 import {
   DIGIT_HEIGHT,
@@ -15,6 +14,7 @@ import {
   MIN_ROW_LABEL_SPACING,
   RULER_WIDTH,
 } from '@/rendering/grid/use-ruler-layer';
+import { useRulerFont } from '@/rendering/typefaces';
 import type { ViewportController } from '@/rendering/viewport/use-viewport';
 
 const BAND_WIDTH = RULER_WIDTH + SPACING.tiny;
@@ -27,7 +27,7 @@ export function useRowNumberLayer(
   { viewport, size, frame }: ViewportController,
 ): CanvasLayer {
   const { accentText, surface, textMuted } = useTheme().colors;
-  const font = useFont(FONT_ASSETS.Outfit_500Medium, TYPOGRAPHY.tiny.fontSize);
+  const font = useRulerFont();
   const labels = useMemo(() => listRowLabels(steps), [steps]);
   const currentNumber = currentStep.kind === 'row' ? currentStep.number : null;
   const contentLeft = frame.content.x;
