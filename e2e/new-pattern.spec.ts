@@ -42,6 +42,8 @@ for (const pieceType of PIECE_TYPES) {
     await expect(getChart(page)).toHaveAccessibleName(`Chart, ${width} × ${height} beads`);
     await tapControl(page, 'Preview');
     await waitForPreview(page);
+    await tapControl(page, 'Zoom in');
+    await waitForPreview(page);
     await expect(page.getByRole('alert')).toHaveCount(0);
     await expect.poll(() => fetchPatterns(session)).toMatchObject([{ name, pieceType, cells }]);
   });

@@ -3,10 +3,10 @@ import type { Page } from '@playwright/test';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 import { waitForPictures } from '../support/pieces';
-import { tapControl } from '../support/touch';
+import { getVisibleText, tapControl } from '../support/touch';
 
 async function captureForm(page: Page, name: string) {
-  await expect(page.getByText('New pattern', { exact: true })).toBeVisible();
+  await expect(getVisibleText(page, 'New pattern')).toBeVisible();
   await waitForPictures(page);
   await captureScreen(page, `new-pattern-${name}`);
 }

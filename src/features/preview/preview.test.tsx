@@ -61,6 +61,14 @@ test('zooming in draws the beads again at the larger size', async () => {
   expect(zoomedScale).toBeCloseTo(2 * fitScale);
 });
 
+test('a zoomed view that rests is drawn only once', async () => {
+  await openPreview(createDesignPattern('ember'));
+  await layOutCanvas(/finished piece/);
+  await pressControl('Zoom in');
+  for (let step = 0; step < 20; step += 1) await advanceTime(100);
+  expect(renderRegionSpy).toHaveBeenCalledTimes(2);
+});
+
 test('a slow render shows its progress', async () => {
   await openPreview(parseRows(['A']));
   stallNextRender();

@@ -1,6 +1,6 @@
 /** A zoomable piece: one image of all of it, and over that a sharp image of the part in view. */
 import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
@@ -59,15 +59,19 @@ function useRegions(renderRegions: RegionRenderer | null): [SharedValue<PieceReg
 function useSettledViewport(viewport: SharedValue<Viewport>): Viewport | null {
   const [settledViewport, setSettledViewport] = useState<Viewport | null>(null);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const restartTimer = useCallback((currentViewport: Viewport) => {
+  function restartTimer(currentViewport: Viewport): void {
     setSettledViewport(null);
     clearTimeout(timer.current);
     timer.current = setTimeout(() => setSettledViewport(currentViewport), SETTLE_DELAY_MS);
-  }, []);
+  }
   useEffect(() => () => clearTimeout(timer.current), []);
   useAnimatedReaction(
-    () => viewport.get(),
-    ({ x, y, scale }) => scheduleOnRN(restartTimer, { x, y, scale }),
+    () => ({ ...viewport.get() }),
+    (current, previous) => {
+      // The reaction also runs after a render, when nothing has moved.
+      const hasMoved = current.x !== previous?.x || current.y !== previous.y || current.scale !== previous.scale;
+      if (hasMoved) scheduleOnRN(restartTimer, current);
+    },
   );
   return settledViewport;
 }
