@@ -124,6 +124,7 @@ describe('an invalid file', () => {
     ['a missing palette', createFile({}, { palette: undefined }), 'palette: This field is missing'],
     ['a photo that is not base64', createFile({}, { referencePhoto: '/9j/ ???' }), 'referencePhoto: Expected a JPEG'],
     ['a photo that is not JPEG', createFile({}, { referencePhoto: 'R0lGODlh' }), 'referencePhoto: Expected a JPEG'],
+    ['an empty file', '\n', 'empty'],
     ['truncated text', createFile().slice(0, -9), 'cut short'],
     ['bytes that are not UTF-8', createFile({ name: 'Caf\uFFFD' }), 'UTF-8'],
     ['more than 10 MB', createFile().padEnd(10 * 1024 * 1024 + 1), 'too large'],

@@ -28,11 +28,14 @@ export function checkFileSize(byteCount: number): void {
 function parseJson(text: string): unknown {
   // A decoder writes U+FFFD for each byte that is not UTF-8.
   if (text.includes('\uFFFD')) throw new PatternFileError(null, 'This isn’t a JSON file saved as UTF-8.');
+  // `trim` also removes a byte-order mark.
+  const json = text.trim();
+  if (json === '') throw new PatternFileError(null, 'This file is empty.');
   try {
-    // `trim` also removes a byte-order mark.
-    return JSON.parse(text.trim());
-  } catch {
-    throw new PatternFileError(null, 'This isn’t a JSON file, or it is damaged or cut short.');
+    return JSON.parse(json);
+  } catch (error) {
+    const detail = error instanceof SyntaxError ? ` (${error.message})` : '';
+    throw new PatternFileError(null, `This isn’t a JSON file, or it is damaged or cut short${detail}.`);
   }
 }
 

@@ -11,7 +11,7 @@ import { createBeadSprite } from '../piece/bead-sprite';
 
 const STAMP_PADDING_PIXELS = 2;
 /** On a smaller bead, the edge and the symbol would only darken its color. */
-const MIN_DETAILED_BEAD_PIXELS = 5;
+const MIN_DETAILED_BEAD_PIXELS = 8;
 /** Closes the gaps between plain beads, through which the paper would wash out the picture. */
 const PLAIN_BEAD_GROWTH_PIXELS = 0.6;
 

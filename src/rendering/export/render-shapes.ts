@@ -16,7 +16,7 @@ import { createBeadStamp, drawPathData } from './bead-stamp';
 import { drawGlyphRun, drawText } from './draw-text';
 import { type ExportFonts, loadExportFonts } from './export-fonts';
 import { drawWithPaint } from '../canvas/canvas-layer';
-import { renderImageAsync } from '../canvas/render-image-async';
+import { renderImageAsync } from '../canvas/render-image';
 import { drawPhoto } from '../photo/draw-photo';
 import type { Checkpoint } from '../piece/render-queue';
 

@@ -16,6 +16,8 @@ export interface InkOptions {
 const CORNER_RADII: Record<Exclude<BeadShape, 'drop'>, number> = { cylinder: 0.5, round: 0.96, cube: 0.26, bugle: 0.4 };
 /** Lightens the grays under black symbols, which also saves ink. */
 const MONOCHROME_TINT = 0.62;
+/** The share of white in each part of a faded bead. */
+const FADED_TINTS = { fill: 0.72, stroke: 0.62, symbol: 0.52 };
 
 function mixColors(hex: string, otherHex: string, fraction: number): string {
   return formatHex(interpolate([hex, otherHex])(fraction));
@@ -43,10 +45,10 @@ export function getBeadInk(color: Color | undefined, { isMonochrome, hasSymbols 
 /** Marks a bead that an earlier part of the chart already shows. */
 export function fadeBeadInk({ fill, stroke, symbol }: BeadInk): BeadInk {
   return {
-    fill: fill && mixColors(fill, INK.paper, 0.72),
-    stroke: mixColors(stroke, INK.paper, 0.62),
+    fill: fill && mixColors(fill, INK.paper, FADED_TINTS.fill),
+    stroke: mixColors(stroke, INK.paper, FADED_TINTS.stroke),
     symbol,
-    symbolColor: mixColors(INK.text, INK.paper, 0.52),
+    symbolColor: mixColors(INK.text, INK.paper, FADED_TINTS.symbol),
   };
 }
 

@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenScroll } from '@/components/screen/screen-scroll';
-import { useWindowClass } from '@/components/use-window-class';
 import { AdCard } from '@/features/plans';
 import { SPACING } from '@/lib/theme';
 
@@ -12,6 +11,7 @@ import type { RunExport } from '../use-export-task';
 
 export const OPTIONS_PANEL_WIDTH = 380;
 
+const MIN_SIDE_PREVIEW_WIDTH = 260;
 const PREVIEW_HEIGHT_RATIO = 0.48;
 
 interface ExportLayoutProps {
@@ -23,11 +23,11 @@ interface ExportLayoutProps {
 }
 
 export function useHasSidePanel(): boolean {
-  const { isWide, isShort } = useWindowClass();
-  return isWide || isShort;
+  const { width, height } = useWindowDimensions();
+  return width > height && width >= OPTIONS_PANEL_WIDTH + MIN_SIDE_PREVIEW_WIDTH;
 }
 
-/** The preview stands above the options on a phone, and beside them in a wide window. */
+/** The preview stands above the options in a portrait window, and beside them in a landscape one. */
 export function ExportLayout({ preview, runExport, children }: ExportLayoutProps): ReactNode {
   const hasSidePanel = useHasSidePanel();
   const { height } = useWindowDimensions();
