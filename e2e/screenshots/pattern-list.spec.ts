@@ -53,6 +53,7 @@ test('patterns: offline actions', async ({ page, context, signIn }) => {
   await seedDesigns(session, ['desert-cuff', 'plum-fringe']);
   await seedPattern(session, { ...createDesignPattern('poppy-collar'), name: LONG_NAME });
   await page.goto('/');
+  await expect(page.getByTestId('thumbnail-image')).toHaveCount(3);
   await tapControl(page, `Actions for ${LONG_NAME}`);
   await captureScreen(page, 'patterns-menu');
 

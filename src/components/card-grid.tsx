@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { Children, type ReactNode, useState } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { Children, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Platform, RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { clampNumber } from '@/domain/math';
@@ -44,19 +44,35 @@ interface CardGridProps<Item> {
   renderCard: (item: Item) => ReactNode;
   /** Selects the items that take a whole row. */
   isFullWidth?: (item: Item) => boolean;
+  /** The grid scrolls to its top when this changes. */
+  filterKey?: string;
   onRefresh: () => Promise<unknown>;
 }
 
 /** The virtualized grid of a tab, with more columns in a wider window. */
-export function CardGrid<Item>({ items, getKey, renderCard, isFullWidth, onRefresh }: CardGridProps<Item>): ReactNode {
+export function CardGrid<Item>({
+  items,
+  getKey,
+  renderCard,
+  isFullWidth,
+  filterKey,
+  onRefresh,
+}: CardGridProps<Item>): ReactNode {
   const columnCount = useColumnCount();
   const paddingBottom = useTabBarClearance();
   const refreshControl = useRefreshControl(onRefresh);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filterKey]);
+
   return (
     <FlashList
+      ref={listRef}
       data={items}
       numColumns={columnCount}
-      renderItem={({ item }) => <View style={styles.cell}>{renderCard(item)}</View>}
+      renderItem={({ item }) => <View style={[styles.cell, styles.rowHeight]}>{renderCard(item)}</View>}
       keyExtractor={getKey}
       getItemType={(item) => (isFullWidth?.(item) ? 'row' : 'card')}
       overrideItemLayout={(layout, item) => {
@@ -103,6 +119,7 @@ export function CardGridSkeleton(): ReactNode {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.gutter - CELL_PADDING },
   cell: { padding: CELL_PADDING },
+  rowHeight: { flexGrow: 1 },
   rows: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   skeleton: { flex: 1, paddingHorizontal: SPACING.gutter, paddingTop: CELL_PADDING, overflow: 'hidden' },
   skeletonCard: { aspectRatio: 0.82 },

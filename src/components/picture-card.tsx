@@ -1,20 +1,18 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { playHaptic } from '@/lib/haptics';
-import { type ColorToken, RADIUS, SIZE, SPACING, TYPOGRAPHY } from '@/lib/theme';
+import { type ColorToken, RADIUS, SIZE, SPACING } from '@/lib/theme';
 
 import { Card } from './card';
 import { Icon, type IconComponent } from './icon';
 import { IconButton } from './icon-button';
-import { MAX_FONT_SCALE, Text } from './text';
+import { Text } from './text';
 import { Touchable } from './touchable';
 
 const PICTURE_ASPECT_RATIO = 1.16;
 const STATUS_ICON_SIZE = 13;
-const CAPTION_PADDING = { paddingHorizontal: 14, paddingVertical: 10 };
-const TITLE_CENTER_OFFSET = TYPOGRAPHY.caption.lineHeight + TYPOGRAPHY.subheading.lineHeight / 2;
 
 interface PictureCardProps {
   title: string;
@@ -42,22 +40,24 @@ export function PictureCard({
   onOpenMenu,
   children,
 }: PictureCardProps): ReactNode {
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const menuButtonBottom = CAPTION_PADDING.paddingVertical + TITLE_CENTER_OFFSET * fontScale - SIZE.target / 2;
-
   function handleLongPress(): void {
     playHaptic('selection');
     onOpenMenu?.();
   }
 
   return (
-    <View>
-      <Touchable label={label ?? `${title}, ${detail}`} onPress={onPress} onLongPress={onOpenMenu && handleLongPress}>
+    <View style={styles.fill}>
+      <Touchable
+        label={label ?? `${title}, ${detail}`}
+        onPress={onPress}
+        onLongPress={onOpenMenu && handleLongPress}
+        style={styles.fill}
+      >
         <Card style={styles.card}>
           <View style={styles.picture}>{children}</View>
           <View style={styles.badge}>{badge}</View>
-          <View style={CAPTION_PADDING}>
-            <Text variant="subheading" numberOfLines={1} style={onOpenMenu && styles.titleBesideMenu}>
+          <View style={styles.caption}>
+            <Text variant="subheading" numberOfLines={2} style={onOpenMenu && styles.titleBesideMenu}>
               {title}
             </Text>
             <View style={styles.details}>
@@ -78,21 +78,25 @@ export function PictureCard({
       </Touchable>
       {/* A sibling of the card, because screen readers cannot reach a control nested in another. */}
       {onOpenMenu && (
-        <IconButton
-          icon={Ellipsis}
-          color="textMuted"
-          label={`Actions for ${title}`}
-          onPress={onOpenMenu}
-          style={[styles.menuButton, { bottom: menuButtonBottom }]}
-        />
+        <View style={styles.menuLayer}>
+          <View style={styles.picture} />
+          <IconButton
+            icon={Ellipsis}
+            color="textMuted"
+            label={`Actions for ${title}`}
+            onPress={onOpenMenu}
+            style={styles.menuButton}
+          />
+        </View>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
   // In a browser, a long press would otherwise select the title, or offer to save the picture.
-  card: { padding: 0, userSelect: 'none' },
+  card: { flexGrow: 1, padding: 0, userSelect: 'none' },
   picture: {
     aspectRatio: PICTURE_ASPECT_RATIO,
     borderTopLeftRadius: RADIUS.card - 1,
@@ -101,8 +105,10 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   badge: { position: 'absolute', top: SPACING.gap, left: SPACING.gap },
+  caption: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: 14, paddingVertical: 10 },
   titleBesideMenu: { marginRight: SIZE.icon },
   details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
   detail: { flex: 1 },
-  menuButton: { position: 'absolute', right: 0 },
+  menuLayer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  menuButton: { alignSelf: 'flex-end', marginTop: -1 },
 });

@@ -26,7 +26,7 @@ export function NoPatterns(): ReactNode {
   const database = useDatabase();
   const refreshControl = useRefreshControl(useSyncNow());
   const columnCount = useColumnCount();
-  const designCount = columnCount === 2 ? 2 * columnCount : columnCount;
+  const designCount = Math.floor(STARTER_DESIGNS.length / columnCount) * columnCount;
   const creation = useMutation({ mutationFn: (designId: string) => startFromDesign(database, designId) });
   return (
     <ScreenScroll isInTab refreshControl={refreshControl}>

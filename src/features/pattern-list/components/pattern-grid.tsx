@@ -17,7 +17,7 @@ function insertAd(summaries: PatternSummary[], adIndex: number): GridItem[] {
   return [...summaries.slice(0, adIndex), 'ad', ...summaries.slice(adIndex)];
 }
 
-export function PatternGrid({ summaries }: { summaries: PatternSummary[] }): ReactNode {
+export function PatternGrid({ summaries, query }: { summaries: PatternSummary[]; query: string }): ReactNode {
   const plan = usePlan();
   const columnCount = useColumnCount();
   const syncNow = useSyncNow();
@@ -27,6 +27,7 @@ export function PatternGrid({ summaries }: { summaries: PatternSummary[] }): Rea
       getKey={(item) => (item === 'ad' ? item : item.id)}
       renderCard={(item) => (item === 'ad' ? <AdCard /> : <PatternCard summary={item} />)}
       isFullWidth={(item) => item === 'ad'}
+      filterKey={query}
       onRefresh={syncNow}
     />
   );

@@ -11,7 +11,7 @@ import { Screen } from '@/components/screen/screen';
 import { TabHeader } from '@/components/screen/screen-header';
 import { ScreenScroll } from '@/components/screen/screen-scroll';
 import { usePatternSummaries } from '@/features/patterns';
-import { SyncNotice } from '@/features/sync';
+import { SyncNotice, useIsFirstSyncRunning } from '@/features/sync';
 import { SPACING } from '@/lib/theme';
 import { useDatabase } from '@/services/database-context';
 
@@ -23,6 +23,7 @@ import { SearchHeader } from './search-header';
 
 function PatternsContent({ query, onClearQuery }: { query: string; onClearQuery: () => void }): ReactNode {
   const { data: summaries, isError, refetch } = usePatternSummaries();
+  const isFirstSyncRunning = useIsFirstSyncRunning();
   if (isError) {
     return (
       <ScreenScroll isInTab>
@@ -35,10 +36,10 @@ function PatternsContent({ query, onClearQuery }: { query: string; onClearQuery:
     );
   }
   if (!summaries) return <CardGridSkeleton />;
-  if (summaries.length === 0) return <NoPatterns />;
+  if (summaries.length === 0) return isFirstSyncRunning ? <CardGridSkeleton /> : <NoPatterns />;
 
   const matches = searchPatterns(summaries, query);
-  if (matches.length > 0) return <PatternGrid summaries={matches} />;
+  if (matches.length > 0) return <PatternGrid summaries={matches} query={query} />;
   return (
     <ScreenScroll isInTab>
       <EmptyState
