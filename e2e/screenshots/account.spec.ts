@@ -1,7 +1,7 @@
 import { callApi } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
-import { seedDesigns } from '../support/patterns';
+import { getPatternCard, seedDesigns } from '../support/patterns';
 import { tapControl } from '../support/touch';
 
 test('account: from Free to Pro', { tag: '@main' }, async ({ page, signIn }) => {
@@ -44,6 +44,7 @@ test('account: security', async ({ page, context, signIn }) => {
   await tapControl(page, 'Actions for Desert cuff');
   await context.setOffline(true);
   await tapControl(page, 'Duplicate');
+  await expect(getPatternCard(page, 'Desert cuff copy')).toBeVisible();
   await tapControl(page, 'Account', 'tab');
   await expect(page.getByText('Added “Desert cuff copy”')).toBeHidden();
   await tapControl(page, 'Sign out');

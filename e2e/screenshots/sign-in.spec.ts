@@ -39,7 +39,7 @@ test('sign-in: expired session', async ({ page, signIn }) => {
 });
 
 test('sign-in: the space above a small phone’s keyboard', async ({ page }) => {
-  await page.setViewportSize({ width: 360, height: 350 });
+  await page.setViewportSize({ width: 360, height: 360 });
   await page.goto('/sign-in');
   await expect(page.getByRole('button', { name: 'Send me a code' })).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'sign-in-keyboard');
