@@ -10,6 +10,7 @@ export interface WindowClass {
   isWide: boolean;
   /** A phone in landscape. */
   isShort: boolean;
+  isLandscape: boolean;
 }
 
 export function useWindowClass(): WindowClass {

@@ -1,4 +1,4 @@
-import { FontHinting, type SkFont, Skia } from '@shopify/react-native-skia';
+import { FontHinting, type SkFont } from '@shopify/react-native-skia';
 import { fromByteArray } from 'base64-js';
 
 import type { FontName } from '@/domain/export/drawing/shapes';
