@@ -6,12 +6,13 @@ import { seedPattern } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { waitForPictures, waitForPreview } from '../support/pieces';
 import { createShare, seedShare } from '../support/shares';
 import { getVisibleText, tapControl } from '../support/touch';
 
 const LONG_NAME = 'Grandmother’s midsummer wedding collar, third attempt';
 
-function waitForPictures(page: Page, pictureCount: number, testId = 'piece-image') {
+function waitForImages(page: Page, pictureCount: number, testId = 'piece-image') {
   return expect(
     page
       .getByTestId(testId)
@@ -22,7 +23,8 @@ function waitForPictures(page: Page, pictureCount: number, testId = 'piece-image
 
 test('sharing: the Share screen @main', async ({ page, context, signIn }) => {
   await page.goto(`/pattern/${await seedPattern(await signIn(), createDesignPattern('poppy-collar'))}/share`);
-  await waitForPictures(page, 1);
+  await expect(page.getByRole('button', { name: 'Create link' })).toBeVisible();
+  await waitForPictures(page);
   await captureScreen(page, 'share-new');
   await tapControl(page, 'Create link');
   await expect(page.getByRole('img', { name: 'QR code' })).toBeVisible();
@@ -43,7 +45,7 @@ test('sharing: the Share screen @main', async ({ page, context, signIn }) => {
 
 test('sharing: a shared pattern, signed out @main', async ({ page }) => {
   await page.goto((await seedShare(createDesignPattern('plum-fringe'))).url);
-  await waitForPictures(page, 1);
+  await waitForImages(page, 1);
   await captureScreen(page, 'shared-pattern');
   await tapControl(page, 'Duplicate');
   await captureScreen(page, 'shared-sign-in-prompt');
@@ -53,7 +55,7 @@ test('sharing: a shared pattern, signed out @main', async ({ page }) => {
   await captureScreen(page, 'shared-weave');
   await tapControl(page, 'Back');
   await tapControl(page, 'Preview');
-  await expect(page.getByRole('radio', { name: 'Linen' })).toBeVisible();
+  await waitForPreview(page);
   await captureScreen(page, 'shared-preview');
 });
 
@@ -83,13 +85,13 @@ test('sharing: the Library @main', async ({ page, context, signIn }) => {
   await page.getByRole('textbox', { name: 'Code or link' }).fill(link.url);
   await tapControl(page, 'Open pattern');
   await expect(page.getByRole('button', { name: 'Saved' })).toBeVisible();
-  await waitForPictures(page, 1);
+  await waitForImages(page, 1);
   await captureScreen(page, 'shared-pattern-saved');
   await tapControl(page, 'Back');
-  await waitForPictures(page, 4);
+  await waitForImages(page, 4);
   await captureScreen(page, 'library');
   await tapControl(page, 'Shared by me', 'radio');
-  await waitForPictures(page, 2, 'thumbnail-image');
+  await waitForImages(page, 2, 'thumbnail-image');
   await context.setOffline(true);
   await expect(getVisibleText(page, /shared with you still open/)).toBeVisible();
   await captureScreen(page, 'library-own-offline');
@@ -98,10 +100,10 @@ test('sharing: the Library @main', async ({ page, context, signIn }) => {
 test('sharing: the empty Library', async ({ page, signIn }) => {
   await signIn();
   await page.goto('/library');
-  await waitForPictures(page, 2);
+  await waitForImages(page, 2);
   await captureScreen(page, 'library-empty');
   await tapControl(page, 'Shared by me', 'radio');
-  await waitForPictures(page, 2);
+  await waitForImages(page, 2);
   await captureScreen(page, 'library-own-empty');
   await tapControl(page, 'Enter code');
   await page.getByRole('textbox', { name: 'Code or link' }).fill('K7MO-2XWD');

@@ -33,8 +33,8 @@ function tapRun(page: Page, runIndex: number) {
 test('weave: a loom row, with and without the voice @main', async ({ page, signIn }) => {
   // Headless Chromium has no voices.
   await page.addInitScript(() => (speechSynthesis.speak = () => undefined));
-  await openWeaving(page, await signIn(), createDesignPattern('desert-cuff'));
-  await advanceToStep(page, 'Row 42');
+  await openWeaving(page, await signIn(), createDesignPattern('rambling-rose'));
+  await advanceToStep(page, 'Row 50');
   await tapRun(page, 1);
   await captureScreen(page, 'weave');
   await tapControl(page, 'Read aloud', 'switch');
@@ -58,7 +58,6 @@ for (const [name, designId, label] of [
   ['brick', 'plum-fringe', 'Row 3'],
   ['fringe', 'plum-fringe', 'Fringe 4'],
   ['strap', 'river-gerdan', 'Strap 2, row 57'],
-  ['pendant-strand', 'jade-diamond', 'Pendant strand'],
 ]) {
   test(`weave: ${name}`, async ({ page, signIn }) => {
     await openWeaving(page, await signIn(), createDesignPattern(designId));
@@ -68,9 +67,14 @@ for (const [name, designId, label] of [
   });
 }
 
-test('weave: finished @main', async ({ page, signIn }) => {
-  await openWeaving(page, await signIn(), createDesignPattern('jade-diamond'));
+test('weave: the pendant strand and the finish @main', async ({ page, signIn }) => {
+  const pattern = createDesignPattern('jade-diamond');
+  const accentBead = { colorIndex: pattern.colors[1].index, size: '8/0' };
+  const pendantBeads = pattern.pendantBeads.map((bead) => (bead.position === 5 ? { ...bead, ...accentBead } : bead));
+  await openWeaving(page, await signIn(), { ...pattern, pendantBeads });
   await advanceToStep(page, 'Pendant strand');
+  await tapRun(page, 1);
+  await captureScreen(page, 'weave-pendant-strand');
   await tapControl(page, 'Strand done');
   await expect(page.getByTestId('piece-image')).toBeVisible();
   await captureScreen(page, 'weave-finished');

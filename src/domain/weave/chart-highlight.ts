@@ -5,12 +5,14 @@ import { getCellAtIndex } from '../grid/lattice';
 import { getCellCenter, getRowTop, type GridPoint, type GridRect } from '../grid/positions';
 
 /** From 0 to 255. */
-export const BEAD_OPACITIES = { done: 56, pickedUp: 110, ahead: 150, current: 255 } as const;
+export const BEAD_OPACITIES = { done: 56, pickedUp: 96, ahead: 136, current: 255 } as const;
 
 export interface ChartHighlight {
   stepRect: GridRect;
   /** One rectangle around a straight run, or one for each bead where the beads do not line up. */
   runRects: GridRect[];
+  /** The beads after the run, if beads of other steps lie between them. */
+  remainingRects: GridRect[];
   /** The point to keep in view: the first bead of the run. */
   focusPoint: GridPoint;
 }
@@ -43,18 +45,21 @@ function getBoundingRect(rects: GridRect[]): GridRect {
 function getEmptyStepHighlight(geometry: GridGeometry, step: WeaveStep): ChartHighlight {
   const y = getRowTop(geometry, step.centerRow);
   const width = geometry.width * geometry.columnPitch;
-  return { stepRect: { x: 0, y, width, height: 0 }, runRects: [], focusPoint: { x: width / 2, y } };
+  return { stepRect: { x: 0, y, width, height: 0 }, runRects: [], remainingRects: [], focusPoint: { x: width / 2, y } };
 }
 
 export function getChartHighlight(geometry: GridGeometry, step: WeaveStep, runIndex: number): ChartHighlight {
   if (step.cellIndexes.length === 0) return getEmptyStepHighlight(geometry, step);
   const cellRects = Array.from(step.cellIndexes, (cellIndex) => getCellRect(geometry, cellIndex));
-  const runCellRects = cellRects.slice(getRunStart(step, runIndex), getRunStart(step, runIndex + 1));
+  const runEnd = getRunStart(step, runIndex + 1);
+  const runCellRects = cellRects.slice(getRunStart(step, runIndex), runEnd);
+  const isInterleaved = geometry.offsetLines === 'columns' && step.kind === 'row' && step.rowCount === 1;
   const isStraight = step.kind === 'fringe' || (geometry.offsetLines !== 'columns' && !geometry.isMesh);
   const [{ x, y, width, height }] = runCellRects;
   return {
     stepRect: getBoundingRect(cellRects),
     runRects: isStraight ? [getBoundingRect(runCellRects)] : runCellRects,
+    remainingRects: isInterleaved ? cellRects.slice(runEnd) : [],
     focusPoint: { x: x + width / 2, y: y + height / 2 },
   };
 }

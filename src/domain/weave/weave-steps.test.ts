@@ -144,6 +144,11 @@ describe('straps', () => {
     ]);
   });
 
+  test('straps side by side alternate alike', () => {
+    const steps = buildWeaveSteps(parseShape(['A B', 'CCC'], { stitch: 'square' }));
+    expect(steps.map((step) => step.direction)).toEqual(['leftToRight', 'leftToRight', 'rightToLeft']);
+  });
+
   test('a slanting strap stays whole', () => {
     const steps = buildWeaveSteps(parseShape(['AA   BB', ' AA BB ', '  CCC  ']));
     expect(steps.map((step) => step.strapNumber)).toEqual([1, 1, 2, 2, null]);
@@ -162,6 +167,14 @@ describe('netting', () => {
     expect(formatWordChart(rows, { stitch: 'netting' }).slice(1)).toEqual([
       'Row 2 ← 3 × A, pass through C, 3 × A, pass through B, 2 × A',
       'Row 3 → 3 × D, pass through A, 3 × D, pass through A, 1 × D',
+    ]);
+  });
+
+  test('a loop at the tip of a point ends in a bead of the step before, in either direction', () => {
+    const rows = ['A.A.A.A', 'AAAAAAA', '.B.B.B.', ' AAAA  ', '  C.D  ', '  AA   ', '   A   '];
+    expect(formatWordChart(rows, { stitch: 'netting' }).slice(1)).toEqual([
+      'Row 2 ← 3 × A, pass through B, 3 × A, pass through B',
+      'Row 3 → 3 × A, pass through D',
     ]);
   });
 

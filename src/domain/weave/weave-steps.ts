@@ -17,24 +17,27 @@ function encodeRow(pattern: Pattern, span: Span, direction: WeaveDirection, colu
   return encodeCells(pattern.cells, direction === 'rightToLeft' ? path.reverse() : path);
 }
 
-/** Encodes the rows of a netting span in x order. Odd rows sit half a bead to the right, so x counts half beads. */
+/**
+ * Encodes the rows of a netting span in x order. x counts half beads: it is even in even rows and odd in odd ones.
+ * It runs half a bead past the span on the right, where the last loop can end in a bead of the step before.
+ */
 function encodeMesh(pattern: Pattern, outline: Uint8Array, span: Span, direction: WeaveDirection): StepBeads {
   const { cells, width } = pattern;
   const { startRow, endRow } = span;
-  const positionCount = 2 * getSpanWidth(span);
-  const path = new Uint32Array(positionCount);
-  const passThroughColors = new Uint16Array(positionCount);
-  const [startX, stepX] = direction === 'leftToRight' ? [2 * span.startColumn, 1] : [2 * span.endColumn + 1, -1];
+  const minX = 2 * span.startColumn;
+  const maxX = Math.min(2 * span.endColumn + 2, 2 * width - 1);
+  const path = new Uint32Array(maxX - minX + 1);
+  const passThroughColors = new Uint16Array(path.length);
+  const stepX = direction === 'leftToRight' ? 1 : -1;
   let cellCount = 0;
-  for (let position = 0; position < positionCount; position += 1) {
-    const x = startX + position * stepX;
+  for (let x = stepX === 1 ? minX : maxX; x >= minX && x <= maxX; x += stepX) {
     const column = x >> 1;
     for (let row = startRow + ((startRow + x) & 1); row <= endRow; row += 2) {
       if (outline[row * width + column] === 0) continue;
       path[cellCount] = row * width + column;
       cellCount += 1;
     }
-    // The last row of the step before is even, so its beads lie at even x.
+    // The last row of the step before is even.
     if ((x & 1) === 0 && startRow > 0 && cellCount > 0) {
       passThroughColors[cellCount - 1] ||= cells[(startRow - 1) * width + column];
     }
@@ -60,8 +63,8 @@ function buildPeyoteSteps(pattern: Pattern, { span, lineNumber, strapNumber }: O
 function buildBodySteps(pattern: Pattern, outline: Uint8Array): WeaveStep[] {
   const orderedSpans = listOrderedSpans(pattern);
   if (pattern.stitch === 'peyote') return orderedSpans.flatMap((orderedSpan) => buildPeyoteSteps(pattern, orderedSpan));
-  return orderedSpans.map(({ span, lineNumber, strapNumber }, stepIndex) => {
-    const direction = pattern.stitch === 'loom' || stepIndex % 2 === 0 ? 'leftToRight' : 'rightToLeft';
+  return orderedSpans.map(({ span, lineNumber, strapNumber }) => {
+    const direction = pattern.stitch === 'loom' || lineNumber % 2 === 1 ? 'leftToRight' : 'rightToLeft';
     const beads =
       pattern.stitch === 'netting'
         ? encodeMesh(pattern, outline, span, direction)

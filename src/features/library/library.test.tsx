@@ -110,7 +110,7 @@ describe('Shared by me', () => {
     fireEvent(screen.getByRole('button', { name: 'Checks, Link · Code' }), 'longPress');
     await pressControl('Stop sharing');
     await pressControl('Stop sharing');
-    expect(await screen.findByText('You haven’t shared anything yet')).toBeOnTheScreen();
+    expect(await screen.findByText('Nothing shared yet')).toBeOnTheScreen();
   });
 
   test('the list is still shown offline', async () => {

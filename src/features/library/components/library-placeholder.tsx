@@ -5,20 +5,16 @@ import { Card } from '@/components/card';
 import { useRefreshControl } from '@/components/card-grid';
 import { EmptyState } from '@/components/empty-state';
 import { ScreenScroll } from '@/components/screen/screen-scroll';
-import { createDesignPattern } from '@/domain/presets/designs';
 import { describeFailure } from '@/features/sharing';
 import { useSyncNow } from '@/features/sync';
-import { SPACING } from '@/lib/theme';
-import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
-import { PiecePicture } from '@/rendering/piece/piece-picture';
+import { RADIUS, SPACING } from '@/lib/theme';
+import { DesignPicture } from '@/rendering/piece/design-picture';
 import { useIsOnline } from '@/services/services';
 
 function TiltedDesign({ designId, rotate }: { designId: string; rotate: string }): ReactNode {
-  const pattern = createDesignPattern(designId);
-  const backgroundColor = usePieceBackdrop(pattern.pieceType);
   return (
-    <Card style={[styles.card, { backgroundColor, transform: [{ rotate }] }]}>
-      <PiecePicture pattern={pattern} style={styles.picture} />
+    <Card style={[styles.card, { transform: [{ rotate }] }]}>
+      <DesignPicture designId={designId} style={styles.picture} />
     </Card>
   );
 }
@@ -57,6 +53,6 @@ export function LibraryError({ error, onRetry }: { error: Error; onRetry: () => 
 
 const styles = StyleSheet.create({
   illustration: { flexDirection: 'row', marginBottom: SPACING.small },
-  card: { width: 128, height: 152, marginHorizontal: -SPACING.tiny, padding: SPACING.small },
-  picture: { flex: 1 },
+  card: { width: 128, height: 152, marginHorizontal: -SPACING.tiny, padding: 0 },
+  picture: { flex: 1, borderRadius: RADIUS.card - 1 },
 });

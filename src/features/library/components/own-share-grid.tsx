@@ -68,7 +68,7 @@ export function OwnShareGrid(): ReactNode {
     return (
       <EmptyLibrary
         designIds={['desert-cuff', 'amulet-bag']}
-        title="You haven’t shared anything yet"
+        title="Nothing shared yet"
         message="Open one of your patterns and tap Share to send a link, a code or an invite."
         action={{ label: 'Go to my patterns', onPress: () => router.navigate('/') }}
       />

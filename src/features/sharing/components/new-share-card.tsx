@@ -5,6 +5,7 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { Text } from '@/components/text';
+import { useWindowClass } from '@/components/use-window-class';
 import type { Pattern } from '@/domain/pattern/types';
 import { RADIUS, SPACING } from '@/lib/theme';
 import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
@@ -15,7 +16,7 @@ import { describeFailure } from '../failure-messages';
 import { useCreateShare } from '../own-shares';
 import { SHARE_KINDS } from '../share-kinds';
 
-const PICTURE_HEIGHT = 210;
+const PICTURE_HEIGHT = 260;
 
 interface NewShareCardProps {
   patternId: string;
@@ -26,11 +27,16 @@ interface NewShareCardProps {
 /** Nothing is shared until the owner asks, so a link or a code starts with this card. */
 export function NewShareCard({ patternId, pattern, kind }: NewShareCardProps): ReactNode {
   const backgroundColor = usePieceBackdrop(pattern.pieceType);
+  const { isShort } = useWindowClass();
   const isOnline = useIsOnline();
   const { mutate: createShare, isPending, error } = useCreateShare(patternId);
   return (
     <Card style={styles.card}>
-      <PiecePicture pattern={pattern} style={[styles.picture, { backgroundColor }]} />
+      {!isShort && (
+        <View style={[styles.backdrop, { backgroundColor }]}>
+          <PiecePicture pattern={pattern} style={styles.picture} />
+        </View>
+      )}
       <View style={styles.body}>
         <Text color="textMuted" align="center">
           Anyone with the {kind} can view, weave and duplicate this pattern. Only you can change it.
@@ -50,6 +56,7 @@ export function NewShareCard({ patternId, pattern, kind }: NewShareCardProps): R
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.small },
-  picture: { height: PICTURE_HEIGHT, borderRadius: RADIUS.button, overflow: 'hidden' },
+  backdrop: { padding: SPACING.small, borderRadius: RADIUS.button },
+  picture: { height: PICTURE_HEIGHT },
   body: { gap: SPACING.gutter, padding: SPACING.gap, paddingTop: SPACING.gutter },
 });

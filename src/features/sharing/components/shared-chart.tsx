@@ -51,5 +51,5 @@ export function SharedChart({ pattern, hasWatermark }: { pattern: Pattern; hasWa
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 0 },
   content: { flex: 1, borderRadius: RADIUS.card - 1, overflow: 'hidden' },
-  controls: { position: 'absolute', left: SPACING.small, bottom: SPACING.small, padding: 0 },
+  controls: { position: 'absolute', right: SPACING.small, top: INSETS.top, flexDirection: 'column', padding: 0 },
 });

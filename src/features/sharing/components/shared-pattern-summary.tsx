@@ -5,7 +5,7 @@ import { Card } from '@/components/card';
 import { LabeledValue } from '@/components/labeled-value';
 import { Text } from '@/components/text';
 import { getFinishedSize } from '@/domain/grid/positions';
-import { countBeads } from '@/domain/pattern/count-beads';
+import { listBeadQuantities, sumBeadQuantities } from '@/domain/pattern/count-beads';
 import { formatBeadType, formatSize, PIECE_TYPE_LABELS, STITCH_LABELS } from '@/domain/pattern/labels';
 import type { Pattern } from '@/domain/pattern/types';
 import { formatNumber } from '@/domain/text';
@@ -19,7 +19,7 @@ const PICTURE_SIZE = 88;
 export function SharedPatternSummary({ pattern }: { pattern: Pattern }): ReactNode {
   const backgroundColor = usePieceBackdrop(pattern.pieceType);
   const lengthUnit = useLengthUnit();
-  const beadCounts = useMemo(() => [...countBeads(pattern).values()], [pattern]);
+  const beadCount = useMemo(() => formatNumber(sumBeadQuantities(listBeadQuantities(pattern)).beadCount), [pattern]);
   return (
     <Card style={styles.card}>
       <PiecePicture pattern={pattern} style={[styles.picture, { backgroundColor }]} />
@@ -29,7 +29,7 @@ export function SharedPatternSummary({ pattern }: { pattern: Pattern }): ReactNo
         </Text>
         <View style={styles.figures}>
           <LabeledValue label="Size" value={formatSize(getFinishedSize(pattern), lengthUnit)} />
-          <LabeledValue label="Beads" value={formatNumber(beadCounts.reduce((sum, count) => sum + count, 0))} />
+          <LabeledValue label="Beads" value={pattern.pieceType === 'earrings' ? `2 × ${beadCount}` : beadCount} />
         </View>
       </View>
     </Card>

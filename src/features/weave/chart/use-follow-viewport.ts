@@ -6,11 +6,11 @@ import type { GridLayout } from '@/domain/grid/grid-layout';
 import { getOutlineBounds, type GridPoint } from '@/domain/grid/positions';
 import { TIMING } from '@/lib/motion';
 import { SPACING } from '@/lib/theme';
-import { getInitialGridViewport, getMaxGridScale } from '@/rendering/grid/grid-zoom';
+import { getMaxGridScale } from '@/rendering/grid/grid-zoom';
 import { RULER_WIDTH } from '@/rendering/grid/use-ruler-layer';
 import { useViewport, type ViewportController } from '@/rendering/viewport/use-viewport';
 
-import { getFollowViewport } from './follow-viewport';
+import { getFollowViewport, getInitialScale } from './follow-viewport';
 
 const INSETS = { top: SPACING.card, right: SPACING.card, bottom: SPACING.card, left: RULER_WIDTH + SPACING.gap };
 
@@ -20,7 +20,7 @@ export function useFollowViewport(layout: GridLayout, focusPoint: GridPoint): Vi
     content: useMemo(() => getOutlineBounds(layout), [layout]),
     insets: INSETS,
     maxScale: getMaxGridScale(layout),
-    getInitialViewport: (frame) => getFollowViewport(frame, focusPoint, getInitialGridViewport(layout, frame).scale),
+    getInitialViewport: (frame) => getFollowViewport(frame, focusPoint, getInitialScale(layout, frame)),
   });
   const { viewport, frame, size } = controller;
   const { x, y } = focusPoint;

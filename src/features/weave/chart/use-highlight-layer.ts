@@ -14,12 +14,12 @@ import type { Viewport } from '@/rendering/viewport/viewport';
 const LINE_WIDTH = 2;
 const FRAME_MARGIN = 4;
 /** A fraction of the rectangle's shorter side. */
-const RUN_CORNER_RATIO = 0.3;
+const OUTLINE_CORNER_RATIO = 0.3;
 
-function createRunPath(rects: GridRect[]): SkPath {
+function createOutlinePath(rects: GridRect[]): SkPath {
   const builder = Skia.PathBuilder.Make();
   for (const rect of rects) {
-    const radius = RUN_CORNER_RATIO * Math.min(rect.width, rect.height);
+    const radius = OUTLINE_CORNER_RATIO * Math.min(rect.width, rect.height);
     builder.addRRect({ rect, rx: radius, ry: radius });
   }
   const path = builder.build();
@@ -29,16 +29,17 @@ function createRunPath(rects: GridRect[]): SkPath {
 
 /** Frames the current step in the accent color, and outlines the current run inside it. */
 export function useHighlightLayer(
-  { stepRect, runRects }: ChartHighlight,
+  { stepRect, runRects, remainingRects }: ChartHighlight,
   viewport: SharedValue<Viewport>,
 ): CanvasLayer {
   const { accentText, surface, text } = useTheme().colors;
-  const runPath = useSkiaResource(useCallback(() => createRunPath(runRects), [runRects]));
+  const runPath = useSkiaResource(useCallback(() => createOutlinePath(runRects), [runRects]));
+  const remainingPath = useSkiaResource(useCallback(() => createOutlinePath(remainingRects), [remainingRects]));
   return useMemo(() => {
     const drawLayer = (canvas: SkCanvas): void => {
       'worklet';
-      const path = runPath.get();
-      if (!path) return;
+      const [runOutline, beadOutlines] = [runPath.get(), remainingPath.get()];
+      if (!runOutline || !beadOutlines) return;
       const { x, y, scale } = viewport.get();
       const strokeWidth = LINE_WIDTH / scale;
       const margin = FRAME_MARGIN / scale;
@@ -52,14 +53,17 @@ export function useHighlightLayer(
       canvas.save();
       canvas.translate(x, y);
       canvas.scale(scale, scale);
+      drawWithPaint({ color: accentText, strokeWidth: strokeWidth / 2 }, (paint) =>
+        canvas.drawPath(beadOutlines, paint),
+      );
       // The wider line below the outline separates it from beads of its own color.
-      drawWithPaint({ color: surface, strokeWidth: 2.5 * strokeWidth }, (paint) => canvas.drawPath(path, paint));
-      drawWithPaint({ color: text, strokeWidth }, (paint) => canvas.drawPath(path, paint));
+      drawWithPaint({ color: surface, strokeWidth: 2.5 * strokeWidth }, (paint) => canvas.drawPath(runOutline, paint));
+      drawWithPaint({ color: text, strokeWidth }, (paint) => canvas.drawPath(runOutline, paint));
       drawWithPaint({ color: accentText, strokeWidth }, (paint) =>
         canvas.drawRRect({ rect, rx: radius, ry: radius }, paint),
       );
       canvas.restore();
     };
-    return { drawLayer, inputs: [viewport, runPath] };
-  }, [stepRect, runPath, viewport, accentText, surface, text]);
+    return { drawLayer, inputs: [viewport, runPath, remainingPath] };
+  }, [stepRect, runPath, remainingPath, viewport, accentText, surface, text]);
 }

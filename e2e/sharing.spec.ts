@@ -1,0 +1,109 @@
+import type { Browser, Page } from '@playwright/test';
+
+import { parseRows } from '@/domain/testing/pattern-rows';
+
+import { callApi, createAccount, createEmail, installSession, seedPattern } from './support/accounts';
+import { expect, test } from './support/fixtures';
+import { seedShare } from './support/shares';
+import { requestCode } from './support/sign-in';
+import { getVisibleText, tapControl } from './support/touch';
+
+const PATTERN = parseRows(['AABB', 'BBAA', 'AABB', 'BBAA'], { name: 'Checks' });
+const CARD_NAME = 'Checks, Free-form';
+
+/** Opens the Share screen of a new account, in its own browser context. */
+async function openShareScreen(browser: Browser) {
+  const owner = await createAccount('pro');
+  const context = await browser.newContext();
+  await installSession(context, owner);
+  const page = await context.newPage();
+  await page.goto(`/pattern/${await seedPattern(owner, PATTERN)}`);
+  await tapControl(page, 'Share');
+  return page;
+}
+
+async function shareByCode(ownerPage: Page, recipientPage: Page) {
+  await tapControl(ownerPage, 'Code', 'radio');
+  await tapControl(ownerPage, 'Create code');
+  const code = await getVisibleText(ownerPage, /^[A-Z2-9]{4}-[A-Z2-9]{4}$/).innerText();
+  await recipientPage.goto('/library');
+  await tapControl(recipientPage, 'Enter code');
+  await recipientPage.getByRole('textbox', { name: 'Code or link' }).fill(code.toLowerCase());
+  await tapControl(recipientPage, 'Open pattern');
+  await expect(recipientPage.getByRole('heading', { name: 'Checks' })).toBeVisible();
+}
+
+test('acceptance 10: a code opens the pattern read-only and lists it in the Library', async ({
+  browser,
+  page,
+  signIn,
+}) => {
+  await signIn('free');
+  const ownerPage = await openShareScreen(browser);
+  await shareByCode(ownerPage, page);
+  await ownerPage.context().close();
+
+  await expect(page.getByRole('img', { name: 'Chart, 4 by 4 beads' })).toBeVisible();
+  await expect(page.getByLabel(/Pencil|Eraser|Undo/)).toHaveCount(0);
+  await tapControl(page, 'Back');
+  await expect(page.getByRole('radio', { name: 'Shared with me' })).toBeChecked();
+  await expect(page.getByRole('button', { name: CARD_NAME })).toBeVisible();
+});
+
+test('acceptance 11: a revoked share is no longer available', async ({ browser, page, signIn }) => {
+  await signIn('free');
+  const ownerPage = await openShareScreen(browser);
+  await shareByCode(ownerPage, page);
+
+  await tapControl(ownerPage, 'Revoke code');
+  await tapControl(ownerPage, 'Revoke');
+  await expect(ownerPage.getByRole('button', { name: 'Create code' })).toBeVisible();
+  await ownerPage.context().close();
+
+  await page.reload();
+  await expect(getVisibleText(page, 'This share is no longer available.')).toBeVisible();
+});
+
+test('a signed-out weaver signs in and returns to the same row', async ({ page }) => {
+  await page.goto((await seedShare(PATTERN)).url);
+  await tapControl(page, 'Start weaving');
+  await tapControl(page, 'Row done');
+  await tapControl(page, 'Sign in');
+
+  const email = createEmail();
+  await requestCode(page, email);
+  const [message] = await callApi('GET', `/dev/messages?email=${encodeURIComponent(email)}`);
+  await page.keyboard.type(message.text.match(/\d{8}/)[0]);
+
+  await expect(getVisibleText(page, '25%')).toBeVisible();
+  await expect(getVisibleText(page, 'Row 2')).toBeVisible();
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Saved');
+  await tapControl(page, 'View');
+  await expect(page.getByRole('button', { name: CARD_NAME })).toBeVisible();
+});
+
+test('progress made in a second tab reaches the first', async ({ page, context, signIn }) => {
+  await signIn();
+  await page.goto('/library');
+  await expect(getVisibleText(page, 'Nothing shared with you yet')).toBeVisible();
+
+  const secondPage = await context.newPage();
+  await secondPage.goto((await seedShare(PATTERN)).url);
+  await tapControl(secondPage, 'Start weaving');
+  await tapControl(secondPage, 'Row done');
+  await secondPage.close();
+
+  await page.reload();
+  await tapControl(page, CARD_NAME);
+  await tapControl(page, 'Continue weaving');
+  await expect(getVisibleText(page, '25%')).toBeVisible();
+});
+
+test('a duplicate of a shared pattern opens in the editor', async ({ page, signIn }) => {
+  await signIn('free');
+  await page.goto((await seedShare(PATTERN)).url);
+  await tapControl(page, 'Duplicate');
+  await tapControl(page, 'Open');
+  await expect(page.getByLabel('Pencil')).toBeVisible();
+});
