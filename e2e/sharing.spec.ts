@@ -2,7 +2,8 @@ import type { Browser, Page } from '@playwright/test';
 
 import { parseRows } from '@/domain/testing/pattern-rows';
 
-import { callApi, createAccount, createEmail, installSession, seedPattern } from './support/accounts';
+import { callApi, createAccount, createEmail, seedPattern } from './support/accounts';
+import { openDevice } from './support/devices';
 import { expect, test } from './support/fixtures';
 import { seedShare } from './support/shares';
 import { requestCode } from './support/sign-in';
@@ -14,10 +15,9 @@ const CARD_NAME = 'Checks, Free-form';
 /** Opens the Share screen of a new account, in its own browser context. */
 async function openShareScreen(browser: Browser) {
   const owner = await createAccount('pro');
-  const context = await browser.newContext();
-  await installSession(context, owner);
-  const page = await context.newPage();
-  await page.goto(`/pattern/${await seedPattern(owner, PATTERN)}`);
+  await seedPattern(owner, PATTERN);
+  const page = await openDevice(browser, owner);
+  await tapControl(page, 'Actions for Checks');
   await tapControl(page, 'Share');
   return page;
 }
@@ -92,6 +92,7 @@ test('progress made in a second tab reaches the first', async ({ page, context, 
   await secondPage.goto((await seedShare(PATTERN)).url);
   await tapControl(secondPage, 'Start weaving');
   await tapControl(secondPage, 'Row done');
+  await expect(getVisibleText(secondPage, '25%')).toBeVisible();
   await secondPage.close();
 
   await page.reload();
@@ -100,10 +101,15 @@ test('progress made in a second tab reaches the first', async ({ page, context, 
   await expect(getVisibleText(page, '25%')).toBeVisible();
 });
 
-test('a duplicate of a shared pattern opens in the editor', async ({ page, signIn }) => {
+test('a second tab takes over to duplicate a shared pattern', async ({ page, context, signIn }) => {
   await signIn('free');
-  await page.goto((await seedShare(PATTERN)).url);
-  await tapControl(page, 'Duplicate');
-  await tapControl(page, 'Open');
-  await expect(page.getByLabel('Pencil')).toBeVisible();
+  await page.goto('/library');
+  await expect(getVisibleText(page, 'Nothing shared with you yet')).toBeVisible();
+
+  const secondPage = await context.newPage();
+  await secondPage.goto((await seedShare(PATTERN)).url);
+  await tapControl(secondPage, 'Duplicate');
+  await tapControl(secondPage, 'Use Picot here');
+  await tapControl(secondPage, 'Open');
+  await expect(secondPage.getByLabel('Pencil')).toBeVisible();
 });

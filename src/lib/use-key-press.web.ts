@@ -2,6 +2,10 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { KeyPressHandler } from './key-press';
 
+function preventDefault(event: Event): void {
+  event.preventDefault();
+}
+
 /** Calls `handler` for each key press. In a text field it reports Escape only. */
 export function useKeyPress(handler: KeyPressHandler, isEnabled: boolean): void {
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
@@ -17,6 +21,8 @@ export function useKeyPress(handler: KeyPressHandler, isEnabled: boolean): void 
     if (isHandled) {
       event.preventDefault();
       event.stopPropagation();
+      // A focused button is clicked when the space bar is released.
+      if (event.key === ' ') window.addEventListener('keyup', preventDefault, { capture: true, once: true });
     }
   });
 

@@ -1,7 +1,7 @@
 /** The device's copies of the patterns under "Shared with me", as cache entries. */
 import { z } from 'zod';
 
-import { type Pattern, type PieceType } from '@/domain/pattern/types';
+import type { Pattern, PieceType } from '@/domain/pattern/types';
 
 import type { ApiSchemas } from '../api/api-error';
 import { deleteCacheEntry, readCacheEntry, writeCacheEntry } from '../cache';

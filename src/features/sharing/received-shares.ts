@@ -39,7 +39,7 @@ import {
   useOptionalDatabase,
 } from '@/services/database-context';
 import { useServices } from '@/services/services';
-import { useSessionStore, useUser } from '@/stores/session';
+import { isUserSignedIn, useUser } from '@/stores/session';
 
 import { describeFailure } from './failure-messages';
 
@@ -51,7 +51,7 @@ type OpeningState =
   | { status: 'ready'; share: OpenedShare };
 
 function createLibraryContext(api: ApiClient, database: UserDatabase): LibraryContext {
-  return { api, database, isSessionActive: () => useSessionStore.getState().session?.user.id === database.userId };
+  return { api, database, isSessionActive: () => isUserSignedIn(database.userId) };
 }
 
 /** It is outside `['remote']`, because a sync must not download an unchanged pattern again. */

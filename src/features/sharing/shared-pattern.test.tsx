@@ -80,6 +80,16 @@ test.each(['Save', 'Duplicate'])('signed out, %s asks for sign-in', async (label
   expect(await screen.findByRole('heading', { name: /^Sign in to/ })).toBeOnTheScreen();
 });
 
+test('a duplicate that was requested signed out is made after sign-in', async () => {
+  const app = await createTestApp({ plan: null });
+  seedShare(app.server);
+  await app.renderRoute(SHARE_PATH);
+  await pressControl('Duplicate');
+  await pressControl('Sign in');
+  act(() => startSession(app.server.users.openSession(app.user.email)));
+  expect(await screen.findByText('Added to your patterns')).toBeOnTheScreen();
+});
+
 test('progress made while signed out joins the account at sign-in', async () => {
   const app = await createTestApp({ plan: null });
   const { patternId } = seedShare(app.server);

@@ -12,29 +12,28 @@ import { openRowPicker } from './components/row-picker';
 import { useWeaveSettings } from './store';
 import type { WeaveSession } from './weave-session';
 
-export async function confirmRestart({ saveProgress }: WeaveSession): Promise<void> {
+export async function confirmRestart({ updateProgress }: WeaveSession): Promise<void> {
   const isConfirmed = await requestConfirmation({
     title: 'Start over?',
     message: 'Every row goes back to not done. The pattern itself stays as it is.',
     confirmLabel: 'Start over',
     isDestructive: true,
   });
-  if (isConfirmed) saveProgress(INITIAL_PROGRESS);
+  if (isConfirmed) updateProgress(() => INITIAL_PROGRESS);
 }
 
 export function openWeaveMenu(session: WeaveSession): void {
-  const { progress, saveProgress } = session;
+  const { progress, updateProgress } = session;
   const { hasSymbols } = useWeaveSettings.getState();
-  const markedProgress = markEarlierRowsDone(progress);
   openMenu('Weaving options', [
     { label: 'Jump to a row', icon: ListOrdered, onPress: () => openRowPicker(session) },
     {
       label: 'Mark all earlier rows done',
       icon: ListChecks,
-      isDisabled: markedProgress.doneRows.length === progress.doneRows.length,
+      isDisabled: markEarlierRowsDone(progress).doneRows.length === progress.doneRows.length,
       onPress: () => {
-        saveProgress(markedProgress);
-        showToast('Earlier rows marked done', { label: 'Undo', onPress: () => saveProgress(progress) });
+        updateProgress(markEarlierRowsDone);
+        showToast('Earlier rows marked done', { label: 'Undo', onPress: () => updateProgress(() => progress) });
       },
     },
     {

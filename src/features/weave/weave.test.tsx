@@ -10,6 +10,7 @@ import { getPauseDuration } from '@/domain/weave/dictation';
 import type { WeaveProgress } from '@/domain/weave/progress-schema';
 
 import { useWeaveSettings } from './store';
+import { CANVAS_SIZE, layOutCanvas, performTouch } from '../../../test/canvas-touch';
 import { advanceTime, createTestApp, pressControl } from '../../../test/test-app';
 
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));
@@ -63,7 +64,7 @@ describe('rows', () => {
     await openWeaving({ currentRow: 1, doneRows: [0], runIndex: 0 });
     await pressControl('Previous row');
     await pressControl('Mark not done');
-    expect(screen.getByText('0%')).toBeOnTheScreen();
+    expect(await screen.findByText('0%')).toBeOnTheScreen();
   });
 
   test('tapping a run saves the position within the row', async () => {
@@ -72,12 +73,28 @@ describe('rows', () => {
     expect(await readProgress()).toMatchObject({ runIndex: 1 });
   });
 
+  test('tapping a bead of the current row on the chart selects its run', async () => {
+    const { readProgress } = await openWeaving(undefined, ['ABA']);
+    await layOutCanvas('Chart at row 1');
+    await performTouch([[{ x: CANVAS_SIZE.width / 2, y: CANVAS_SIZE.height / 2 }]]);
+    expect(await readProgress()).toMatchObject({ runIndex: 1 });
+  });
+
+  test('two quick taps mark two rows', async () => {
+    const { readProgress } = await openWeaving();
+    const button = screen.getByRole('button', { name: 'Row done' });
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await screen.findByText('50%');
+    expect(await readProgress()).toMatchObject({ doneRows: [0, 1] });
+  });
+
   test('a typed row number jumps to that row', async () => {
     await openWeaving();
     await pressControl(/Jump to a row$/);
     fireEvent.changeText(screen.getByLabelText('Row number'), ' 3');
     await act(async () => fireEvent(screen.getByLabelText('Row number'), 'submitEditing'));
-    expect(screen.getByRole('button', { name: /^Row 3 of 4/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Row 3 of 4/ })).toBeOnTheScreen();
   });
 
   test('progress beyond the end of a shortened pattern opens on its last row', async () => {
@@ -89,7 +106,7 @@ describe('rows', () => {
   test('the last row leads to the finish screen', async () => {
     await openWeaving({ currentRow: 3, doneRows: [0, 1, 2], runIndex: 0 });
     await pressControl('Row done');
-    expect(screen.getByRole('heading', { name: 'Finished!' })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name: 'Finished!' })).toBeOnTheScreen();
   });
 
   test('starting over clears the progress after a confirmation', async () => {
@@ -130,10 +147,10 @@ describe('spoken dictation', () => {
     return jest.mocked(Speech.speak).mock.calls.map(([text]) => text);
   }
 
-  /** Ends the utterance, and advances the clock by the pause for `beadCount` beads. */
+  /** Ends the utterance, and advances the clock past the pause for `beadCount` beads. */
   async function finishRun(beadCount: number) {
     jest.mocked(Speech.speak).mock.lastCall?.[1]?.onDone?.();
-    await advanceTime(getPauseDuration({ colorIndex: 1, beadCount }, useWeaveSettings.getState().pace));
+    await advanceTime(getPauseDuration({ colorIndex: 1, beadCount }, useWeaveSettings.getState().pace) + 1);
   }
 
   test('reads each run of the row, then waits', async () => {
@@ -145,6 +162,7 @@ describe('spoken dictation', () => {
   test('continues with the next row when one is marked done', async () => {
     await startDictation();
     await pressControl('Row done');
+    await screen.findByText('Row 2');
     expect(listUtterances()).toEqual([FIRST_UTTERANCE, 'Row 2. Left to right. 4 White.']);
   });
 

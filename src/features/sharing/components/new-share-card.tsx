@@ -16,7 +16,7 @@ import { describeFailure } from '../failure-messages';
 import { useCreateShare } from '../own-shares';
 import { SHARE_KINDS } from '../share-kinds';
 
-const PICTURE_HEIGHT = 260;
+const PICTURE_SIZE = 220;
 
 interface NewShareCardProps {
   patternId: string;
@@ -27,19 +27,17 @@ interface NewShareCardProps {
 /** Nothing is shared until the owner asks, so a link or a code starts with this card. */
 export function NewShareCard({ patternId, pattern, kind }: NewShareCardProps): ReactNode {
   const backgroundColor = usePieceBackdrop(pattern.pieceType);
-  const { isShort } = useWindowClass();
+  const { isWide } = useWindowClass();
   const isOnline = useIsOnline();
   const { mutate: createShare, isPending, error } = useCreateShare(patternId);
   return (
-    <Card style={styles.card}>
-      {!isShort && (
-        <View style={[styles.backdrop, { backgroundColor }]}>
-          <PiecePicture pattern={pattern} style={styles.picture} />
-        </View>
-      )}
-      <View style={styles.body}>
+    <Card style={[styles.card, isWide && styles.row]}>
+      <View style={[styles.backdrop, { backgroundColor }]}>
+        <PiecePicture pattern={pattern} style={styles.picture} />
+      </View>
+      <View style={[styles.body, isWide && styles.fill]}>
         <Text color="textMuted" align="center">
-          Anyone with the {kind} can view, weave and duplicate this pattern. Only you can change it.
+          Anyone with the {kind} can view, weave and duplicate this pattern, but not change it.
         </Text>
         {error && isOnline && <Notice tone="danger" message={describeFailure(error, isOnline)} />}
         <Button
@@ -57,6 +55,8 @@ export function NewShareCard({ patternId, pattern, kind }: NewShareCardProps): R
 const styles = StyleSheet.create({
   card: { padding: SPACING.small },
   backdrop: { padding: SPACING.small, borderRadius: RADIUS.button },
-  picture: { height: PICTURE_HEIGHT },
+  picture: { height: PICTURE_SIZE, minWidth: PICTURE_SIZE },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
   body: { gap: SPACING.gutter, padding: SPACING.gap, paddingTop: SPACING.gutter },
 });

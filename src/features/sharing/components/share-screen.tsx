@@ -79,6 +79,9 @@ export function ShareScreen({ record }: { record: StoredRecord<Pattern> }): Reac
                 <ShareRow key={share.id} share={share} />
               ))}
             </ListCard>
+            {record.syncState === 'pending' && (
+              <Notice message="Others will see your latest edits once they have synced." />
+            )}
           </>
         )}
       </ScreenScroll>

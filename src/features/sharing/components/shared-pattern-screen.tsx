@@ -7,13 +7,13 @@ import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Play from 'lucide-react-native/icons/play';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Platform, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
 import { FloatingBar } from '@/components/card';
 import { Chip } from '@/components/chip';
 import { Icon, type IconComponent } from '@/components/icon';
+import { PictureLayout } from '@/components/screen/picture-layout';
 import { Screen } from '@/components/screen/screen';
 import { ScreenHeader } from '@/components/screen/screen-header';
 import { Text } from '@/components/text';
@@ -36,62 +36,47 @@ function BarAction({ icon, label, onPress }: { icon: IconComponent; label: strin
   );
 }
 
+function formatSubtitle({ isOwner, senderEmail }: OpenedShare): string {
+  if (isOwner) return 'View only · shared by you';
+  return senderEmail === null ? 'View only' : `View only · from ${senderEmail}`;
+}
+
 /** The read-only view that a link, a code or an invite opens. */
 export function SharedPatternScreen({ share }: { share: OpenedShare }): ReactNode {
-  const { code, pattern, senderEmail, isInLibrary } = share;
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
+  const { code, pattern, isInLibrary } = share;
   const hasStarted = Boolean(useWeaveProgress(share.patternId).progress?.doneRows.length);
   const { saveToLibrary, duplicatePattern } = useRecipientActions(share);
-  const origin = share.isOwner ? 'shared by you' : senderEmail ? `from ${senderEmail}` : null;
 
   return (
     <Screen width="full">
       <Stack.Screen options={{ gestureEnabled: false }} />
-      <ScreenHeader title={pattern.name} subtitle={origin ? `View only · ${origin}` : 'View only'}>
+      <ScreenHeader title={pattern.name} subtitle={formatSubtitle(share)}>
         {Platform.OS === 'web' && <Chip icon={Smartphone} label="Open in app" onPress={() => openInPhoneApp(code)} />}
       </ScreenHeader>
-      <View style={[styles.fill, isLandscape && styles.columns]}>
-        <View style={[styles.chartPane, isLandscape && { paddingRight: 0, paddingBottom }]}>
-          <SharedChart pattern={pattern} hasWatermark={share.hasWatermark} />
-        </View>
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={isLandscape ? styles.sidePane : styles.bottomPane}
-          contentContainerStyle={[styles.details, !isLandscape && styles.belowChart, { paddingBottom }]}
-        >
-          <SharedPatternSummary pattern={pattern} />
-          <FloatingBar>
-            <BarAction icon={Eye} label="Preview" onPress={() => router.navigate(`/s/${code}/preview`)} />
-            <BarAction icon={ListOrdered} label="Counts" onPress={() => router.navigate(`/s/${code}/counts`)} />
-            <BarAction icon={Copy} label="Duplicate" onPress={() => void duplicatePattern()} />
-            {!share.isOwner && (
-              <BarAction
-                icon={isInLibrary ? BookmarkCheck : Bookmark}
-                label={isInLibrary ? 'Saved' : 'Save'}
-                onPress={() => void saveToLibrary()}
-              />
-            )}
-          </FloatingBar>
-          <Button
-            icon={Play}
-            label={hasStarted ? 'Continue weaving' : 'Start weaving'}
-            onPress={() => router.navigate(`/s/${code}/weave`)}
-          />
-        </ScrollView>
-      </View>
+      <PictureLayout picture={<SharedChart pattern={pattern} hasWatermark={share.hasWatermark} />}>
+        <SharedPatternSummary pattern={pattern} />
+        <FloatingBar>
+          <BarAction icon={Eye} label="Preview" onPress={() => router.navigate(`/s/${code}/preview`)} />
+          <BarAction icon={ListOrdered} label="Counts" onPress={() => router.navigate(`/s/${code}/counts`)} />
+          <BarAction icon={Copy} label="Duplicate" onPress={() => void duplicatePattern()} />
+          {!share.isOwner && (
+            <BarAction
+              icon={isInLibrary ? BookmarkCheck : Bookmark}
+              label={isInLibrary ? 'Saved' : 'Save'}
+              onPress={() => void saveToLibrary()}
+            />
+          )}
+        </FloatingBar>
+        <Button
+          icon={Play}
+          label={hasStarted ? 'Continue weaving' : 'Start weaving'}
+          onPress={() => router.navigate(`/s/${code}/weave`)}
+        />
+      </PictureLayout>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  columns: { flexDirection: 'row' },
-  chartPane: { flex: 1, minHeight: 180, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.tiny },
-  bottomPane: { flexGrow: 0 },
-  sidePane: { flex: 1, maxWidth: SIZE.maxDialogWidth },
-  details: { flexGrow: 1, gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.tiny },
-  belowChart: { paddingTop: SPACING.gap },
   action: { flex: 1, minHeight: SIZE.target + SPACING.tiny, alignItems: 'center', justifyContent: 'center', gap: 2 },
 });

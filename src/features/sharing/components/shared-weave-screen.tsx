@@ -8,18 +8,17 @@ import { useOptionalDatabase } from '@/services/database-context';
 import { useUser } from '@/stores/session';
 
 import { openSignIn, returnToShare } from '../navigation';
+import { useDatabaseRequest } from '../use-database-request';
 
 function ProgressNotice({ code }: { code: string }): ReactNode {
   const isSignedIn = useUser() !== null;
-  if (useOptionalDatabase()) return null;
-  if (isSignedIn) return <Notice icon={CloudOff} message="Your progress is kept on this device for now." />;
-  return (
-    <Notice
-      icon={CloudOff}
-      message="Save your progress to an account."
-      action={{ label: 'Sign in', onPress: () => openSignIn(`/s/${code}/weave`) }}
-    />
-  );
+  const hasDatabase = useOptionalDatabase() !== null;
+  const requestDatabase = useDatabaseRequest();
+  if (hasDatabase) return null;
+  const action = isSignedIn
+    ? { label: 'Sync', onPress: () => void requestDatabase() }
+    : { label: 'Sign in', onPress: () => openSignIn(`/s/${code}/weave`) };
+  return <Notice icon={CloudOff} message="This progress is only on this device." action={action} />;
 }
 
 export function SharedWeaveScreen({ share }: { share: SharedPattern }): ReactNode {

@@ -5,14 +5,15 @@ import { scheduleOnUI } from 'react-native-worklets';
 import type { GridLayout } from '@/domain/grid/grid-layout';
 import { getOutlineBounds, type GridPoint } from '@/domain/grid/positions';
 import { TIMING } from '@/lib/motion';
-import { SPACING } from '@/lib/theme';
+import { SIZE, SPACING } from '@/lib/theme';
 import { getMaxGridScale } from '@/rendering/grid/grid-zoom';
 import { RULER_WIDTH } from '@/rendering/grid/use-ruler-layer';
 import { useViewport, type ViewportController } from '@/rendering/viewport/use-viewport';
 
 import { getFollowViewport, getInitialScale } from './follow-viewport';
 
-const INSETS = { top: SPACING.card, right: SPACING.card, bottom: SPACING.card, left: RULER_WIDTH + SPACING.gap };
+/** The bottom inset keeps the last row clear of a watermark. */
+const INSETS = { top: SPACING.card, right: SPACING.card, bottom: SIZE.target, left: RULER_WIDTH + SPACING.gap };
 
 /** A chart viewport that moves to `focusPoint` whenever that or the view's size changes, at the user's zoom. */
 export function useFollowViewport(layout: GridLayout, focusPoint: GridPoint): ViewportController {

@@ -54,7 +54,7 @@ export function useRowNumberLayer(
         const currentY = currentLabel ? getCenterY(currentLabel) : Infinity;
         for (const label of labels) {
           const centerY = getCenterY(label);
-          const hasRoom = Math.abs(centerY - currentY) >= 1.5 * DIGIT_HEIGHT;
+          const hasRoom = Math.abs(centerY - currentY) >= 2 * DIGIT_HEIGHT;
           if (label.number % interval === 0 && centerY > 0 && centerY < size.height && hasRoom) drawLabel(label, paint);
         }
       });

@@ -83,7 +83,7 @@ export function openRowPicker(session: WeaveSession): void {
         session={session}
         onSelect={(row) => {
           close();
-          session.saveProgress(moveToRow(session.progress, session.steps, row));
+          session.updateProgress((latest) => moveToRow(latest, session.steps, row));
         }}
       />
     ),

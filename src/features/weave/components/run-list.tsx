@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -20,11 +20,12 @@ interface RunListProps {
 /** The dictation list of one step. It keeps the current run in the middle of the view. */
 export function RunList({ runs, runIndex, colorsByIndex, onSelectRun }: RunListProps): ReactNode {
   const listRef = useRef<FlashListRef<WeaveRun>>(null);
+  const [listHeight, setListHeight] = useState(0);
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
     void listRef.current?.scrollToIndex({ index: runIndex, viewPosition: 0.5, animated: !isMotionReduced });
-  }, [runIndex, isMotionReduced]);
+  }, [runIndex, listHeight, isMotionReduced]);
 
   if (runs.length === 0) {
     return (
@@ -40,6 +41,7 @@ export function RunList({ runs, runIndex, colorsByIndex, onSelectRun }: RunListP
       ref={listRef}
       data={runs}
       maintainVisibleContentPosition={{ disabled: true }}
+      onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
       onLoad={() => void listRef.current?.scrollToIndex({ index: runIndex, viewPosition: 0.5 })}
       renderItem={({ item, index }) => (
         <RunRow

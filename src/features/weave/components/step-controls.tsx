@@ -19,28 +19,29 @@ const CONTROL_SIZE = 60;
 
 /** Previous, done and next, as buttons and as keys. */
 export function StepControls({ session, hasKeys }: { session: WeaveSession; hasKeys: boolean }): ReactNode {
-  const { steps, progress, saveProgress } = session;
-  const { currentRow, runIndex } = progress;
+  const { steps, progress, updateProgress } = session;
+  const { currentRow } = progress;
   const isDone = progress.doneRows.includes(currentRow);
   const doneLabel = steps[currentRow].kind === 'row' ? 'Row done' : 'Strand done';
 
-  const showPreviousRow = (): void => saveProgress(moveToRow(progress, steps, currentRow - 1));
-  const showNextRow = (): void => saveProgress(moveToRow(progress, steps, currentRow + 1));
+  const showPreviousRow = (): void => updateProgress((latest) => moveToRow(latest, steps, latest.currentRow - 1));
+  const showNextRow = (): void => updateProgress((latest) => moveToRow(latest, steps, latest.currentRow + 1));
   const toggleRow = (): void => {
     playHaptic(isDone ? 'selection' : 'success');
-    saveProgress(toggleCurrentRow(progress, steps));
+    updateProgress((latest) => toggleCurrentRow(latest, steps));
   };
 
   const actionsByKey: Partial<Record<string, () => void>> = {
     arrowleft: showPreviousRow,
     arrowright: showNextRow,
-    arrowup: () => saveProgress(moveToRun(progress, steps, runIndex - 1)),
-    arrowdown: () => saveProgress(moveToRun(progress, steps, runIndex + 1)),
+    arrowup: () => updateProgress((latest) => moveToRun(latest, steps, latest.runIndex - 1)),
+    arrowdown: () => updateProgress((latest) => moveToRun(latest, steps, latest.runIndex + 1)),
     ' ': toggleRow,
   };
-  useKeyPress(({ key, hasCommand }) => {
+  useKeyPress(({ key, hasCommand, isRepeat }) => {
     const runAction = hasCommand ? undefined : actionsByKey[key];
-    runAction?.();
+    // A held space bar must not mark row after row.
+    if (!(isRepeat && key === ' ')) runAction?.();
     return runAction !== undefined;
   }, hasKeys);
 

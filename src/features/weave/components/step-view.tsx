@@ -1,10 +1,11 @@
 import { useFocusEffect, useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/card';
 import { useHasOverlay } from '@/components/overlays/overlay-store';
+import { useWindowClass } from '@/components/use-window-class';
 import { Watermark } from '@/components/watermark';
 import { mapColorsByIndex } from '@/domain/color/color-list';
 import { moveToRun } from '@/domain/weave/progress';
@@ -30,16 +31,17 @@ interface StepViewProps {
 
 /** The chart with the current step's dictation below it or, in landscape, beside it. */
 export function StepView({ session, hasWatermark, notice, onBack }: StepViewProps): ReactNode {
-  const { pattern, steps, progress, saveProgress } = session;
+  const { pattern, steps, progress, updateProgress } = session;
   const { currentRow, runIndex } = progress;
   const step = steps[currentRow];
   const colorsByIndex = mapColorsByIndex(pattern.colors);
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const { isLandscape } = useWindowClass();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
   const hasOverlay = useHasOverlay();
   const isInteractive = useIsFocused() && !hasOverlay;
-  const selectRun = (index: number): void => saveProgress(moveToRun(progress, steps, index));
+  // A run index belongs to the row on screen, which a change that is still being saved may have left.
+  const selectRun = (index: number): void =>
+    updateProgress((latest) => (latest.currentRow === currentRow ? moveToRun(latest, steps, index) : latest));
 
   useFocusEffect(keepScreenAwake);
   const dictation = useDictation({
@@ -52,7 +54,7 @@ export function StepView({ session, hasWatermark, notice, onBack }: StepViewProp
 
   return (
     <View style={[styles.fill, isLandscape && styles.columns, { paddingBottom }]}>
-      <View style={styles.chartPane}>
+      <View style={styles.fill}>
         <WeaveHeader session={session} dictation={dictation} onBack={onBack} />
         <View style={styles.pane}>
           {notice}
@@ -87,7 +89,6 @@ export function StepView({ session, hasWatermark, notice, onBack }: StepViewProp
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   columns: { flexDirection: 'row' },
-  chartPane: { flex: 1.05 },
   pane: { flex: 1, gap: SPACING.small, paddingHorizontal: SPACING.gutter },
   bottomPane: { paddingTop: SPACING.small },
   sidePane: { maxWidth: SIZE.maxDialogWidth, paddingTop: SPACING.gap, paddingLeft: 0 },

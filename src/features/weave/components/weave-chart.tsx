@@ -18,7 +18,7 @@ import { useWeaveSettings } from '../store';
 import type { WeaveSession } from '../weave-session';
 
 export function WeaveChart({ session }: { session: WeaveSession }): ReactNode {
-  const { pattern, steps, progress, saveProgress } = session;
+  const { pattern, steps, progress, updateProgress } = session;
   const { currentRow, doneRows, runIndex } = progress;
   const step = steps[currentRow];
   const hasSymbols = useWeaveSettings((settings) => settings.hasSymbols);
@@ -40,7 +40,7 @@ export function WeaveChart({ session }: { session: WeaveSession }): ReactNode {
     if (action.type !== 'tap' || action.touchCount > 1) return;
     const cell = findCellAt(layout, convertToGridPoint(viewport, action.point));
     const tappedRunIndex = isInsideGrid(layout, cell) ? findRunIndex(step, getCellIndex(layout, cell)) : -1;
-    if (tappedRunIndex !== -1) saveProgress(moveToRun(progress, steps, tappedRunIndex));
+    if (tappedRunIndex !== -1) updateProgress((latest) => moveToRun(latest, steps, tappedRunIndex));
   }
 
   return (

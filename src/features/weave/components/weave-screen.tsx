@@ -14,6 +14,7 @@ import { navigateBack } from '@/lib/navigation';
 import { FinishView } from './finish-view';
 import { StepView } from './step-view';
 import { useWeaveProgress } from '../use-weave-progress';
+import type { WeaveSession } from '../weave-session';
 
 interface WeaveScreenProps {
   patternId: string;
@@ -33,7 +34,7 @@ export function WeaveScreen({
   onBack = navigateBack,
 }: WeaveScreenProps): ReactNode {
   const steps = useMemo(() => buildWeaveSteps(pattern), [pattern]);
-  const { progress, hasLoadError, hasSaveError, reloadProgress, saveProgress } = useWeaveProgress(patternId);
+  const { progress, hasLoadError, hasSaveError, updateProgress, retryLoad, retrySave } = useWeaveProgress(patternId);
   const isEmpty = steps.every((step) => step.beadCount === 0);
   const isFinished = progress !== undefined && getDonePercent(progress, steps) === 100;
   const [isReviewing, setIsReviewing] = useState(false);
@@ -53,7 +54,7 @@ export function WeaveScreen({
           <EmptyState
             title="Your progress didn’t load"
             message="Picot couldn’t read it from this device’s storage."
-            action={{ label: 'Try again', onPress: reloadProgress }}
+            action={{ label: 'Try again', onPress: retryLoad }}
           />
         )}
       </Screen>
@@ -61,15 +62,21 @@ export function WeaveScreen({
   }
   if (!progress) return <LoadingScreen />;
 
+  const session: WeaveSession = {
+    pattern,
+    steps,
+    progress: clampProgress(progress, steps),
+    updateProgress: (applyChange) => updateProgress((latest) => applyChange(clampProgress(latest, steps))),
+  };
   const viewProps = {
-    session: { pattern, steps, progress: clampProgress(progress, steps), saveProgress },
+    session,
     hasWatermark,
     onBack,
     notice: hasSaveError ? (
       <Notice
         tone="danger"
-        message="Your progress isn’t saved. This device may be out of space."
-        action={{ label: 'Try again', onPress: () => saveProgress(progress) }}
+        message="That wasn’t saved. This device may be out of space."
+        action={{ label: 'Try again', onPress: retrySave }}
       />
     ) : (
       notice
