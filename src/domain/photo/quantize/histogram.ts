@@ -5,6 +5,8 @@ import { convertMeansToLab, type LabPoints } from './lab-points';
 /** A color's key has six bits of each channel. Grays keep all eight, as they are all that a black-and-white photo has. */
 const FIRST_GRAY_KEY = 1 << 18;
 const BIN_KEY_COUNT = FIRST_GRAY_KEY + 256;
+const SIX_BIT_MASK = 0b11111100;
+const MAX_BIN_COUNT = 24_000;
 
 /** The occupied bins of an image. Each point is the mean color of its bin. */
 export interface Histogram extends LabPoints {
@@ -15,9 +17,10 @@ export interface Histogram extends LabPoints {
   pixelBinNumbers: Int32Array;
 }
 
-export function buildHistogram(rgba: Uint8Array): Histogram {
+/** `channelMask` selects the bits that tell bins apart. It loses one bit each time the bins exceed `MAX_BIN_COUNT`. */
+export function buildHistogram(rgba: Uint8Array, channelMask = SIX_BIT_MASK): Histogram {
   const pixelCount = rgba.length / 4;
-  const capacity = Math.min(pixelCount, BIN_KEY_COUNT) + 1;
+  const capacity = MAX_BIN_COUNT + 1;
   const binNumbersByKey = new Int32Array(BIN_KEY_COUNT);
   const pixelBinNumbers = new Int32Array(pixelCount);
   const counts = new Int32Array(capacity);
@@ -33,9 +36,10 @@ export function buildHistogram(rgba: Uint8Array): Histogram {
     const green = rgba[offset + 1];
     const blue = rgba[offset + 2];
     const isGray = red === green && red === blue;
-    const key = isGray ? FIRST_GRAY_KEY + red : ((red >> 2) << 12) | ((green >> 2) << 6) | (blue >> 2);
+    const key = isGray ? FIRST_GRAY_KEY + red : ((red & channelMask) << 10) | ((green & channelMask) << 4) | ((blue & channelMask) >> 2);
     let binNumber = binNumbersByKey[key];
     if (binNumber === 0) {
+      if (binCount === MAX_BIN_COUNT) return buildHistogram(rgba, channelMask << 1);
       binCount += 1;
       binNumber = binCount;
       binNumbersByKey[key] = binNumber;

@@ -11,10 +11,9 @@ import { listBeadQuantities, sumBeadQuantities } from '@/domain/pattern/count-be
 import { formatSize } from '@/domain/pattern/labels';
 import type { Pattern } from '@/domain/pattern/types';
 import { formatCount, formatNumber } from '@/domain/text';
-import { DISABLED_OPACITY, RADIUS, SIZE, SPACING } from '@/lib/theme';
+import { DISABLED_OPACITY, RADIUS, SIZE, SPACING, THEMES } from '@/lib/theme';
 import { getMaxGridScale } from '@/rendering/grid/grid-zoom';
 import { useGridLayer } from '@/rendering/grid/use-grid-layer';
-import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
 import { RenderSpinner } from '@/rendering/piece/render-spinner';
 import { useViewport } from '@/rendering/viewport/use-viewport';
 import { fitViewport } from '@/rendering/viewport/viewport';
@@ -31,7 +30,9 @@ function BeadCanvas({ pattern }: { pattern: Pattern }): ReactNode {
   const content = useMemo(() => getOutlineBounds(layout), [layout]);
   const controller = useViewport({ content, insets: INSETS, maxScale: getMaxGridScale(layout) });
   const { viewport, frame } = controller;
-  const gridLayer = useGridLayer({ pattern, layout, viewport, hasSymbols: false });
+  // Empty cells are left out of the outline, so that only beads are drawn.
+  const beadLayout = useMemo(() => ({ ...layout, outline: new Uint8Array(pattern.cells) }), [layout, pattern]);
+  const gridLayer = useGridLayer({ pattern, layout: beadLayout, viewport, hasSymbols: false });
   // A new size shows whole. A change of colors keeps the frame, and so the zoom.
   useLayoutEffect(() => viewport.set(fitViewport(frame)), [viewport, frame]);
   return (
@@ -58,13 +59,12 @@ function PatternFacts({ pattern }: { pattern: Pattern | null }): ReactNode {
 }
 
 export function BeadPreview({ pattern, status }: LiveConversion): ReactNode {
-  const backgroundColor = usePieceBackdrop('collar');
   const isPaused = status === 'paused';
   if (!pattern && status === 'converting') return <Skeleton style={styles.fill} />;
   return (
     <Card style={styles.card}>
       <View style={styles.content}>
-        <View style={[styles.backdrop, { backgroundColor }, !pattern && styles.centered, isPaused && styles.paused]}>
+        <View style={[styles.backdrop, !pattern && styles.centered, isPaused && styles.paused]}>
           {pattern ? <BeadCanvas pattern={pattern} /> : <PicotMark size={SIZE.row} />}
         </View>
         <PatternFacts pattern={isPaused ? null : pattern} />
@@ -79,7 +79,8 @@ const styles = StyleSheet.create({
   card: { flex: 1, padding: SPACING.tiny },
   content: { flex: 1, overflow: 'hidden' },
   paused: { opacity: DISABLED_OPACITY },
-  backdrop: { flex: 1, borderRadius: RADIUS.card - SPACING.tiny, overflow: 'hidden' },
+  // The gaps of real beadwork are in shadow. A light backdrop would show through them and wash the picture out.
+  backdrop: { flex: 1, backgroundColor: THEMES.dark.colors.surfaceRaised, borderRadius: RADIUS.card - SPACING.tiny, overflow: 'hidden' },
   centered: { alignItems: 'center', justifyContent: 'center' },
   spinner: { position: 'absolute', bottom: SPACING.gutter, right: SPACING.gap },
   facts: { flexDirection: 'row', gap: SPACING.gap, paddingHorizontal: SPACING.gap, paddingVertical: SPACING.small },

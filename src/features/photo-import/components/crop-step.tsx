@@ -48,7 +48,7 @@ export function CropStep({ photo, crop, isBusy, onChange, onBack, onConfirm }: C
     >
       <View style={styles.controls}>
         <Text variant="caption" color="textMuted" align="center">
-          Drag the frame or its corners. A close crop keeps more detail.
+          Drag the corners. A close crop keeps more detail.
         </Text>
         <SegmentedControl
           label="Shape"

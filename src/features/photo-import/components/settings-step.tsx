@@ -86,7 +86,7 @@ export function SettingsStep({
           />
           <SwitchRow
             label="Keep photo as reference"
-            detail="Lies under the grid, and syncs with the pattern"
+            detail="Under the grid, for touching up"
             value={settings.keepsReference}
             onChange={(keepsReference) => onChange({ keepsReference })}
           />

@@ -30,7 +30,7 @@ export function SizeNotice({ imageSize, options, onChangeWidth, onCrop }: SizeNo
       message={
         isPaidPlan(plan)
           ? `This would be ${formatCount(height, 'row')} tall. A pattern holds up to ${MAX_GRID_SIZE}.`
-          : `The Free plan goes up to ${maxGridSize} × ${maxGridSize} beads.`
+          : `The Free plan goes up to ${maxGridSize} beads each way.`
       }
       action={
         maxWidth === null

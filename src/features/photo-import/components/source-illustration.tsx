@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   print: {
     position: 'absolute',
     top: '5%',
-    left: '5%',
+    left: '6%',
     width: '50%',
     aspectRatio: 1,
     padding: SPACING.small,
@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     boxShadow: SHADOW.raised,
     transform: [{ rotate: '-7deg' }],
   },
-  piece: { position: 'absolute', right: 0, bottom: 0, width: '64%', aspectRatio: 1, transform: [{ rotate: '4deg' }] },
+  piece: { position: 'absolute', right: '3%', bottom: '1%', width: '60%', aspectRatio: 1, transform: [{ rotate: '4deg' }] },
 });

@@ -1,0 +1,54 @@
+import { beginReferenceDrag, getCoverTransform, getReferenceRect, setReferenceImage } from './reference';
+import { createEditor } from '../editor/create-editor';
+import { createPattern, DEFAULT_REFERENCE_TRANSFORM } from '../pattern/create-pattern';
+import type { Pattern } from '../pattern/types';
+import { pressCells } from '../testing/editor-driver';
+
+const BOUNDS = { width: 100, height: 100 };
+const PHOTO_SIZE = { width: 400, height: 200 };
+
+function startDrag(fields: Partial<Pattern> = {}) {
+  const editor = createEditor(createPattern({ width: 10, height: 10, referenceImageKey: 'photo', ...fields }));
+  editor.store.setState({ overrideTool: beginReferenceDrag });
+  pressCells(editor, [0, 0], [1, 1], [2, 5]);
+  return editor;
+}
+
+test('by default the photo fits inside the grid', () => {
+  expect(getReferenceRect(BOUNDS, PHOTO_SIZE, DEFAULT_REFERENCE_TRANSFORM)).toEqual({ x: 0, y: 25, width: 100, height: 50 });
+});
+
+test('the cover transform fills the grid', () => {
+  const transform = getCoverTransform(BOUNDS, PHOTO_SIZE);
+  expect(getReferenceRect(BOUNDS, PHOTO_SIZE, transform)).toEqual({ x: -50, y: 0, width: 200, height: 100 });
+});
+
+test('the photo follows a drag', () => {
+  const editor = startDrag();
+  editor.endGesture();
+  expect(editor.store.getState().pattern.referenceTransform).toEqual({ x: expect.closeTo(0.5), y: expect.closeTo(0.2), scale: 1 });
+});
+
+test('a drag is one undo step', () => {
+  const editor = startDrag();
+  editor.endGesture();
+  editor.undoEdit();
+  expect(editor.store.getState()).toMatchObject({ canUndo: false, canRedo: true });
+});
+
+test('a cancelled drag changes nothing', () => {
+  const editor = startDrag();
+  editor.cancelGesture();
+  expect(editor.store.getState().pattern.referenceTransform).toEqual(DEFAULT_REFERENCE_TRANSFORM);
+});
+
+test('a hidden photo does not move', () => {
+  const editor = startDrag({ referenceOpacity: 0 });
+  editor.endGesture();
+  expect(editor.store.getState().pattern.referenceTransform).toEqual(DEFAULT_REFERENCE_TRANSFORM);
+});
+
+test('a photo that replaces a hidden one is visible', () => {
+  const pattern = createPattern({ width: 2, height: 2, referenceImageKey: 'old', referenceOpacity: 0 });
+  expect(setReferenceImage(pattern, 'new').referenceOpacity).toBe(0.5);
+});
