@@ -3,7 +3,14 @@ import { formatRows } from '@/domain/testing/pattern-rows';
 import { fetchPatterns, getChart } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { getPatternCard } from './support/patterns';
-import { choosePhoto, COFFEE_PHOTO, createSidewaysPhoto, getCropCanvas, openPhotoSettings, waitForBeadPreview } from './support/photos';
+import {
+  choosePhoto,
+  COFFEE_PHOTO,
+  createSidewaysPhoto,
+  getCropCanvas,
+  openPhotoSettings,
+  waitForBeadPreview,
+} from './support/photos';
 import { dragFinger, tapControl } from './support/touch';
 
 async function waitForPattern(session) {
@@ -12,7 +19,11 @@ async function waitForPattern(session) {
   return pattern;
 }
 
-test('acceptance 6: offline, a photo at 50 wide with 8 colors makes a pattern of at most 8 colors', async ({ page, context, signIn }) => {
+test('acceptance 6: offline, a photo at 50 wide with 8 colors makes a pattern of at most 8 colors', async ({
+  page,
+  context,
+  signIn,
+}) => {
   const session = await signIn('free');
   await page.goto('/');
   await tapControl(page, 'New');

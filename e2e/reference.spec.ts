@@ -21,11 +21,14 @@ async function addReference(page: Page, file) {
 
 async function readBrightness(page: Page, point: Point) {
   const png = await page.screenshot({ clip: { ...point, width: 2, height: 2 } });
-  return page.evaluate(async (bytes) => {
-    const context = new OffscreenCanvas(1, 1).getContext('2d');
-    context.drawImage(await createImageBitmap(new Blob([Uint8Array.from(bytes)])), 0, 0);
-    return context.getImageData(0, 0, 1, 1).data[0];
-  }, [...png]);
+  return page.evaluate(
+    async (bytes) => {
+      const context = new OffscreenCanvas(1, 1).getContext('2d');
+      context.drawImage(await createImageBitmap(new Blob([Uint8Array.from(bytes)])), 0, 0);
+      return context.getImageData(0, 0, 1, 1).data[0];
+    },
+    [...png],
+  );
 }
 
 async function waitForUpload(session) {

@@ -9,7 +9,9 @@ export function createStripedPhoto(width: number, height: number, colors: string
   const stripeWidth = width / colors.length;
   const image = renderImage(width, height, (canvas) => {
     colors.forEach((color, index) => {
-      drawWithPaint({ color }, (paint) => canvas.drawRect(Skia.XYWHRect(index * stripeWidth, 0, stripeWidth, height), paint));
+      drawWithPaint({ color }, (paint) =>
+        canvas.drawRect(Skia.XYWHRect(index * stripeWidth, 0, stripeWidth, height), paint),
+      );
     });
   });
   const bytes = new Uint8Array(image.encodeToBytes());

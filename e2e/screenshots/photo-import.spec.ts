@@ -1,6 +1,13 @@
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
-import { choosePhoto, COFFEE_PHOTO, DAMAGED_PHOTO, getCropCanvas, openPhotoSettings, waitForBeadPreview } from '../support/photos';
+import {
+  choosePhoto,
+  COFFEE_PHOTO,
+  DAMAGED_PHOTO,
+  getCropCanvas,
+  openPhotoSettings,
+  waitForBeadPreview,
+} from '../support/photos';
 import { waitForPictures } from '../support/pieces';
 import { tapControl } from '../support/touch';
 

@@ -105,7 +105,10 @@ test('each cluster takes the nearest color of the palette', () => {
 });
 
 test('the photo’s own colors get distinct names', () => {
-  const { colors } = convertImage(createImage(200, 10, (x) => [x, x, x, 255]), { width: 200, colorCount: 40 });
+  const { colors } = convertImage(
+    createImage(200, 10, (x) => [x, x, x, 255]),
+    { width: 200, colorCount: 40 },
+  );
   expect(new Set(colors.map((color) => color.name)).size).toBe(40);
 });
 

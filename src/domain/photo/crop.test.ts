@@ -28,7 +28,12 @@ test.each([
 });
 
 test('dragging a corner leaves the opposite corner fixed', () => {
-  expect(dragCropRect(RECT, { x: -1, y: -1 }, { x: 30, y: -10 }, LIMITS)).toEqual({ x: 130, y: 90, width: 70, height: 110 });
+  expect(dragCropRect(RECT, { x: -1, y: -1 }, { x: 30, y: -10 }, LIMITS)).toEqual({
+    x: 130,
+    y: 90,
+    width: 70,
+    height: 110,
+  });
 });
 
 test('an edge stops at the minimum size', () => {
@@ -47,7 +52,10 @@ test('no drag leaves the photo', () => {
 test('every drag keeps a chosen shape', () => {
   fc.assert(
     fc.property(handleArbitrary, translationArbitrary, (handle, translation) => {
-      const { width, height } = dragCropRect({ ...RECT, width: 200 }, handle, translation, { ...LIMITS, aspectRatio: 2 });
+      const { width, height } = dragCropRect({ ...RECT, width: 200 }, handle, translation, {
+        ...LIMITS,
+        aspectRatio: 2,
+      });
       expect(width / height).toBeCloseTo(2);
     }),
   );

@@ -49,11 +49,16 @@ test('an image with no more than colorCount colors is unchanged', () => {
 
 test('a transparent pixel belongs to no cluster', () => {
   const rgba = Uint8Array.of(255, 0, 0, 0, 10, 10, 10, 255, 12, 12, 12, 255);
-  expect(quantizePixels(rgba, 1)).toEqual({ hexColors: ['#0B0B0B'], clusterIndexes: Uint8Array.of(TRANSPARENT_CLUSTER, 0, 0) });
+  expect(quantizePixels(rgba, 1)).toEqual({
+    hexColors: ['#0B0B0B'],
+    clusterIndexes: Uint8Array.of(TRANSPARENT_CLUSTER, 0, 0),
+  });
 });
 
 test('a small vivid area keeps its color among many grays', () => {
-  const { rgba } = createImage(100, 100, (x, y) => (x < 15 && y < 15 ? [220, 20, 30, 255] : [x + 80, x + 80, x + 80, 255]));
+  const { rgba } = createImage(100, 100, (x, y) =>
+    x < 15 && y < 15 ? [220, 20, 30, 255] : [x + 80, x + 80, x + 80, 255],
+  );
   expect(quantizePixels(rgba, 8).hexColors).toContain('#DC141E');
 });
 

@@ -7,7 +7,7 @@ import { completeTask, type Task } from './task';
 /** The cluster index of a transparent pixel. */
 export const TRANSPARENT_CLUSTER = 255;
 
-export interface Quantization {
+interface Quantization {
   /** Distinct uppercase `#RRGGBB` colors, each of which some pixel uses. */
   hexColors: string[];
   /** For each pixel, an index into `hexColors` or `TRANSPARENT_CLUSTER`. */

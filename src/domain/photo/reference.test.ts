@@ -15,7 +15,12 @@ function startDrag(fields: Partial<Pattern> = {}) {
 }
 
 test('by default the photo fits inside the grid', () => {
-  expect(getReferenceRect(BOUNDS, PHOTO_SIZE, DEFAULT_REFERENCE_TRANSFORM)).toEqual({ x: 0, y: 25, width: 100, height: 50 });
+  expect(getReferenceRect(BOUNDS, PHOTO_SIZE, DEFAULT_REFERENCE_TRANSFORM)).toEqual({
+    x: 0,
+    y: 25,
+    width: 100,
+    height: 50,
+  });
 });
 
 test('the cover transform fills the grid', () => {
@@ -26,7 +31,11 @@ test('the cover transform fills the grid', () => {
 test('the photo follows a drag', () => {
   const editor = startDrag();
   editor.endGesture();
-  expect(editor.store.getState().pattern.referenceTransform).toEqual({ x: expect.closeTo(0.5), y: expect.closeTo(0.2), scale: 1 });
+  expect(editor.store.getState().pattern.referenceTransform).toEqual({
+    x: expect.closeTo(0.5),
+    y: expect.closeTo(0.2),
+    scale: 1,
+  });
 });
 
 test('a drag is one undo step', () => {

@@ -36,6 +36,10 @@ export function getCoverTransform(bounds: ImageSize, photoSize: ImageSize): Refe
   return { x: 0, y: 0, scale: getCoverScale(photoSize, bounds) / getContainScale(photoSize, bounds) };
 }
 
+export function isReferenceVisible(pattern: Pattern): boolean {
+  return pattern.referenceImageKey !== null && pattern.referenceOpacity > 0;
+}
+
 /** Adds, replaces or, with a null `imageKey`, removes the photo. A new photo starts centered and visible. */
 export function setReferenceImage(pattern: Pattern, imageKey: string | null): Pattern {
   return {
@@ -49,7 +53,7 @@ export function setReferenceImage(pattern: Pattern, imageKey: string | null): Pa
 /** The tool that drags the photo. It ignores the press if no photo is visible. */
 export function beginReferenceDrag(editor: Editor, start: GridPoint): ToolGesture | null {
   const { pattern, layout } = editor.store.getState();
-  if (pattern.referenceImageKey === null || pattern.referenceOpacity === 0) return null;
+  if (!isReferenceVisible(pattern)) return null;
   const bounds = getGridBounds(layout);
   const startTransform = pattern.referenceTransform;
   let referenceTransform = startTransform;

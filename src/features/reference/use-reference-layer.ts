@@ -1,4 +1,4 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
+import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
 import { useLayoutEffect, useMemo } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -12,6 +12,9 @@ import { usePhotoImage } from '@/rendering/photo/use-photo-image';
 import type { ViewportController } from '@/rendering/viewport/use-viewport';
 
 import { useReferencePhoto } from './api';
+
+/** The part of the photo outside the grid is fainter, so that the grid's edge and the rulers stay clear. */
+const OUTSIDE_OPACITY_RATIO = 0.25;
 
 function getVisibleTransform({ store, draftStore }: Editor): ReferenceTransform {
   return draftStore.getState().referenceTransform ?? store.getState().visiblePattern.referenceTransform;
@@ -45,12 +48,22 @@ export function useReferenceLayer(editor: Editor, { viewport }: ViewportControll
 
   return useMemo(() => {
     const bounds = getGridBounds(layout);
+    const passes = [
+      { clipOperation: ClipOp.Intersect, opacity },
+      { clipOperation: ClipOp.Difference, opacity: opacity * OUTSIDE_OPACITY_RATIO },
+    ];
     const drawLayer = (canvas: SkCanvas): void => {
       'worklet';
       const currentImage = image.get();
       if (!currentImage || opacity === 0) return;
       const rect = getReferenceRect(bounds, getImageSize(currentImage), transform.get());
-      drawPhoto(canvas, currentImage, convertToScreenRect(viewport.get(), rect), { opacity });
+      const gridRect = convertToScreenRect(viewport.get(), { x: 0, y: 0, ...bounds });
+      for (const pass of passes) {
+        canvas.save();
+        canvas.clipRect(gridRect, pass.clipOperation, false);
+        drawPhoto(canvas, currentImage, convertToScreenRect(viewport.get(), rect), { opacity: pass.opacity });
+        canvas.restore();
+      }
     };
     return { drawLayer, inputs: [viewport, image, transform] };
   }, [layout, opacity, viewport, image, transform]);

@@ -16,6 +16,7 @@ import type { Viewport } from '../viewport/viewport';
 
 const OPAQUE = Uint8Array.of(255);
 const EMPTY_CELL_OPACITY = 0.9;
+const EMPTY_CELL_OPACITY_OVER_PHOTO = 0.5;
 
 /** Cells that replace those of the pattern during a gesture. */
 export interface DraftCellSource<Cells = Uint16Array> {
@@ -28,6 +29,8 @@ interface GridLayerOptions {
   layout: GridLayout;
   viewport: SharedValue<Viewport>;
   hasSymbols: boolean;
+  /** Outlines empty cells in the text color, because the usual gray vanishes in a photo's midtones. */
+  isOverPhoto?: boolean;
   /** One byte for each cell, where 255 is opaque. */
   cellOpacities?: Uint8Array;
   draftCells?: DraftCellSource;
@@ -39,11 +42,15 @@ export function useGridLayer({
   layout,
   viewport,
   hasSymbols,
+  isOverPhoto = false,
   cellOpacities,
   draftCells,
   draftOutline,
 }: GridLayerOptions): CanvasLayer {
-  const emptyCellColor = applyOpacity(useTheme().colors.borderStrong, EMPTY_CELL_OPACITY);
+  const theme = useTheme();
+  const emptyCellColor = isOverPhoto
+    ? applyOpacity(theme.colors.text, EMPTY_CELL_OPACITY_OVER_PHOTO)
+    : applyOpacity(theme.colors.borderStrong, EMPTY_CELL_OPACITY);
   const { width } = layout;
   const cells = useSkiaResource(
     useCallback(

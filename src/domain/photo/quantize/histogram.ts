@@ -36,7 +36,9 @@ export function buildHistogram(rgba: Uint8Array, channelMask = SIX_BIT_MASK): Hi
     const green = rgba[offset + 1];
     const blue = rgba[offset + 2];
     const isGray = red === green && red === blue;
-    const key = isGray ? FIRST_GRAY_KEY + red : ((red & channelMask) << 10) | ((green & channelMask) << 4) | ((blue & channelMask) >> 2);
+    const key = isGray
+      ? FIRST_GRAY_KEY + red
+      : ((red & channelMask) << 10) | ((green & channelMask) << 4) | ((blue & channelMask) >> 2);
     let binNumber = binNumbersByKey[key];
     if (binNumber === 0) {
       if (binCount === MAX_BIN_COUNT) return buildHistogram(rgba, channelMask << 1);

@@ -2,6 +2,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { Editor } from '@/domain/editor/types';
+import { isReferenceVisible } from '@/domain/photo/reference';
 import { useReferenceLayer } from '@/features/reference';
 import { type DraftCellSource, useGridLayer } from '@/rendering/grid/use-grid-layer';
 import { useRulerLayer } from '@/rendering/grid/use-ruler-layer';
@@ -37,7 +38,15 @@ export function EditorCanvas({ context: { editor, controller }, backgroundColor 
   const handleAction = useMemo(() => createTouchHandler(editor), [editor]);
 
   const referenceLayer = useReferenceLayer(editor, controller);
-  const gridLayer = useGridLayer({ pattern, layout, viewport: controller.viewport, hasSymbols, draftCells });
+  const isOverPhoto = isReferenceVisible(pattern);
+  const gridLayer = useGridLayer({
+    pattern,
+    layout,
+    viewport: controller.viewport,
+    hasSymbols,
+    isOverPhoto,
+    draftCells,
+  });
   const rulerLayer = useRulerLayer(layout, controller, backgroundColor);
   const selectionLayer = useSelectionLayer(editor, layout, controller);
   const symmetryLayer = useSymmetryLayer(editor, layout, controller);

@@ -80,7 +80,12 @@ const styles = StyleSheet.create({
   content: { flex: 1, overflow: 'hidden' },
   paused: { opacity: DISABLED_OPACITY },
   // The gaps of real beadwork are in shadow. A light backdrop would show through them and wash the picture out.
-  backdrop: { flex: 1, backgroundColor: THEMES.dark.colors.surfaceRaised, borderRadius: RADIUS.card - SPACING.tiny, overflow: 'hidden' },
+  backdrop: {
+    flex: 1,
+    backgroundColor: THEMES.dark.colors.surfaceRaised,
+    borderRadius: RADIUS.card - SPACING.tiny,
+    overflow: 'hidden',
+  },
   centered: { alignItems: 'center', justifyContent: 'center' },
   spinner: { position: 'absolute', bottom: SPACING.gutter, right: SPACING.gap },
   facts: { flexDirection: 'row', gap: SPACING.gap, paddingHorizontal: SPACING.gap, paddingVertical: SPACING.small },

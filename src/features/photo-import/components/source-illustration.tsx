@@ -48,5 +48,12 @@ const styles = StyleSheet.create({
     boxShadow: SHADOW.raised,
     transform: [{ rotate: '-7deg' }],
   },
-  piece: { position: 'absolute', right: '3%', bottom: '1%', width: '60%', aspectRatio: 1, transform: [{ rotate: '4deg' }] },
+  piece: {
+    position: 'absolute',
+    right: '3%',
+    bottom: '1%',
+    width: '60%',
+    aspectRatio: 1,
+    transform: [{ rotate: '4deg' }],
+  },
 });

@@ -28,7 +28,7 @@ export function SourceStep({ onPick }: { onPick: (photo: Photo) => void }): Reac
             Turn a picture into beads
           </Text>
           <Text color="textMuted" align="center">
-            Bold shapes and clear colors work best. The picture is converted on this device, even offline.
+            Bold shapes and clear colors work best. It all happens on this device, even offline.
           </Text>
         </View>
       </ScreenScroll>

@@ -22,7 +22,7 @@ import { Skeleton } from '@/components/skeleton';
 import { SwitchRow } from '@/components/switch-row';
 import { Text } from '@/components/text';
 import type { Editor } from '@/domain/editor/types';
-import { beginReferenceDrag, setReferenceImage } from '@/domain/photo/reference';
+import { beginReferenceDrag, isReferenceVisible, setReferenceImage } from '@/domain/photo/reference';
 import type { Photo } from '@/lib/photo';
 import { RADIUS, SIZE, SPACING } from '@/lib/theme';
 import type { ViewportController } from '@/rendering/viewport/use-viewport';
@@ -43,7 +43,7 @@ interface ReferencePanelProps {
 export function ReferencePanel({ editor, controller, onClose }: ReferencePanelProps): ReactNode {
   const database = useDatabase();
   const imageKey = useStore(editor.store, (state) => state.pattern.referenceImageKey);
-  const isVisible = useStore(editor.store, (state) => state.pattern.referenceOpacity > 0);
+  const isVisible = useStore(editor.store, (state) => isReferenceVisible(state.pattern));
   const { data: photo, isPending } = useReferencePhoto(imageKey);
 
   async function addPhoto(pickedPhoto: Photo): Promise<void> {
