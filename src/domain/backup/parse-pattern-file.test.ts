@@ -5,12 +5,12 @@ import { PatternFileError } from './pattern-file-error';
 import { serializePatternFile } from './serialize-pattern-file';
 import { pendantPatternArbitrary } from '../export/testing/pendant-arbitrary';
 import { buildGridLayout } from '../grid/grid-layout';
+import { resolveGridSettings } from '../pattern/grid-settings';
 import { patternFieldsSchema } from '../pattern/schema';
 import { PIECE_TYPES, STITCHES } from '../pattern/types';
 import { createDesignPattern, DESIGNS } from '../presets/designs';
 import { createPresetPattern, PRESET_DEFAULTS } from '../presets/presets';
 import { formatRows, parseRows } from '../testing/pattern-rows';
-import { resolveGridSettings } from '../pattern/grid-settings';
 
 const RED = { index: 1, hex: '#B5121B', name: 'Red', symbol: 'A' };
 const BLUE = { index: 2, hex: '#2457A6', name: 'Blue', symbol: 'B' };

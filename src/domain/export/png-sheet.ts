@@ -43,7 +43,7 @@ export function getPixelSize({ width, height }: Size, pixelRatio: number): Size 
   return { width: Math.max(Math.round(width * pixelRatio), 1), height: Math.max(Math.round(height * pixelRatio), 1) };
 }
 
-/** A faint wordmark across `subject`, which cropping cannot remove, and a credit in the corner of the sheet. */
+/** A faint wordmark across `subject`, and a credit in the corner of the sheet. */
 function drawWatermark(plan: Plan, sheet: Size, subject: Rect): Shape[] {
   if (isPaidPlan(plan)) return [];
   const size = Math.min(subject.width / 3.4, subject.height);
@@ -114,7 +114,8 @@ export function buildChartSheet(chart: Chart, plan: Plan, lengthUnit: LengthUnit
       ...drawChartLabels(chart, view),
     ]),
     createGroup(textOrigin.x, textOrigin.y, drawBlocks(blocks)),
-    ...drawWatermark(plan, size, beadArea),
+    // Over the beads, the wordmark would change the colors that a weaver reads.
+    ...drawWatermark(plan, size, { ...textOrigin, width: textWidth, height: measureBlocks(blocks) }),
   ];
   return { ...size, pixelRatio, pieceSize: null, hasSymbols, drawSheet };
 }

@@ -4,8 +4,8 @@ import { checkFileSize, parsePatternFile } from '@/domain/backup/parse-pattern-f
 import { PatternFileError } from '@/domain/backup/pattern-file-error';
 import { addPattern } from '@/features/patterns';
 import { checkGridSize, checkPatternCount } from '@/features/plans';
-import type { PickedFile } from '@/lib/pick-file';
 import { MAX_PHOTO_SIZE } from '@/lib/photo';
+import type { PickedFile } from '@/lib/pick-file';
 import { parsePhoto } from '@/rendering/photo/render-photo';
 
 function checkReferencePhoto(bytes: Uint8Array): void {

@@ -1,16 +1,16 @@
 import * as fc from 'fast-check';
 
 import { buildColors } from '../../color/color-list';
+import { clipToOutline } from '../../grid/outline';
 import { countBeads } from '../../pattern/count-beads';
 import { createPattern } from '../../pattern/create-pattern';
 import { BEAD_SHAPES, type Pattern, STITCHES } from '../../pattern/types';
-import { clipToOutline } from '../../grid/outline';
 import { parseRows } from '../../testing/pattern-rows';
 import { buildWeaveSteps } from '../../weave/weave-steps';
 import { MIN_BEAD_SIZE } from '../chart/chart-tiles';
+import { splitIntoChunks } from '../drawing/blocks';
 import { ANCHOR_FRACTIONS, flattenShapes, type Shape } from '../drawing/shapes';
 import { estimateTextWidth } from '../drawing/text-layout';
-import { splitIntoChunks } from '../drawing/blocks';
 import { pendantPatternArbitrary } from '../testing/pendant-arbitrary';
 import { ALL_PARTS, buildTestDocument, drawAllPages, listTexts } from '../testing/test-document';
 

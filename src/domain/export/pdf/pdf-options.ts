@@ -6,7 +6,7 @@ import type { Size } from '../drawing/shapes';
 export const PAPER_SIZES = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } } as const;
 
 /** The choices of the Export screen. */
-export interface PdfSettings {
+interface PdfSettings {
   paper: keyof typeof PAPER_SIZES;
   isMonochrome: boolean;
   hasTitle: boolean;

@@ -10,6 +10,7 @@ import { applyOpacity, RADIUS, SPACING } from '@/lib/theme';
 import { drawPhoto } from '@/rendering/photo/draw-photo';
 import { usePhotoImage } from '@/rendering/photo/use-photo-image';
 import { useViewport } from '@/rendering/viewport/use-viewport';
+import { alignViewport, fitViewport, getClearCenter } from '@/rendering/viewport/viewport';
 import { ZoomableCanvas } from '@/rendering/viewport/zoomable-canvas';
 
 import { PreviewFailure } from './preview-stage';
@@ -17,6 +18,8 @@ import { type RenderPage, usePreviewImage } from '../use-preview-image';
 
 /** The longer side of the picture, in pixels. */
 const PICTURE_SIZE = 2400;
+/** Screen points for each point of the page. */
+const READING_SCALE = 1.1;
 const MAX_SCALE = 3;
 const HEIGHT_RATIO = 0.66;
 const INSETS = { top: SPACING.small, right: SPACING.small, bottom: SPACING.small, left: SPACING.small };
@@ -29,7 +32,18 @@ interface EnlargedPageProps {
 
 function ZoomablePicture({ base64, width, height }: Size & { base64: string }): ReactNode {
   const image = usePhotoImage(useMemo(() => toByteArray(base64), [base64]));
-  const controller = useViewport({ content: { x: 0, y: 0, width, height }, insets: INSETS, maxScale: MAX_SCALE });
+  const controller = useViewport({
+    content: { x: 0, y: 0, width, height },
+    insets: INSETS,
+    maxScale: MAX_SCALE,
+    getInitialViewport: (frame) =>
+      alignViewport(
+        frame,
+        { x: width / 2, y: height / 2 },
+        getClearCenter(frame),
+        Math.max(fitViewport(frame).scale, READING_SCALE),
+      ),
+  });
   const { viewport } = controller;
   const drawLayer = (canvas: SkCanvas): void => {
     'worklet';

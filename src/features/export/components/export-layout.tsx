@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenScroll } from '@/components/screen/screen-scroll';
+import { useWindowClass } from '@/components/use-window-class';
 import { AdCard } from '@/features/plans';
 import { SPACING } from '@/lib/theme';
 
@@ -11,7 +12,6 @@ import type { RunExport } from '../use-export-task';
 
 export const OPTIONS_PANEL_WIDTH = 380;
 
-const MIN_SIDE_PREVIEW_WIDTH = 260;
 const PREVIEW_HEIGHT_RATIO = 0.48;
 
 interface ExportLayoutProps {
@@ -22,14 +22,9 @@ interface ExportLayoutProps {
   children: ReactNode;
 }
 
-export function useHasSidePanel(): boolean {
-  const { width, height } = useWindowDimensions();
-  return width > height && width >= OPTIONS_PANEL_WIDTH + MIN_SIDE_PREVIEW_WIDTH;
-}
-
 /** The preview stands above the options in a portrait window, and beside them in a landscape one. */
 export function ExportLayout({ preview, runExport, children }: ExportLayoutProps): ReactNode {
-  const hasSidePanel = useHasSidePanel();
+  const hasSidePanel = useWindowClass().isLandscape;
   const { height } = useWindowDimensions();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
   return (

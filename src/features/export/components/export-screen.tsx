@@ -4,10 +4,11 @@ import { StyleSheet } from 'react-native';
 import { Screen } from '@/components/screen/screen';
 import { ScreenHeader } from '@/components/screen/screen-header';
 import { SegmentedControl } from '@/components/segmented-control';
+import { useWindowClass } from '@/components/use-window-class';
 import type { Pattern } from '@/domain/pattern/types';
 import { SPACING } from '@/lib/theme';
 
-import { OPTIONS_PANEL_WIDTH, useHasSidePanel } from './export-layout';
+import { OPTIONS_PANEL_WIDTH } from './export-layout';
 import { JsonExport } from './json-export';
 import { PdfExport } from './pdf-export';
 import { PngExport } from './png-export';
@@ -20,7 +21,7 @@ const FORMAT_OPTIONS = [
 ] as const;
 
 export function ExportScreen({ pattern }: { pattern: Pattern }): ReactNode {
-  const hasSidePanel = useHasSidePanel();
+  const hasSidePanel = useWindowClass().isLandscape;
   const format = useExportSettings((settings) => settings.format);
   const formatControl = (
     <SegmentedControl

@@ -2,8 +2,8 @@ import { type ReactNode, useCallback, useMemo } from 'react';
 
 import { Notice } from '@/components/notice';
 import { buildChart } from '@/domain/export/chart/chart';
-import { buildPdfDocument } from '@/domain/export/pdf/pdf-document';
 import { createFileName } from '@/domain/export/file-name';
+import { buildPdfDocument } from '@/domain/export/pdf/pdf-document';
 import type { Pattern } from '@/domain/pattern/types';
 import { isPaidPlan } from '@/domain/plans/limits';
 import { sharePdf } from '@/lib/share-file';

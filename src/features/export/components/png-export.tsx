@@ -1,8 +1,8 @@
 import Info from 'lucide-react-native/icons/info';
 import { type ReactNode, useCallback, useMemo } from 'react';
 
-import { Notice } from '@/components/notice';
 import { ListCard, ListRow } from '@/components/list-row';
+import { Notice } from '@/components/notice';
 import { buildChart } from '@/domain/export/chart/chart';
 import { createFileName } from '@/domain/export/file-name';
 import { buildChartSheet, buildPieceSheet, getPixelSize } from '@/domain/export/png-sheet';
@@ -13,9 +13,9 @@ import { renderPngSheet } from '@/rendering/export/render-export';
 import { useLengthUnit } from '@/stores/preferences';
 import { usePlan } from '@/stores/session';
 
+import { ChoiceRow } from './choice-row';
 import { ExportLayout } from './export-layout';
 import { PagePreview } from './page-preview';
-import { ChoiceRow } from './choice-row';
 import { updateExportSettings, useExportSettings } from '../store';
 import type { RunExport } from '../use-export-task';
 import type { RenderPage } from '../use-preview-image';
