@@ -11,7 +11,7 @@ export interface Curve {
   length: number;
 }
 
-export interface CurvePoint extends GridPoint {
+interface CurvePoint extends GridPoint {
   /** The direction of travel. */
   angle: number;
 }

@@ -120,7 +120,7 @@ function buildNecklaceOutline(settings: OutlineSettings): PresetOutline {
 }
 
 /** A position relative to the nearest point of a collar's edge. Netting's threads run where both values change alike. */
-export interface CollarPosition {
+interface CollarPosition {
   /** Columns to the side of the point, from 0 to `halfPeriod`. */
   across: number;
   /** Pairs of rows above the point. */

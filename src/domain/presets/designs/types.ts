@@ -16,7 +16,7 @@ export interface DesignGrid extends PresetSettings {
   totalHeight: number;
 }
 
-export interface DesignCell {
+interface DesignCell {
   row: number;
   column: number;
   /** Columns from the center line, without a sign. */
