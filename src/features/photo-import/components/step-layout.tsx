@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/screen/screen';
@@ -12,23 +12,24 @@ interface StepLayoutProps {
   subtitle: string;
   onBack: () => void;
   picture: ReactNode;
-  /** In a narrow window, the height of the controls relative to the picture's. By default they take what they need. */
+  /** In a portrait window, the height of the controls relative to the picture's. By default they take what they need. */
   controlsFlex?: number;
   /** The controls, ending in a `ScreenFooter`. */
   children: ReactNode;
 }
 
-/** A picture above its controls, or beside them in a wide window. */
+/** A picture above its controls, or beside them in a landscape window. */
 export function StepLayout({ picture, controlsFlex, children, ...headerProps }: StepLayoutProps): ReactNode {
   const { isWide, isShort } = useWindowClass();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
-  const isRow = isWide || isShort;
+  const { width, height } = useWindowDimensions();
+  const isRow = isShort || (isWide && width > height);
   return (
     <Screen width="wide">
       <ScreenHeader {...headerProps} />
       <View style={[styles.body, isRow && styles.row]}>
         <View style={[styles.picture, isRow && { paddingRight: 0, paddingBottom }]}>{picture}</View>
-        <View style={isRow ? styles.sideControls : { flex: controlsFlex }}>{children}</View>
+        <View style={isRow ? styles.sideControls : [styles.lowerControls, { flex: controlsFlex }]}>{children}</View>
       </View>
     </Screen>
   );
@@ -44,5 +45,6 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.small,
     paddingLeft: SPACING.gutter,
   },
+  lowerControls: { width: '100%', maxWidth: SIZE.maxFormWidth, alignSelf: 'center' },
   sideControls: { width: '46%', maxWidth: SIZE.maxDialogWidth },
 });
