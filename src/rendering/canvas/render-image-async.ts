@@ -1,1 +1,0 @@
-export { renderImageAsync } from './render-image';
