@@ -6,43 +6,48 @@ import { SIZE, SPACING } from '@/lib/theme';
 import { getTextStyle, MAX_FONT_SCALE, Text, type TextVariant } from './text';
 import { createStyles, useTheme } from './use-theme';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
-  label: string;
-  error?: string;
-  hint?: string;
+interface ThemedTextInputProps extends Omit<TextInputProps, 'style'> {
   variant?: TextVariant;
-  /** A control at the end of the field. */
-  trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
-export function TextField({
-  label,
-  error,
-  hint,
-  variant = 'input',
-  trailing,
-  onFocus,
-  onBlur,
-  ...props
-}: TextFieldProps): ReactNode {
+/** A text input without a label or border. It fills the rest of its row. */
+export function ThemedTextInput({ variant = 'input', ...props }: ThemedTextInputProps): ReactNode {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
   // A line height shifts the text of a single-line input on iOS.
   const { fontFamily, fontSize } = getTextStyle(variant);
+  return (
+    <TextInput
+      keyboardAppearance={scheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={colors.textMuted}
+      selectionColor={colors.accent}
+      {...props}
+      style={[styles.input, { fontFamily, fontSize }]}
+    />
+  );
+}
+
+export interface TextFieldProps extends ThemedTextInputProps {
+  label: string;
+  error?: string;
+  hint?: string;
+  /** A control at the end of the field. */
+  trailing?: ReactNode;
+}
+
+export function TextField({ label, error, hint, trailing, onFocus, onBlur, ...props }: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View>
       <Text variant="label" aria-hidden>
         {label}
       </Text>
       <View style={[styles.underline, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
-        <TextInput
+        <ThemedTextInput
           aria-label={label}
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
           {...props}
           onFocus={(event) => {
             setIsFocused(true);
@@ -52,7 +57,6 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, { fontFamily, fontSize }]}
         />
         {trailing}
       </View>

@@ -1,15 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { FloatingBar } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { useHasOverlay } from '@/components/overlays/overlay-store';
-import { getTextStyle, MAX_FONT_SCALE } from '@/components/text';
-import { createStyles, useTheme } from '@/components/use-theme';
-import { SIZE, SPACING } from '@/lib/theme';
+import { ThemedTextInput } from '@/components/text-field';
+import { SPACING } from '@/lib/theme';
 import { useDismissRequest } from '@/lib/use-dismiss-request';
 
 interface SearchHeaderProps {
@@ -20,17 +19,14 @@ interface SearchHeaderProps {
 
 /** Replaces the tab's header during a search. */
 export function SearchHeader({ query, onChangeQuery, onClose }: SearchHeaderProps): ReactNode {
-  const styles = useStyles();
-  const { colors, scheme } = useTheme();
   const isFocused = useIsFocused();
   const hasOverlay = useHasOverlay();
-  const { fontFamily, fontSize } = getTextStyle('input');
   useDismissRequest(onClose, isFocused && !hasOverlay);
   return (
     <View style={styles.header}>
       <FloatingBar style={styles.field}>
         <Icon icon={Search} color="textMuted" />
-        <TextInput
+        <ThemedTextInput
           role="searchbox"
           aria-label="Search patterns"
           placeholder="Name or kind of piece"
@@ -41,11 +37,6 @@ export function SearchHeader({ query, onChangeQuery, onClose }: SearchHeaderProp
           autoCorrect={false}
           returnKeyType="search"
           clearButtonMode="while-editing"
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accent}
-          style={[styles.input, { fontFamily, fontSize }]}
         />
       </FloatingBar>
       <Button variant="plain" label="Cancel" onPress={onClose} />
@@ -53,7 +44,7 @@ export function SearchHeader({ query, onChangeQuery, onClose }: SearchHeaderProp
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -63,13 +54,4 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: SPACING.small - 1,
   },
   field: { flex: 1, gap: SPACING.small, paddingVertical: 0, paddingHorizontal: SPACING.gap },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: SIZE.target,
-    padding: 0,
-    color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-}));
+});
