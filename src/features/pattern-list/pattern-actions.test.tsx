@@ -5,6 +5,7 @@ import { createPattern } from '@/domain/pattern/create-pattern';
 import { parseRows } from '@/domain/testing/pattern-rows';
 
 import { enterText } from '../../../test/enter-text';
+import { pressPatternsButton } from '../../../test/press-patterns-button';
 import { createTestApp, pressControl } from '../../../test/test-app';
 
 const CUFF = parseRows(['AB', '.A'], { name: 'Cuff' });
@@ -81,7 +82,7 @@ describe('on a full Free plan', () => {
   });
 
   test('New shows the upgrade prompt', async () => {
-    await pressControl('New');
+    await pressPatternsButton('New');
     expect(await screen.findByText(/The Free plan holds 5 patterns/)).toBeOnTheScreen();
   });
 
