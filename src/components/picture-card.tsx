@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { playHaptic } from '@/lib/haptics';
-import { type ColorToken, RADIUS, SIZE, SPACING } from '@/lib/theme';
+import { type ColorToken, RADIUS, SIZE, SPACING, TYPOGRAPHY } from '@/lib/theme';
 
 import { Card } from './card';
 import { Icon, type IconComponent } from './icon';
@@ -12,6 +12,7 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 const PICTURE_ASPECT_RATIO = 1.16;
+const LONG_TITLE_LENGTH = 20;
 const STATUS_ICON_SIZE = 13;
 
 interface PictureCardProps {
@@ -57,7 +58,11 @@ export function PictureCard({
           <View style={styles.picture}>{children}</View>
           <View style={styles.badge}>{badge}</View>
           <View style={styles.caption}>
-            <Text variant="subheading" numberOfLines={2} style={onOpenMenu && styles.titleBesideMenu}>
+            <Text
+              variant="subheading"
+              numberOfLines={2}
+              style={[onOpenMenu && styles.titleBesideMenu, title.length > LONG_TITLE_LENGTH && styles.longTitle]}
+            >
               {title}
             </Text>
             <View style={styles.details}>
@@ -106,6 +111,7 @@ const styles = StyleSheet.create({
   },
   badge: { position: 'absolute', top: SPACING.gap, left: SPACING.gap },
   caption: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: 14, paddingVertical: 10 },
+  longTitle: { fontSize: TYPOGRAPHY.body.fontSize, lineHeight: TYPOGRAPHY.body.lineHeight },
   titleBesideMenu: { marginRight: SIZE.icon },
   details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
   detail: { flex: 1 },

@@ -11,17 +11,20 @@ const MAX_WIDTHS = { form: SIZE.maxFormWidth, wide: SIZE.maxContentWidth, full: 
 
 interface ScreenProps {
   width?: keyof typeof MAX_WIDTHS;
+  /** Fills the window behind the content, including the safe areas. */
+  background?: ReactNode;
   children: ReactNode;
 }
 
 /** The root of every screen: background, top and side safe areas, keyboard avoidance and a centered column. */
-export function Screen({ width = 'form', children }: ScreenProps): ReactNode {
+export function Screen({ width = 'form', background, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={styles.background}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Image source={PAPER_TEXTURE} resizeMode="repeat" style={styles.texture} />
+        {background}
       </View>
       <KeyboardAvoidingView
         behavior="padding"

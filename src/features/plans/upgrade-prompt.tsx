@@ -7,6 +7,7 @@ import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
 import { closeAllOverlays, openSheet, useOverlayStore } from '@/components/overlays/overlay-store';
 import { Text } from '@/components/text';
+import { useWindowClass } from '@/components/use-window-class';
 import { MAX_GRID_SIZE } from '@/domain/pattern/types';
 import { FREE_GRID_SIZE, FREE_PALETTE_COUNT, FREE_PATTERN_COUNT, type PlanLimit } from '@/domain/plans/limits';
 import { SIZE, SPACING } from '@/lib/theme';
@@ -40,6 +41,7 @@ function openPlans(): void {
 }
 
 function UpgradeOffer({ onDismiss }: { onDismiss: () => void }): ReactNode {
+  const { isShort } = useWindowClass();
   return (
     <>
       <DesignShowcase />
@@ -52,8 +54,10 @@ function UpgradeOffer({ onDismiss }: { onDismiss: () => void }): ReactNode {
           </View>
         ))}
       </View>
-      <Button label="See plans" onPress={openPlans} />
-      <Button label="Not now" variant="secondary" onPress={onDismiss} />
+      <View style={[styles.actions, isShort && styles.actionRow]}>
+        <Button label="See plans" onPress={openPlans} style={styles.action} />
+        <Button label="Not now" variant="secondary" onPress={onDismiss} style={styles.action} />
+      </View>
     </>
   );
 }
@@ -69,4 +73,7 @@ const styles = StyleSheet.create({
   benefits: { gap: SPACING.small, marginVertical: SPACING.tiny },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   benefitText: { flex: 1 },
+  actions: { gap: SPACING.gap },
+  actionRow: { flexDirection: 'row' },
+  action: { flexGrow: 1 },
 });

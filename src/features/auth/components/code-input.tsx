@@ -43,6 +43,7 @@ export function CodeInput({ code, onChange, onSubmit }: CodeInputProps): ReactNo
       <TextInput
         aria-label={`${CODE_LENGTH}-digit code`}
         value={code}
+        selection={{ start: code.length, end: code.length }}
         onChangeText={(text) => onChange(parseCodeInput(text, code))}
         onSubmitEditing={onSubmit}
         onFocus={() => setIsFocused(true)}

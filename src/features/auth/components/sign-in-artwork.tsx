@@ -14,6 +14,7 @@ const OPENING_OFFSET = 50;
 /** Above the form, the collar may be this much wider than the screen, so that its tips run off both edges. */
 const MAX_WIDTH_RATIO = 1.14;
 const MIN_COLLAR_HEIGHT = 170;
+const MIN_TAGLINE_SCALE = 0.5;
 const MIN_WORDMARK_HEIGHT = 48;
 
 function Wordmark({ fontSize }: { fontSize?: number }): ReactNode {
@@ -46,9 +47,11 @@ export function SignInArtwork({ isBesideForm }: { isBesideForm: boolean }): Reac
           <PiecePicture pattern={createDesignPattern('poppy-collar')} style={StyleSheet.absoluteFill} />
           <View style={styles.opening}>
             <Wordmark fontSize={WORDMARK_FONT_SIZE} />
-            <Text variant="large" weight="regular" color="textMuted" allowFontScaling={false}>
-              bead by bead
-            </Text>
+            {scale >= MIN_TAGLINE_SCALE && (
+              <Text variant="large" weight="regular" color="textMuted" allowFontScaling={false}>
+                bead by bead
+              </Text>
+            )}
           </View>
         </View>
       ) : (

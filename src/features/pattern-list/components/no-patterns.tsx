@@ -5,9 +5,11 @@ import { StyleSheet } from 'react-native';
 
 import { CardRows, useColumnCount, useRefreshControl } from '@/components/card-grid';
 import { EmptyState } from '@/components/empty-state';
+import { PicotMark } from '@/components/picot-mark';
 import { PictureCard } from '@/components/picture-card';
 import { ScreenScroll } from '@/components/screen/screen-scroll';
 import { Text } from '@/components/text';
+import { useWindowClass } from '@/components/use-window-class';
 import { PIECE_TYPE_LABELS } from '@/domain/pattern/labels';
 import { DESIGNS } from '@/domain/presets/designs';
 import { AdCard } from '@/features/plans';
@@ -17,6 +19,7 @@ import { useDatabase } from '@/services/database-context';
 
 import { openNewPattern, startFromDesign } from '../pattern-actions';
 
+const ILLUSTRATION_SIZE = 88;
 const STARTER_DESIGNS = ['plum-fringe', 'desert-cuff', 'jade-diamond', 'poppy-collar', 'amulet-bag'].flatMap((id) =>
   DESIGNS.filter((design) => design.id === id),
 );
@@ -25,12 +28,14 @@ const STARTER_DESIGNS = ['plum-fringe', 'desert-cuff', 'jade-diamond', 'poppy-co
 export function NoPatterns(): ReactNode {
   const database = useDatabase();
   const refreshControl = useRefreshControl(useSyncNow());
+  const { isShort } = useWindowClass();
   const columnCount = useColumnCount();
   const designCount = Math.floor(STARTER_DESIGNS.length / columnCount) * columnCount;
   const creation = useMutation({ mutationFn: (designId: string) => startFromDesign(database, designId) });
   return (
     <ScreenScroll isInTab refreshControl={refreshControl}>
       <EmptyState
+        illustration={!isShort && <PicotMark size={ILLUSTRATION_SIZE} />}
         title="No patterns yet"
         message="Begin with a blank piece or a photo, or make one of these designs your own."
         action={{ label: 'New pattern', icon: Plus, onPress: () => void openNewPattern(database) }}

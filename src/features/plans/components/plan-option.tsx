@@ -47,5 +47,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.accent,
     backgroundColor: colors.accentMuted,
   },
-  header: { flexDirection: 'row', alignItems: 'center' },
+  header: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.tiny },
 }));
