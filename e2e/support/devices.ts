@@ -13,12 +13,12 @@ import { getPatternCard } from './patterns';
 import { tapControl } from './touch';
 
 /** Opens the app in a browser context of its own, with its own storage. The caller closes the context. */
-export async function openDevice(browser: Browser, session: Session) {
+export async function openDevice(browser: Browser, session: Session, url = '/') {
   const context = await browser.newContext();
   await installSession(context, session);
   const page = await context.newPage();
   await skipEditorHint(page);
-  await page.goto('/');
+  await page.goto(url);
   return page;
 }
 
