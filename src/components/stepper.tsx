@@ -29,6 +29,13 @@ export function Stepper({ label, value, min, max, step = 1, onChange, onInvalidI
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [typedText, setTypedText] = useState<string | null>(null);
+  const [previousValue, setPreviousValue] = useState(value);
+
+  // Another control can set the value while this field keeps the focus.
+  if (!Object.is(value, previousValue)) {
+    setPreviousValue(value);
+    if (typedText !== null && !Object.is(parseNumber(typedText), value)) setTypedText(null);
+  }
 
   function isInRange(candidate: number): boolean {
     return Number.isInteger(candidate) && candidate >= min && candidate <= max;
