@@ -1,4 +1,5 @@
 /** Reversible differences between two patterns. */
+import { decodeSections, encodeSections, type SectionDiff } from './section-diff';
 import type { Pattern } from '../pattern/types';
 
 const RUN_STRIDE = 3;
@@ -10,6 +11,8 @@ export interface Patch {
   after: Partial<Pattern>;
   /** Triples of start index, end index and XOR value, so that the same runs both undo and redo. */
   cellRuns: Uint32Array;
+  /** Each side is relative to the other. Null if the sections are equal. */
+  sections: { before: SectionDiff[]; after: SectionDiff[] } | null;
 }
 
 /** Returns null if the arrays differ in length or in too many runs. */
@@ -48,10 +51,17 @@ export function createPatch(before: Pattern, after: Pattern): Patch | null {
   const runs = findCellRuns(before.cells, after.cells);
   if (runs === null) fields.push('cells');
   if (fields.length === 0 && runs?.length === 0) return null;
+  const plainFields = fields.filter((field) => field !== 'sections');
   return {
-    before: pickFields(before, fields),
-    after: pickFields(after, fields),
+    before: pickFields(before, plainFields),
+    after: pickFields(after, plainFields),
     cellRuns: Uint32Array.from(runs ?? []),
+    sections: fields.includes('sections')
+      ? {
+          before: encodeSections(before.sections, after.sections),
+          after: encodeSections(after.sections, before.sections),
+        }
+      : null,
   };
 }
 
@@ -64,5 +74,6 @@ export function applyPatch(pattern: Pattern, patch: Patch, target: 'before' | 'a
     const difference = cellRuns[runIndex + 2];
     for (let index = cellRuns[runIndex]; index <= endIndex; index += 1) cells[index] ^= difference;
   }
-  return { ...pattern, cells, ...patch[target] };
+  const sections = patch.sections ? decodeSections(patch.sections[target], pattern.sections) : pattern.sections;
+  return { ...pattern, cells, sections, ...patch[target] };
 }
