@@ -1,6 +1,7 @@
 /** Which cells exist, from the sections, the netting mesh and the fringe. */
 import { clampNumber } from '../math';
 import { buildLattice, getRowShift, type Lattice } from './lattice';
+import { visitRuns } from './runs';
 import { EMPTY_CELL, type Pattern, type Section } from '../pattern/types';
 
 export type OutlineSource = Pick<Pattern, 'stitch' | 'width' | 'height' | 'sections' | 'fringeStartRow'>;
@@ -27,19 +28,17 @@ export function getSectionSpan(
 
 function applySection(outline: Uint8Array, lattice: Lattice, section: Section): void {
   const { width } = lattice;
+  if (section.shape === 'custom' && section.mask) {
+    const offset = section.startRow * width;
+    visitRuns(section.mask, false, true, (start, end) => outline.fill(0, offset + start, offset + end));
+    return;
+  }
   const endRow = Math.min(section.endRow, lattice.height - 1);
   for (let row = section.startRow; row <= endRow; row += 1) {
     const rowStart = row * width;
-    if (section.shape === 'custom' && section.mask) {
-      const maskStart = (row - section.startRow) * width;
-      for (let column = 0; column < width; column += 1) {
-        outline[rowStart + column] = section.mask[maskStart + column] ? 1 : 0;
-      }
-    } else {
-      const { startColumn, rowWidth } = getSectionSpan(lattice, section, row);
-      outline.fill(0, rowStart, rowStart + startColumn);
-      outline.fill(0, rowStart + startColumn + rowWidth, rowStart + width);
-    }
+    const { startColumn, rowWidth } = getSectionSpan(lattice, section, row);
+    outline.fill(0, rowStart, rowStart + startColumn);
+    outline.fill(0, rowStart + startColumn + rowWidth, rowStart + width);
   }
 }
 

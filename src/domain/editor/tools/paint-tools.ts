@@ -3,6 +3,7 @@ import { isInsideOutline } from '../../grid/grid-layout';
 import { getCellIndex } from '../../grid/lattice';
 import { findCellAt, type GridPoint } from '../../grid/positions';
 import { type Cell, EMPTY_CELL } from '../../pattern/types';
+import { findStrandBead } from '../../pendant/strand-tools';
 import { listSymmetricCells } from '../symmetry';
 import type { Editor, Pointer, ToolGesture } from '../types';
 import { fillRegion } from './flood-fill';
@@ -42,6 +43,8 @@ export function beginFill(editor: Editor, pointer: Pointer): ToolGesture {
 
 /** Returns `EMPTY_CELL` if there is no bead at `point`. */
 export function getColorIndexAt(editor: Editor, point: GridPoint): number {
+  const strandBead = findStrandBead(editor, point);
+  if (strandBead) return strandBead.colorIndex;
   const { layout, visiblePattern } = editor.store.getState();
   const cell = findCellAt(layout, point);
   return isInsideOutline(layout, cell) ? visiblePattern.cells[getCellIndex(layout, cell)] : EMPTY_CELL;
