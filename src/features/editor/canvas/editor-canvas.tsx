@@ -1,11 +1,14 @@
 import { type ReactNode, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { Editor } from '@/domain/editor/types';
 import { isReferenceVisible } from '@/domain/photo/reference';
+import { useStrandLayer } from '@/features/pendant';
 import { useReferenceLayer } from '@/features/reference';
-import { type DraftCellSource, useGridLayer } from '@/rendering/grid/use-grid-layer';
+import { useCutLayer, useIsShapePanelOpen, useMarkLayer } from '@/features/shape';
+import { useDraftSource } from '@/rendering/grid/use-draft-source';
+import { useGridLayer } from '@/rendering/grid/use-grid-layer';
 import { useRulerLayer } from '@/rendering/grid/use-ruler-layer';
+import type { CanvasInput } from '@/rendering/viewport/use-canvas-gesture';
 import { ZoomableCanvas } from '@/rendering/viewport/zoomable-canvas';
 
 import type { EditorContext } from '../actions';
@@ -13,16 +16,6 @@ import { useEditorPreferences } from '../store';
 import { createTouchHandler } from './touch-handler';
 import { useSelectionLayer } from './use-selection-layer';
 import { useSymmetryLayer } from './use-symmetry-layer';
-
-function createDraftCellSource({ draftStore }: Editor): DraftCellSource {
-  return {
-    getCells: () => draftStore.getState().cells,
-    subscribe: (listener) =>
-      draftStore.subscribe((draft, previousDraft) => {
-        if (draft.cells || previousDraft.cells) listener();
-      }),
-  };
-}
 
 interface EditorCanvasProps {
   context: EditorContext;
@@ -34,11 +27,14 @@ export function EditorCanvas({ context: { editor, controller }, backgroundColor 
   const layout = useStore(editor.store, (state) => state.layout);
   const hasOverrideTool = useStore(editor.store, (state) => state.overrideTool !== null);
   const { hasSymbols, isFingerPanning } = useEditorPreferences();
-  const draftCells = useMemo(() => createDraftCellSource(editor), [editor]);
+  const isShapePanelOpen = useIsShapePanelOpen();
+  const draftCells = useDraftSource(editor, 'cells');
+  const draftOutline = useDraftSource(editor, 'outline');
   const handleAction = useMemo(() => createTouchHandler(editor), [editor]);
 
   const referenceLayer = useReferenceLayer(editor, controller);
   const isOverPhoto = isReferenceVisible(pattern);
+  const cutLayer = useCutLayer(editor, controller);
   const gridLayer = useGridLayer({
     pattern,
     layout,
@@ -46,17 +42,36 @@ export function EditorCanvas({ context: { editor, controller }, backgroundColor 
     hasSymbols,
     isOverPhoto,
     draftCells,
+    draftOutline,
   });
+  const strandLayer = useStrandLayer(editor, controller, { backgroundColor, hasSymbols });
+  const markLayer = useMarkLayer(layout, controller, backgroundColor);
   const rulerLayer = useRulerLayer(layout, controller, backgroundColor);
   const selectionLayer = useSelectionLayer(editor, layout, controller);
   const symmetryLayer = useSymmetryLayer(editor, layout, controller);
+  const layers = [
+    referenceLayer,
+    cutLayer,
+    gridLayer,
+    strandLayer,
+    markLayer,
+    selectionLayer,
+    rulerLayer,
+    symmetryLayer,
+  ];
+
+  function getDrawingPointer(): CanvasInput['drawingPointer'] {
+    if (hasOverrideTool) return 'any';
+    if (isShapePanelOpen) return 'none';
+    return isFingerPanning ? 'stylus' : 'any';
+  }
 
   return (
     <ZoomableCanvas
       label={`Chart, ${layout.width} × ${layout.height} beads`}
       controller={controller}
-      layers={[referenceLayer, gridLayer, selectionLayer, rulerLayer, symmetryLayer]}
-      drawingPointer={isFingerPanning && !hasOverrideTool ? 'stylus' : 'any'}
+      layers={layers.filter((layer) => layer !== null)}
+      drawingPointer={getDrawingPointer()}
       onAction={handleAction}
     />
   );

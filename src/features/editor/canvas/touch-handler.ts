@@ -4,6 +4,8 @@ import { beginAxisDrag } from '@/domain/editor/tools/axis-tool';
 import { getColorIndexAt } from '@/domain/editor/tools/paint-tools';
 import type { Editor } from '@/domain/editor/types';
 import type { GridPoint } from '@/domain/grid/positions';
+import { findStrandTool } from '@/features/pendant';
+import { handleShapeTap } from '@/features/shape';
 import { playHaptic } from '@/lib/haptics';
 import { SIZE } from '@/lib/theme';
 import { RULER_HEIGHT, RULER_WIDTH } from '@/rendering/grid/use-ruler-layer';
@@ -34,11 +36,12 @@ export function createTouchHandler(editor: Editor): (action: TouchAction, viewpo
     const pointer = { ...convertToGridPoint(viewport, point), hitRadius: SIZE.target / 2 / viewport.scale };
     const axis = findAxisAt(layout, symmetry, viewport, point);
     const isOnRuler = point.screenX < RULER_WIDTH || point.screenY < RULER_HEIGHT;
+    const strandTool = isOnRuler ? undefined : findStrandTool(editor, pointer);
     startPoint = point;
-    if (axis) {
+    if (axis && !strandTool) {
       editor.beginGesture(pointer, () => beginAxisDrag(editor, axis));
     } else if (!isOnRuler) {
-      editor.beginGesture(pointer);
+      editor.beginGesture(pointer, strandTool);
       longPressTimer = setTimeout(() => pickColor(editor, pointer), LONG_PRESS_MS);
     }
   }
@@ -53,6 +56,9 @@ export function createTouchHandler(editor: Editor): (action: TouchAction, viewpo
     if (action.type === 'drawMove') editor.moveGesture(convertToGridPoint(viewport, action.point));
     if (action.type === 'drawEnd') editor.endGesture();
     if (action.type === 'drawCancel') editor.cancelGesture();
+    if (action.type === 'tap' && action.touchCount === 1) {
+      handleShapeTap(editor, convertToGridPoint(viewport, action.point));
+    }
     if (action.type === 'tap' && action.touchCount === 2) editor.undoEdit();
     if (action.type === 'tap' && action.touchCount === 3) editor.redoEdit();
   };

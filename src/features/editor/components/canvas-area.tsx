@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { isPendant } from '@/domain/pendant/strand-edits';
+import { LoopHandles, PendantMenu, usePendantPreferences } from '@/features/pendant';
 import { SIZE, SPACING } from '@/lib/theme';
 import { RULER_HEIGHT } from '@/rendering/grid/use-ruler-layer';
 
@@ -14,6 +16,8 @@ import { EditorCanvas } from '../canvas/editor-canvas';
 interface CanvasAreaProps extends Pick<EditorLayoutProps, 'context' | 'notice' | 'panel' | 'onCoveredHeightChange'> {
   backgroundColor: string;
   bottomPadding: number;
+  /** A pane beside the canvas. The controls float over both. */
+  sidePane?: ReactNode;
   /** The controls that float over the bottom of the canvas. */
   children: ReactNode;
 }
@@ -26,28 +30,44 @@ export function CanvasArea({
   onCoveredHeightChange,
   backgroundColor,
   bottomPadding,
+  sidePane,
   children,
 }: CanvasAreaProps): ReactNode {
-  const toolId = useStore(context.editor.store, (state) => state.toolId);
+  const { editor, controller } = context;
+  const toolId = useStore(editor.store, (state) => state.toolId);
+  const canEditStrand = useStore(editor.store, (state) => isPendant(state.pattern)) && !panel;
+  const menuEdge = usePendantPreferences((preferences) => preferences.menuEdge);
   return (
-    <View style={styles.area}>
-      <EditorCanvas context={context} backgroundColor={backgroundColor} />
-      <View style={styles.overlay}>
-        <View style={styles.top}>
-          {notice}
-          <CanvasReadout editor={context.editor} />
+    <View style={styles.fill}>
+      {canEditStrand && menuEdge === 'top' && (
+        <View style={styles.topMenu}>
+          <PendantMenu editor={editor} />
         </View>
-        {!panel && (
-          <View style={styles.hints}>
-            {toolId === 'pencil' && <FirstUseHint />}
-            {toolId === 'rectangle' && <RectangleOptions editor={context.editor} />}
+      )}
+      <View style={styles.area}>
+        <View style={styles.fill}>
+          <EditorCanvas context={context} backgroundColor={backgroundColor} />
+          {canEditStrand && <LoopHandles editor={editor} controller={controller} />}
+        </View>
+        {sidePane}
+        <View style={styles.overlay}>
+          <View style={styles.top}>
+            {notice}
+            <CanvasReadout editor={editor} />
           </View>
-        )}
-        <View
-          onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onCoveredHeightChange(layout.height)}
-          style={[styles.controls, { paddingBottom: bottomPadding }]}
-        >
-          {children}
+          {!panel && (
+            <View style={styles.hints}>
+              {toolId === 'pencil' && <FirstUseHint />}
+              {toolId === 'rectangle' && <RectangleOptions editor={editor} />}
+            </View>
+          )}
+          <View
+            onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onCoveredHeightChange(layout.height)}
+            style={[styles.controls, { paddingBottom: bottomPadding }]}
+          >
+            {canEditStrand && menuEdge === 'bottom' && <PendantMenu editor={editor} />}
+            {children}
+          </View>
         </View>
       </View>
     </View>
@@ -55,9 +75,11 @@ export function CanvasArea({
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1 },
+  fill: { flex: 1 },
+  area: { flex: 1, flexDirection: 'row' },
+  topMenu: { paddingHorizontal: SPACING.gap, paddingTop: SPACING.small },
   overlay: { position: 'absolute', inset: 0, paddingHorizontal: SPACING.gap, pointerEvents: 'box-none' },
   top: { flex: 1, gap: SPACING.small, paddingTop: RULER_HEIGHT + SPACING.small, pointerEvents: 'box-none' },
   hints: { alignSelf: 'center', width: '100%', maxWidth: SIZE.maxDialogWidth, pointerEvents: 'box-none' },
-  controls: { maxHeight: '58%', paddingTop: SPACING.small, pointerEvents: 'box-none' },
+  controls: { maxHeight: '58%', gap: SPACING.small, paddingTop: SPACING.small, pointerEvents: 'box-none' },
 });

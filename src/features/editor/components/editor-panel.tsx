@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { ReferencePanel } from '@/features/reference';
+import { ShapePanel } from '@/features/shape';
 
 import type { EditorContext, PanelId } from '../actions';
+import { RENAME_ACTION } from './editor-menu';
 import { RepeatPanel } from './repeat-panel';
 
 interface EditorPanelProps {
@@ -12,7 +14,8 @@ interface EditorPanelProps {
   onClose: () => void;
 }
 
-export function EditorPanel({ panelId, context: { editor, controller }, onClose }: EditorPanelProps): ReactNode {
+export function EditorPanel({ panelId, context, onClose }: EditorPanelProps): ReactNode {
+  const { editor, controller } = context;
   const selection = useStore(editor.store, (state) => state.selection);
   switch (panelId) {
     case 'repeat':
@@ -21,5 +24,14 @@ export function EditorPanel({ panelId, context: { editor, controller }, onClose 
       );
     case 'reference':
       return <ReferencePanel editor={editor} controller={controller} onClose={onClose} />;
+    case 'shape':
+      return (
+        <ShapePanel
+          editor={editor}
+          controller={controller}
+          onRename={() => RENAME_ACTION.runAction(context)}
+          onClose={onClose}
+        />
+      );
   }
 }

@@ -1,6 +1,5 @@
 import { router, Stack } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { requestConfirmation } from '@/components/overlays/dialog';
 import { Screen } from '@/components/screen/screen';
@@ -9,14 +8,13 @@ import type { StoredRecord } from '@/data/records/read-records';
 import type { Pattern } from '@/domain/pattern/types';
 import { navigateBack } from '@/lib/navigation';
 import { SIZE, SPACING } from '@/lib/theme';
-import { useGridViewport } from '@/rendering/grid/use-grid-viewport';
-import { RULER_HEIGHT, RULER_WIDTH } from '@/rendering/grid/use-ruler-layer';
 
 import { EditorNotice } from './editor-notice';
 import { EditorPanel } from './editor-panel';
 import { PhoneLayout } from './phone-layout';
 import { TabletLayout } from './tablet-layout';
 import type { EditorContext } from '../actions';
+import { useEditorViewport } from '../canvas/use-editor-viewport';
 import type { Autosave } from '../session/autosave';
 import { useEditorSession } from '../session/use-editor-session';
 import { useOpenPanel } from '../use-open-panel';
@@ -44,13 +42,7 @@ export function EditorScreen({ record }: { record: StoredRecord<Pattern> }): Rea
   const isTablet = isWide && !isShort;
   const [panelId, setPanelId] = useOpenPanel(editor);
   const [coveredHeight, setCoveredHeight] = useState(isTablet ? SPACING.card : PHONE_BARS_HEIGHT);
-  const layout = useStore(editor.store, (state) => state.layout);
-  const controller = useGridViewport(layout, {
-    top: RULER_HEIGHT + SPACING.tiny,
-    left: RULER_WIDTH + SPACING.small,
-    right: SPACING.section,
-    bottom: coveredHeight,
-  });
+  const controller = useEditorViewport(editor, panelId, coveredHeight);
   const context: EditorContext = { editor, controller, openPanel: setPanelId };
   useShortcuts(context);
 
@@ -66,6 +58,7 @@ export function EditorScreen({ record }: { record: StoredRecord<Pattern> }): Rea
         onOpenScreen={(screen) =>
           void leaveAfterSaving(autosave, () => router.navigate(`/pattern/${record.id}/${screen}`))
         }
+        coveredHeight={coveredHeight}
         onCoveredHeightChange={setCoveredHeight}
       />
     </Screen>

@@ -10,6 +10,7 @@ export interface EditorLayoutProps {
   panel: ReactNode;
   onBack: () => void;
   onOpenScreen: (screen: PatternScreen) => void;
-  /** Reports how many points at the bottom of the canvas the controls cover. */
+  /** How many points at the bottom of the canvas the controls cover. */
+  coveredHeight: number;
   onCoveredHeightChange: (height: number) => void;
 }

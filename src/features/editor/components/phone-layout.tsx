@@ -5,7 +5,9 @@ import { useStore } from 'zustand';
 
 import { createStyles, useTheme } from '@/components/use-theme';
 import { useWindowClass } from '@/components/use-window-class';
+import { isPendant } from '@/domain/pendant/strand-edits';
 import { PaletteStrip } from '@/features/pattern-colors';
+import { PendantOverview } from '@/features/pendant';
 import { SIZE, SPACING } from '@/lib/theme';
 
 import { CanvasArea } from './canvas-area';
@@ -17,12 +19,20 @@ import { ToolBar } from './tool-bar';
 
 /** Two bars float over the canvas. A panel replaces them, or in landscape opens at the side. */
 export function PhoneLayout(props: EditorLayoutProps): ReactNode {
-  const { context, panel, onBack, onOpenScreen } = props;
+  const { context, panel, coveredHeight, onBack, onOpenScreen } = props;
   const styles = useStyles();
   const { colors } = useTheme();
   const { isShort, isWide } = useWindowClass();
   const bottomPadding = Math.max(useSafeAreaInsets().bottom, SPACING.gap);
   const isSelecting = useStore(context.editor.store, (state) => state.toolId === 'select');
+  const hasOverview = useStore(context.editor.store, (state) => isPendant(state.pattern)) && !panel;
+  const overview = hasOverview && (
+    <PendantOverview
+      editor={context.editor}
+      controller={context.controller}
+      style={[styles.overview, { marginBottom: coveredHeight }]}
+    />
+  );
   const links = <ScreenLinks onOpen={onOpenScreen} />;
   const bars = (
     <View style={[styles.bars, isShort && styles.row]}>
@@ -41,7 +51,7 @@ export function PhoneLayout(props: EditorLayoutProps): ReactNode {
         {!isWide && links}
       </View>
       <View style={[styles.fill, styles.row]}>
-        <CanvasArea {...props} backgroundColor={colors.background} bottomPadding={bottomPadding}>
+        <CanvasArea {...props} backgroundColor={colors.background} bottomPadding={bottomPadding} sidePane={overview}>
           {panel ? !isShort && panel : bars}
         </CanvasArea>
         {isShort && panel && <View style={[styles.sidePanel, { paddingBottom: bottomPadding }]}>{panel}</View>}
@@ -63,5 +73,6 @@ const useStyles = createStyles(({ colors }) => ({
   singleRowHeader: { paddingBottom: SPACING.small },
   inlineLinks: { width: SIZE.sidePanelWidth + SPACING.section },
   bars: { gap: SPACING.small, pointerEvents: 'box-none' },
+  overview: { width: '25%', marginTop: SPACING.small, marginRight: SPACING.gap },
   sidePanel: { width: SIZE.sidePanelWidth + SPACING.gap, paddingTop: SPACING.small, paddingRight: SPACING.gap },
 }));

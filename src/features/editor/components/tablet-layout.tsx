@@ -6,7 +6,9 @@ import { useStore } from 'zustand';
 import { Card, FloatingBar } from '@/components/card';
 import { useTheme } from '@/components/use-theme';
 import type { Editor } from '@/domain/editor/types';
+import { isPendant } from '@/domain/pendant/strand-edits';
 import { ColorPanel } from '@/features/pattern-colors';
+import { PendantOverview } from '@/features/pendant';
 import { SIZE, SPACING } from '@/lib/theme';
 import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
 import { PiecePicture } from '@/rendering/piece/piece-picture';
@@ -26,7 +28,12 @@ function LivePreview({ editor }: { editor: Editor }): ReactNode {
   const backgroundColor = usePieceBackdrop(pattern.pieceType);
   return (
     <Card style={[styles.preview, { backgroundColor }]}>
-      <PiecePicture pattern={pattern} framing="whole" style={styles.fill} />
+      <PiecePicture
+        pattern={pattern}
+        framing="whole"
+        subscribeToActivity={editor.draftStore.subscribe}
+        style={styles.fill}
+      />
     </Card>
   );
 }
@@ -38,6 +45,7 @@ export function TabletLayout(props: EditorLayoutProps): ReactNode {
   const isLandscape = useWindowDimensions().width >= MIN_LANDSCAPE_WIDTH;
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
   const isSelecting = useStore(context.editor.store, (state) => state.toolId === 'select');
+  const hasOverview = useStore(context.editor.store, (state) => isPendant(state.pattern));
   const links = (
     <FloatingBar style={styles.links}>
       <ScreenLinks isPadded onOpen={onOpenScreen} />
@@ -63,7 +71,11 @@ export function TabletLayout(props: EditorLayoutProps): ReactNode {
           </CanvasArea>
         </Card>
         <View style={[styles.side, { width: isLandscape || panel ? SIZE.sidePanelWidth : PORTRAIT_SIDE_WIDTH }]}>
-          <LivePreview editor={context.editor} />
+          {hasOverview ? (
+            <PendantOverview editor={context.editor} controller={context.controller} style={styles.overview} />
+          ) : (
+            <LivePreview editor={context.editor} />
+          )}
           <View style={styles.fill}>{panel ?? <ColorPanel editor={context.editor} />}</View>
         </View>
       </View>
@@ -80,5 +92,6 @@ const styles = StyleSheet.create({
   canvas: { flex: 1, padding: 0, overflow: 'hidden' },
   selectionBar: { alignSelf: 'center', width: '100%', maxWidth: SIZE.maxDialogWidth },
   side: { gap: SPACING.gap },
+  overview: { height: '44%' },
   preview: { height: '34%', padding: SPACING.gap, overflow: 'hidden' },
 });

@@ -1,0 +1,72 @@
+import { createPresetPattern, PRESET_DEFAULTS } from '@/domain/presets/presets';
+import { formatRows } from '@/domain/testing/pattern-rows';
+
+import { fetchPatterns, getChart, openEditor } from './support/editor';
+import { expect, test } from './support/fixtures';
+import { waitForStillChart } from './support/shape';
+import { dragFinger, performTouch, tapControl } from './support/touch';
+import { locatePendantBeads } from '../test/chart-points';
+
+const PENDANT = createPresetPattern(PRESET_DEFAULTS.pendant);
+
+async function openPendant(page, session) {
+  await openEditor(page, session, PENDANT);
+  await waitForStillChart(page);
+  const box = await getChart(page).boundingBox();
+  return (row, column) => {
+    const { x, y } = locatePendantBeads(PENDANT, box).getCellPoint([row, column]);
+    return { x: box.x + x, y: box.y + y };
+  };
+}
+
+function getHandle(page, name) {
+  return page.getByRole('button', { name: `${name} handle` });
+}
+
+async function getCenter(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+function pollSavedPattern(session, selectValue) {
+  return expect.poll(async () => selectValue((await fetchPatterns(session))[0]));
+}
+
+test('a 56 pt handle drags onto an edge bead', async ({ page, signIn }) => {
+  const session = await signIn();
+  const getCellPoint = await openPendant(page, session);
+  const handle = getHandle(page, 'Start');
+  expect(Math.round((await handle.boundingBox()).width)).toBeGreaterThanOrEqual(56);
+  await dragFinger(page, await getCenter(handle), getCellPoint(4, 3));
+  await pollSavedPattern(session, (pattern) => pattern.pendantAnchors.start).toEqual({ row: 4, column: 3 });
+});
+
+test('a handle dragged off the body turns the loop into a dangle', async ({ page, signIn }) => {
+  await openPendant(page, await signIn());
+  const { x, y } = await getCenter(getHandle(page, 'End'));
+  await dragFinger(page, { x, y }, { x, y: y - 40 });
+  await expect(page.getByRole('checkbox', { name: /^Dangle of 11 beads/ })).toBeVisible();
+});
+
+test('a stroke across the anchor beads draws on the top row', async ({ page, signIn }) => {
+  const session = await signIn();
+  const getCellPoint = await openPendant(page, session);
+  await dragFinger(page, getCellPoint(0, 5), getCellPoint(0, 7));
+  await pollSavedPattern(session, (pattern) => formatRows(pattern)[0]).toBe('.....AAA.....');
+});
+
+test('a tap low on the whole pendant moves the view down', async ({ page, signIn }) => {
+  await openPendant(page, await signIn());
+  const initialCenter = await getCenter(getHandle(page, 'Start'));
+  const { x, y } = await getCenter(page.getByRole('img', { name: /^Whole pendant/ }));
+  await performTouch(page, [[{ x, y: y + 60 }]]);
+  await expect.poll(async () => (await getCenter(getHandle(page, 'Start'))).y).toBeLessThan(initialCenter.y - 150);
+});
+
+test('the menu stays at the bottom after a reload', async ({ page, signIn }) => {
+  await openPendant(page, await signIn());
+  await tapControl(page, 'Move the menu to the bottom');
+  await page.reload();
+  const menuCenter = await getCenter(page.getByRole('toolbar', { name: 'Pendant menu' }));
+  expect(menuCenter.y).toBeGreaterThan(page.viewportSize().height / 2);
+});

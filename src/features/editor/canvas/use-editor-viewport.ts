@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import type { Editor } from '@/domain/editor/types';
+import { getOutlineBounds } from '@/domain/grid/positions';
+import { isPendant } from '@/domain/pendant/strand-edits';
+import { getBoundsWithStrand } from '@/domain/pendant/strand-geometry';
+import { getLineRect } from '@/domain/shape/lines';
+import { useStrandGeometry } from '@/features/pendant';
+import { SPACING } from '@/lib/theme';
+import { useGridViewport } from '@/rendering/grid/use-grid-viewport';
+import { RULER_HEIGHT, RULER_WIDTH } from '@/rendering/grid/use-ruler-layer';
+import type { ViewportController } from '@/rendering/viewport/use-viewport';
+
+import type { PanelId } from '../actions';
+
+/** The view reaches the outline and the strand. With the shape panel it also reaches the cells outside the outline. */
+export function useEditorViewport(editor: Editor, panelId: PanelId | null, coveredHeight: number): ViewportController {
+  const layout = useStore(editor.store, (state) => state.layout);
+  const hasOverview = useStore(editor.store, (state) => isPendant(state.pattern));
+  const strand = useStrandGeometry(editor);
+  const isShaping = panelId === 'shape';
+  const content = useMemo(() => {
+    const bodyBounds = isShaping
+      ? getLineRect(layout, 'row', { index: 0, count: layout.height })
+      : getOutlineBounds(layout);
+    return getBoundsWithStrand(bodyBounds, strand?.beads ?? []);
+  }, [layout, strand, isShaping]);
+  const insets = {
+    top: RULER_HEIGHT + SPACING.tiny,
+    left: RULER_WIDTH + SPACING.small,
+    right: hasOverview ? SPACING.small : SPACING.section,
+    bottom: coveredHeight,
+  };
+  return useGridViewport(layout, insets, { content, isCentered: hasOverview });
+}

@@ -1,0 +1,139 @@
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Card } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { IconButton } from '@/components/icon-button';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { createStyles } from '@/components/use-theme';
+import type { Editor } from '@/domain/editor/types';
+import { MAX_PENDANT_BEAD_COUNT } from '@/domain/pattern/types';
+import { STRAND_ENDS, type StrandEnd } from '@/domain/pendant/anchors';
+import { addStrandBead, getStrandKind, removeStrandBead } from '@/domain/pendant/strand-edits';
+import { formatCount } from '@/domain/text';
+import { playHaptic } from '@/lib/haptics';
+import { RADIUS, SIZE, SPACING } from '@/lib/theme';
+
+import { END_LABELS, STRAND_KIND_LABELS } from '../labels';
+import { selectStrandBead, usePendantPreferences, useSelectedBead } from '../store';
+import { BeadSettings } from './bead-settings';
+
+/** Six full-size targets share a 360 pt screen, so the labels between them cannot grow much. */
+const MAX_FONT_SCALE = 1.1;
+
+function EndControls({ editor, end }: { editor: Editor; end: StrandEnd }): ReactNode {
+  const styles = useStyles();
+  const beadCount = useStore(editor.store, (state) => state.pattern.pendantBeads.length);
+  const selectedBead = useSelectedBead(editor);
+
+  function addBead(): void {
+    playHaptic('selection');
+    editor.applyEdit((pattern) => addStrandBead(pattern, end, editor.store.getState().colorIndex));
+    if (selectedBead) selectStrandBead(end === 'start' ? 0 : beadCount);
+  }
+
+  function removeBead(): void {
+    playHaptic('selection');
+    editor.applyEdit((pattern) => removeStrandBead(pattern, end));
+    if (selectedBead && end === 'start') selectStrandBead(Math.max(selectedBead.position - 1, 0));
+  }
+
+  return (
+    <View style={styles.end}>
+      <IconButton
+        icon={Minus}
+        label={`Remove a bead at the ${end}`}
+        isDisabled={beadCount === 0}
+        onPress={removeBead}
+      />
+      <View aria-hidden style={styles.endLabel}>
+        <Text variant="caption" weight="medium" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {END_LABELS[end]}
+        </Text>
+      </View>
+      <IconButton
+        icon={Plus}
+        label={`Add a bead at the ${end}`}
+        isDisabled={beadCount === MAX_PENDANT_BEAD_COUNT}
+        onPress={addBead}
+      />
+    </View>
+  );
+}
+
+/** Adds and removes beads at both ends of the strand, and expands to the color and size of one bead. */
+export function PendantMenu({ editor }: { editor: Editor }): ReactNode {
+  const styles = useStyles();
+  const isAtTop = usePendantPreferences((preferences) => preferences.menuEdge === 'top');
+  const kindLabel = useStore(editor.store, (state) => STRAND_KIND_LABELS[getStrandKind(state.pattern.pendantAnchors)]);
+  const beadCount = useStore(editor.store, (state) => state.pattern.pendantBeads.length);
+  const selectedBead = useSelectedBead(editor);
+  const otherEdge = isAtTop ? 'bottom' : 'top';
+  return (
+    <Card role="toolbar" aria-label="Pendant menu" style={styles.menu}>
+      <View style={styles.row}>
+        <Touchable
+          role="checkbox"
+          label={`${kindLabel} of ${formatCount(beadCount, 'bead')}: colors and sizes`}
+          isSelected={selectedBead !== undefined}
+          isDisabled={beadCount === 0}
+          onPress={() => selectStrandBead(selectedBead ? null : 0)}
+          style={styles.title}
+        >
+          <View style={styles.titleRow}>
+            <Text weight="semibold" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {kindLabel}
+            </Text>
+            <Icon icon={selectedBead ? ChevronUp : ChevronDown} size={SIZE.iconSmall} color="textMuted" />
+          </View>
+          <Text variant="tiny" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {formatCount(beadCount, 'bead')}
+          </Text>
+        </Touchable>
+        {STRAND_ENDS.map((end) => (
+          <EndControls key={end} editor={editor} end={end} />
+        ))}
+        <IconButton
+          icon={isAtTop ? ArrowDownToLine : ArrowUpToLine}
+          color="textMuted"
+          label={`Move the menu to the ${otherEdge}`}
+          onPress={() => usePendantPreferences.setState({ menuEdge: otherEdge })}
+          style={styles.dock}
+        />
+      </View>
+      {selectedBead && <BeadSettings editor={editor} selectedBead={selectedBead} />}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  menu: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZE.maxFormWidth,
+    padding: SPACING.tiny,
+    borderRadius: SIZE.floatingBar / 2,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
+  title: { flexGrow: 1, flexBasis: 74, minHeight: SIZE.target, justifyContent: 'center', paddingLeft: SPACING.gap },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 1 },
+  end: {
+    flexGrow: 2,
+    flexBasis: 100,
+    maxWidth: 3 * SIZE.target,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.surfaceMuted,
+  },
+  endLabel: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  dock: { marginLeft: -SPACING.tiny },
+}));

@@ -1,0 +1,124 @@
+import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
+
+import { SegmentedControl, type SegmentOption } from '@/components/segmented-control';
+import type { Editor } from '@/domain/editor/types';
+import { type Section, SECTION_SHAPES } from '@/domain/pattern/types';
+import { beginMaskStroke, type MaskBrush } from '@/domain/shape/mask-tool';
+import { changeSectionRows, changeSectionShape, type RowRange, setSection } from '@/domain/shape/sections';
+
+import { EditPage, type PageProps } from './edit-page';
+import { FieldRow, Hint, StepperField } from './fields';
+import { createRowMark, usePublishCanvasState } from '../canvas/canvas-state';
+import { CELL_SIZES, useReveal } from '../canvas/use-reveal';
+import { SECTION_SHAPE_LABELS } from '../labels';
+import { usePendingValues } from '../use-pending-values';
+
+const SHAPE_OPTIONS = SECTION_SHAPES.map((shape) => ({ value: shape, label: SECTION_SHAPE_LABELS[shape] }));
+const BRUSH_OPTIONS: SegmentOption<MaskBrush>[] = [
+  { value: 'cut', label: 'Cut away' },
+  { value: 'restore', label: 'Put back' },
+];
+
+/** The rows are apart from the section, so that a row number typed on the way to another crops no mask. */
+interface SectionValues extends RowRange {
+  section: Section;
+  /** The end that stays in view if the section is too tall to fit. */
+  visibleEnd: 'top' | 'bottom';
+}
+
+interface MaskControlsProps {
+  editor: Editor;
+  section: Section;
+  onPaint: (section: Section) => void;
+}
+
+/** While it is mounted, a drag on the canvas paints the mask of `section`. */
+function MaskControls({ editor, section, onPaint }: MaskControlsProps): ReactNode {
+  const [brush, setBrush] = useState<MaskBrush>('cut');
+  const beginStroke = useEffectEvent(() => beginMaskStroke(editor, section, brush, onPaint));
+  useEffect(() => {
+    editor.store.setState({ overrideTool: () => beginStroke() });
+    return () => {
+      editor.cancelGesture();
+      editor.store.setState({ overrideTool: null });
+    };
+  }, [editor]);
+  return (
+    <>
+      <Hint text="Drag over the framed rows. Two fingers move the chart." />
+      <SegmentedControl label="Brush" options={BRUSH_OPTIONS} value={brush} onChange={setBrush} />
+    </>
+  );
+}
+
+export function SectionPage({ initialSection, ...props }: PageProps & { initialSection: Section }): ReactNode {
+  const { editor, controller, pattern } = props;
+  const [values, changeValues] = usePendingValues<SectionValues>(editor, () => ({
+    section: initialSection,
+    startRow: initialSection.startRow,
+    endRow: initialSection.endRow,
+    visibleEnd: 'top',
+  }));
+  const section = useMemo(() => {
+    const { startRow, endRow } = values;
+    return changeSectionRows(pattern, values.section, { startRow, endRow: Math.max(endRow, startRow) });
+  }, [pattern, values]);
+  const result = useMemo(() => setSection(pattern, section), [pattern, section]);
+  const isCustom = section.shape === 'custom';
+  const mark = createRowMark(section);
+  usePublishCanvasState({ mark, editedSection: section });
+  useReveal(editor, controller, {
+    mark,
+    alignY: values.visibleEnd === 'top' ? 0 : 1,
+    minCellSize: isCustom ? CELL_SIZES.paintable : CELL_SIZES.visible,
+  });
+
+  return (
+    <EditPage {...props} title={pattern.sections.includes(initialSection) ? 'Section' : 'New section'} result={result}>
+      <SegmentedControl
+        label="Shape"
+        options={SHAPE_OPTIONS}
+        value={section.shape}
+        onChange={(shape) => changeValues({ section: changeSectionShape(pattern, section, shape) })}
+      />
+      {isCustom ? (
+        <MaskControls editor={editor} section={section} onPaint={(painted) => changeValues({ section: painted })} />
+      ) : (
+        <FieldRow>
+          <StepperField
+            label={section.shape === 'taper' ? 'Top width' : 'Width'}
+            min={1}
+            max={pattern.width}
+            value={section.width}
+            onChange={(width) => changeValues({ section: { ...section, width }, visibleEnd: 'top' })}
+          />
+          {section.shape === 'taper' && (
+            <StepperField
+              label="Bottom width"
+              min={1}
+              max={pattern.width}
+              value={section.endWidth ?? section.width}
+              onChange={(endWidth) => changeValues({ section: { ...section, endWidth }, visibleEnd: 'bottom' })}
+            />
+          )}
+        </FieldRow>
+      )}
+      <FieldRow>
+        <StepperField
+          label="First row"
+          min={1}
+          max={pattern.height}
+          value={section.startRow + 1}
+          onChange={(rowNumber) => changeValues({ startRow: rowNumber - 1, visibleEnd: 'top' })}
+        />
+        <StepperField
+          label="Last row"
+          min={section.startRow + 1}
+          max={pattern.height}
+          value={section.endRow + 1}
+          onChange={(rowNumber) => changeValues({ endRow: rowNumber - 1, visibleEnd: 'bottom' })}
+        />
+      </FieldRow>
+    </EditPage>
+  );
+}
