@@ -1,5 +1,5 @@
 /** Reversible differences between two patterns. */
-import { decodeSections, encodeSections, type SectionDiff } from './section-diff';
+import { decodeSection, encodeSection, type SectionDiff } from './section-diff';
 import type { Pattern } from '../pattern/types';
 
 const RUN_STRIDE = 3;
@@ -58,8 +58,8 @@ export function createPatch(before: Pattern, after: Pattern): Patch | null {
     cellRuns: Uint32Array.from(runs ?? []),
     sections: fields.includes('sections')
       ? {
-          before: encodeSections(before.sections, after.sections),
-          after: encodeSections(after.sections, before.sections),
+          before: before.sections.map((section) => encodeSection(section, after.sections)),
+          after: after.sections.map((section) => encodeSection(section, before.sections)),
         }
       : null,
   };
@@ -74,6 +74,6 @@ export function applyPatch(pattern: Pattern, patch: Patch, target: 'before' | 'a
     const difference = cellRuns[runIndex + 2];
     for (let index = cellRuns[runIndex]; index <= endIndex; index += 1) cells[index] ^= difference;
   }
-  const sections = patch.sections ? decodeSections(patch.sections[target], pattern.sections) : pattern.sections;
+  const sections = patch.sections?.[target].map((diff) => decodeSection(diff, pattern.sections)) ?? pattern.sections;
   return { ...pattern, cells, sections, ...patch[target] };
 }

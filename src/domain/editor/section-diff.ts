@@ -38,17 +38,11 @@ function decodeMask({ runs }: MaskDiff, baseMask: boolean[]): boolean[] {
   return mask;
 }
 
-export function encodeSections(sections: Section[], baseSections: Section[]): SectionDiff[] {
-  return sections.map(({ mask, ...fields }) => ({
-    ...fields,
-    mask: mask && encodeMask(mask, getBaseMask(baseSections, fields.id, mask.length)),
-  }));
+export function encodeSection({ mask, ...fields }: Section, baseSections: Section[]): SectionDiff {
+  return { ...fields, mask: mask && encodeMask(mask, getBaseMask(baseSections, fields.id, mask.length)) };
 }
 
-/** `baseSections` must equal those that `encodeSections` received. */
-export function decodeSections(diffs: SectionDiff[], baseSections: Section[]): Section[] {
-  return diffs.map(({ mask, ...fields }) => ({
-    ...fields,
-    mask: mask && decodeMask(mask, getBaseMask(baseSections, fields.id, mask.length)),
-  }));
+/** `baseSections` must equal those that `encodeSection` received. */
+export function decodeSection({ mask, ...fields }: SectionDiff, baseSections: Section[]): Section {
+  return { ...fields, mask: mask && decodeMask(mask, getBaseMask(baseSections, fields.id, mask.length)) };
 }

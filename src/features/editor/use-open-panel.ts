@@ -9,37 +9,45 @@ import { useDismissRequest } from '@/lib/use-dismiss-request';
 import type { PanelId } from './actions';
 import { useIsEditorActive } from './use-shortcuts';
 
+/** Calls `leavePanel` at once, or after a confirmation if the open panel has changes that are not applied. */
+export function confirmLeavingPanel(editor: Editor, leavePanel: () => void): void {
+  if (!editor.store.getState().overrideHistory?.canUndo) {
+    leavePanel();
+    return;
+  }
+  void requestConfirmation({
+    title: 'Discard these changes?',
+    message: 'They aren’t applied to the pattern yet.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    isDestructive: true,
+  }).then((isConfirmed) => isConfirmed && leavePanel());
+}
+
 /** Holds the open panel. Choosing a tool closes it. Android's back button and Escape close it, and then deselect. */
 export function useOpenPanel(editor: Editor): [PanelId | null, (panelId: PanelId | null) => void] {
   const [panelId, setPanelId] = useState<PanelId | null>(null);
   const hasSelection = useStore(editor.store, (state) => state.selection !== null);
   const isActive = useIsEditorActive();
 
-  async function dismissPanel(): Promise<void> {
-    const canClose =
-      !editor.store.getState().overrideHistory?.canUndo ||
-      (await requestConfirmation({
-        title: 'Discard these changes?',
-        message: 'They aren’t applied to the pattern yet.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
-    if (canClose) setPanelId(null);
+  function changePanel(nextPanelId: PanelId | null): void {
+    if (nextPanelId !== panelId) confirmLeavingPanel(editor, () => setPanelId(nextPanelId));
   }
 
   useDismissRequest(
-    () => (panelId ? void dismissPanel() : deselectAll(editor)),
+    () => (panelId ? changePanel(null) : deselectAll(editor)),
     isActive && (panelId !== null || hasSelection),
   );
 
   useEffect(
     () =>
       editor.store.subscribe((state, previousState) => {
-        if (state.toolId !== previousState.toolId || (panelId === 'repeat' && !state.selection)) setPanelId(null);
+        if (state.toolId !== previousState.toolId || (panelId === 'repeat' && !state.selection)) {
+          confirmLeavingPanel(editor, () => setPanelId(null));
+        }
       }),
     [editor, panelId],
   );
 
-  return [panelId, setPanelId];
+  return [panelId, changePanel];
 }

@@ -20,7 +20,7 @@ import {
 
 export const HANDLE_SIZE = SIZE.row;
 
-const HANDLE_CLEARANCE = HANDLE_SIZE / 2 + SPACING.small;
+const HANDLE_CLEARANCE = HANDLE_SIZE / 2 + SPACING.tiny;
 
 interface HandleDrag {
   gesture: PanGesture;

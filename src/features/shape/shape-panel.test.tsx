@@ -67,6 +67,14 @@ test('Cancel ends the preview', async () => {
   expect(screen.getByRole('img', { name: 'Chart, 3 × 1 beads' })).toBeOnTheScreen();
 });
 
+test.each(['Back', 'Reference photo'])('%s asks before it drops changes that are not applied', async (buttonName) => {
+  await openShapePage(parseRows(['ABC']), 'Resize');
+  await enterText('Width', '9');
+  await pressControl(buttonName);
+  await pressControl('Keep editing');
+  expect(screen.getByLabelText('Width')).toHaveDisplayValue('9');
+});
+
 test.each([
   ['Resize', 'Increase height', 'button'],
   ['Rows', 'Insert', 'radio'],

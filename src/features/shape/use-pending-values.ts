@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { MAX_UNDO_STEP_COUNT } from '@/domain/editor/history';
 import type { Editor } from '@/domain/editor/types';
-
-/** A step may hold a whole mask, so this history is shorter than the pattern's. */
-const MAX_STEP_COUNT = 30;
 
 /** Holds the values of a page until it applies them. Meanwhile Undo and Redo step through them. */
 export function usePendingValues<Values extends object>(
@@ -31,7 +29,7 @@ export function usePendingValues<Values extends object>(
   function changeValues(change: Partial<Values>): void {
     setHistory((history) => {
       const [initialValues, ...laterSteps] = history.steps.slice(0, history.index + 1);
-      const keptSteps = [...laterSteps, { ...history.steps[history.index], ...change }].slice(-MAX_STEP_COUNT);
+      const keptSteps = [...laterSteps, { ...history.steps[history.index], ...change }].slice(-MAX_UNDO_STEP_COUNT);
       return { steps: [initialValues, ...keptSteps], index: keptSteps.length };
     });
   }

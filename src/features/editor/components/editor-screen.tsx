@@ -17,7 +17,7 @@ import type { EditorContext } from '../actions';
 import { useEditorViewport } from '../canvas/use-editor-viewport';
 import type { Autosave } from '../session/autosave';
 import { useEditorSession } from '../session/use-editor-session';
-import { useOpenPanel } from '../use-open-panel';
+import { confirmLeavingPanel, useOpenPanel } from '../use-open-panel';
 import { useShortcuts } from '../use-shortcuts';
 
 const PHONE_BARS_HEIGHT = 2 * (SIZE.floatingBar + SPACING.small) + SPACING.gap;
@@ -54,7 +54,7 @@ export function EditorScreen({ record }: { record: StoredRecord<Pattern> }): Rea
         context={context}
         notice={<EditorNotice record={record} autosave={autosave} />}
         panel={panelId && <EditorPanel panelId={panelId} context={context} onClose={() => setPanelId(null)} />}
-        onBack={() => void leaveAfterSaving(autosave, navigateBack)}
+        onBack={() => confirmLeavingPanel(editor, () => void leaveAfterSaving(autosave, navigateBack))}
         onOpenScreen={(screen) =>
           void leaveAfterSaving(autosave, () => router.navigate(`/pattern/${record.id}/${screen}`))
         }

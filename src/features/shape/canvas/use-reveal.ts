@@ -1,5 +1,5 @@
 /** Moves the view to what the shape panel edits, and back when the panel closes. */
-import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
@@ -62,7 +62,8 @@ export function useReveal(
 /** Returns to the view that was on screen when the calling component mounted. */
 export function useRestoreViewport({ frame, viewport }: ViewportController): void {
   const getFrame = useEffectEvent((): ViewportFrame => frame);
-  useLayoutEffect(() => {
+  // Not a layout effect: its cleanup must follow the one in which `useViewport` adapts to the closed panel.
+  useEffect(() => {
     const initialFrame = getFrame();
     const initialViewport: Viewport = { ...viewport.get() };
     return () => viewport.set(adaptViewport(initialFrame, getFrame(), initialViewport));

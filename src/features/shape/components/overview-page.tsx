@@ -60,7 +60,7 @@ export function OverviewPage({
   }
 
   usePublishCanvasState({ onTapCell: openSectionAt });
-  useReveal(editor, controller, {});
+  useReveal(editor, controller, { minCellSize: 0 });
 
   return (
     <CanvasPanel

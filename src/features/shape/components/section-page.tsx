@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { SegmentedControl, type SegmentOption } from '@/components/segmented-control';
+import { decodeSection, encodeSection, type SectionDiff } from '@/domain/editor/section-diff';
 import type { Editor } from '@/domain/editor/types';
 import { type Section, SECTION_SHAPES } from '@/domain/pattern/types';
 import { beginMaskStroke, type MaskBrush } from '@/domain/shape/mask-tool';
@@ -21,7 +22,8 @@ const BRUSH_OPTIONS: SegmentOption<MaskBrush>[] = [
 
 /** The rows are apart from the section, so that a row number typed on the way to another crops no mask. */
 interface SectionValues extends RowRange {
-  section: Section;
+  /** Relative to the initial section, because every stroke adds a step that holds it. */
+  sectionDiff: SectionDiff;
   /** The end that stays in view if the section is too tall to fit. */
   visibleEnd: 'top' | 'bottom';
 }
@@ -54,15 +56,16 @@ function MaskControls({ editor, section, onPaint }: MaskControlsProps): ReactNod
 export function SectionPage({ initialSection, ...props }: PageProps & { initialSection: Section }): ReactNode {
   const { editor, controller, pattern } = props;
   const [values, changeValues] = usePendingValues<SectionValues>(editor, () => ({
-    section: initialSection,
+    sectionDiff: encodeSection(initialSection, [initialSection]),
     startRow: initialSection.startRow,
     endRow: initialSection.endRow,
     visibleEnd: 'top',
   }));
   const section = useMemo(() => {
     const { startRow, endRow } = values;
-    return changeSectionRows(pattern, values.section, { startRow, endRow: Math.max(endRow, startRow) });
-  }, [pattern, values]);
+    const shapedSection = decodeSection(values.sectionDiff, [initialSection]);
+    return changeSectionRows(pattern, shapedSection, { startRow, endRow: Math.max(endRow, startRow) });
+  }, [pattern, initialSection, values]);
   const result = useMemo(() => setSection(pattern, section), [pattern, section]);
   const isCustom = section.shape === 'custom';
   const mark = createRowMark(section);
@@ -73,16 +76,20 @@ export function SectionPage({ initialSection, ...props }: PageProps & { initialS
     minCellSize: isCustom ? CELL_SIZES.paintable : CELL_SIZES.visible,
   });
 
+  function changeSection(changedSection: Section, visibleEnd = values.visibleEnd): void {
+    changeValues({ sectionDiff: encodeSection(changedSection, [initialSection]), visibleEnd });
+  }
+
   return (
     <EditPage {...props} title={pattern.sections.includes(initialSection) ? 'Section' : 'New section'} result={result}>
       <SegmentedControl
         label="Shape"
         options={SHAPE_OPTIONS}
         value={section.shape}
-        onChange={(shape) => changeValues({ section: changeSectionShape(pattern, section, shape) })}
+        onChange={(shape) => changeSection(changeSectionShape(pattern, section, shape))}
       />
       {isCustom ? (
-        <MaskControls editor={editor} section={section} onPaint={(painted) => changeValues({ section: painted })} />
+        <MaskControls editor={editor} section={section} onPaint={changeSection} />
       ) : (
         <FieldRow>
           <StepperField
@@ -90,7 +97,7 @@ export function SectionPage({ initialSection, ...props }: PageProps & { initialS
             min={1}
             max={pattern.width}
             value={section.width}
-            onChange={(width) => changeValues({ section: { ...section, width }, visibleEnd: 'top' })}
+            onChange={(width) => changeSection({ ...section, width }, 'top')}
           />
           {section.shape === 'taper' && (
             <StepperField
@@ -98,7 +105,7 @@ export function SectionPage({ initialSection, ...props }: PageProps & { initialS
               min={1}
               max={pattern.width}
               value={section.endWidth ?? section.width}
-              onChange={(endWidth) => changeValues({ section: { ...section, endWidth }, visibleEnd: 'bottom' })}
+              onChange={(endWidth) => changeSection({ ...section, endWidth }, 'bottom')}
             />
           )}
         </FieldRow>
