@@ -17,7 +17,7 @@ import { useCanvasStore } from './canvas-state';
 
 const CUT_SYMBOL = '✖';
 /** Out of 255. */
-const CUT_CELL_OPACITY = 56;
+const CUT_CELL_OPACITY = 76;
 /** Keeps the textures at one pixel while no section is edited. */
 const IDLE_PATTERN = createPattern({ width: 1, height: 1, colors: [] });
 const IDLE_LAYOUT = buildGridLayout(IDLE_PATTERN);
