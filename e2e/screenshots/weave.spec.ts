@@ -33,7 +33,7 @@ async function openWeaving(page: Page, session: Session, pattern: Pattern, stepL
 test('weave: a loom row, with and without the voice @main', async ({ page, signIn }) => {
   // Headless Chromium has no voices.
   await page.addInitScript(() => (speechSynthesis.speak = () => undefined));
-  await openWeaving(page, await signIn(), createDesignPattern('rambling-rose'), 'Row 50');
+  await openWeaving(page, await signIn(), createDesignPattern('north-star'), 'Row 50');
   await captureScreen(page, 'weave');
   await tapControl(page, 'Read aloud', 'switch');
   await captureScreen(page, 'weave-voice');
