@@ -34,7 +34,8 @@ test('a color mixed by touch is saved in the pattern', async ({ page, signIn }) 
   const hue = page.getByRole('slider', { name: 'Hue' });
   const shade = page.getByRole('slider', { name: 'Shade' });
   await dragFinger(page, await getPoint(hue, 0.9), await getPoint(hue, 0.5));
-  await dragFinger(page, await getPoint(shade), await getPoint(shade, 1.02, -0.1));
+  // Gesture Handler skips the one move that crosses a view's edge, so the drag needs several moves beyond it.
+  await dragFinger(page, await getPoint(shade), await getPoint(shade, 1.02, -0.1), 24);
   await tapControl(page, 'Save color');
   await expect.poll(async () => (await fetchPatterns(session))[0].colors[0].hex).toBe('#00FFFF');
 });
@@ -65,7 +66,7 @@ test('a color held below the list scrolls it to the end', async ({ page, signIn 
   const start = await getPoint(page.getByTestId('drag-handle-1'));
   const touchSession = await page.context().newCDPSession(page);
   await touchSession.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
-  for (const y of [start.y + 20, page.viewportSize().height - 10]) {
+  for (let y = start.y + 20; y < page.viewportSize().height; y += 20) {
     await touchSession.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: start.x, y }] });
   }
   await expect(page.getByTestId('drag-handle-60')).toBeInViewport({ ratio: 1 });

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type DerivedValue, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { clampNumber } from '@/domain/math';
 import { RADIUS, SHADOW, THEMES } from '@/lib/theme';
+import { usePreventFling } from '@/lib/use-prevent-fling';
 
 const THUMB_SIZE = 28;
 const ACCESSIBILITY_STEP = 0.05;
@@ -42,6 +43,8 @@ export function PickerSurface({
   children,
 }: PickerSurfaceProps): ReactNode {
   const size = useSharedValue({ width: 0, height: 0 });
+  const surfaceRef = useRef<View>(null);
+  usePreventFling(surfaceRef);
 
   const moveThumb = ({ x, y }: { x: number; y: number }): void => {
     'worklet';
@@ -65,6 +68,7 @@ export function PickerSurface({
   return (
     <GestureDetector gesture={gesture}>
       <View
+        ref={surfaceRef}
         accessible
         role="slider"
         aria-label={label}

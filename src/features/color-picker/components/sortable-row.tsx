@@ -1,5 +1,5 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
@@ -8,6 +8,7 @@ import { Icon } from '@/components/icon';
 import { createStyles } from '@/components/use-theme';
 import { TIMING } from '@/lib/motion';
 import { RADIUS, SHADOW, SIZE, SPACING } from '@/lib/theme';
+import { usePreventFling } from '@/lib/use-prevent-fling';
 
 import type { DragSort } from '../use-drag-sort';
 
@@ -24,6 +25,8 @@ interface SortableRowProps {
 export function SortableRow({ dragSort, id, position, height, isDragged, children }: SortableRowProps): ReactNode {
   const styles = useStyles();
   const { visibleIds, drag, createGesture } = dragSort;
+  const handleRef = useRef<View>(null);
+  usePreventFling(handleRef);
   // It stays null for every other row, so a pointer move restyles the dragged row only.
   const draggedY = useDerivedValue(() => {
     const current = drag.get();
@@ -38,7 +41,7 @@ export function SortableRow({ dragSort, id, position, height, isDragged, childre
   return (
     <Animated.View role="listitem" style={[styles.row, { height }, isDragged && styles.dragged, positionStyle]}>
       <GestureDetector gesture={createGesture(id)}>
-        <View testID={`drag-handle-${id}`} collapsable={false} style={styles.handle}>
+        <View ref={handleRef} testID={`drag-handle-${id}`} collapsable={false} style={styles.handle}>
           <Icon icon={GripVertical} color={isDragged ? 'accentText' : 'textMuted'} />
         </View>
       </GestureDetector>

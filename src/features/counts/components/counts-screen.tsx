@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
+import { Card } from '@/components/card';
 import { showToast } from '@/components/overlays/toast';
 import { Screen } from '@/components/screen/screen';
 import { ScreenFooter } from '@/components/screen/screen-footer';
@@ -14,9 +15,13 @@ import { formatShoppingList } from '@/domain/color/shopping-list';
 import type { Pattern } from '@/domain/pattern/types';
 import { shareText } from '@/lib/share-text';
 import { SPACING } from '@/lib/theme';
+import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
+import { PiecePicture } from '@/rendering/piece/piece-picture';
 
 import { CountsSummary, type PatternEdit } from './counts-summary';
 import { CountsTable } from './counts-table';
+
+const MIN_PICTURE_HEIGHT = 200;
 
 interface CountsScreenProps {
   pattern: Pattern;
@@ -33,8 +38,17 @@ async function shareShoppingList(pattern: Pattern, pieceCount: PieceCount): Prom
   }
 }
 
+function PieceCard({ pattern }: { pattern: Pattern }): ReactNode {
+  const backgroundColor = usePieceBackdrop(pattern.pieceType);
+  return (
+    <Card style={[styles.pieceCard, { backgroundColor }]}>
+      <PiecePicture pattern={pattern} framing="whole" style={StyleSheet.absoluteFill} />
+    </Card>
+  );
+}
+
 export function CountsScreen({ pattern, onEdit, onBack }: CountsScreenProps): ReactNode {
-  const { isWide } = useWindowClass();
+  const { isWide, isShort } = useWindowClass();
   const [pieceCount, setPieceCount] = useState<PieceCount>(1);
   const totals = listColorTotals(pattern, pieceCount).filter((total) => total.beadCount > 0);
 
@@ -59,7 +73,10 @@ export function CountsScreen({ pattern, onEdit, onBack }: CountsScreenProps): Re
       {isWide ? (
         <View style={styles.columns}>
           <View style={styles.summaryColumn}>
-            <ScreenScroll>{summary}</ScreenScroll>
+            <ScreenScroll contentContainerStyle={styles.summaryContent}>
+              {!isShort && <PieceCard pattern={pattern} />}
+              {summary}
+            </ScreenScroll>
             {footer}
           </View>
           <View style={styles.tableColumn}>{table}</View>
@@ -77,5 +94,7 @@ export function CountsScreen({ pattern, onEdit, onBack }: CountsScreenProps): Re
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   summaryColumn: { flex: 4 },
+  summaryContent: { paddingBottom: SPACING.small },
+  pieceCard: { flexGrow: 1, minHeight: MIN_PICTURE_HEIGHT },
   tableColumn: { flex: 5, marginLeft: -SPACING.gutter },
 });
