@@ -13,6 +13,12 @@ export type Change = ApiSchemas['PushRequest']['changes'][number];
 type SyncRecord = ApiSchemas['SyncRecord'];
 export type RecordOf<E extends Entity> = Extract<SyncRecord, { entity: E }>;
 
+function canReplaceRecord(change: Change, record: SyncRecord | null): boolean {
+  if (!record) return change.baseVersion === 0 || change.force || change.op === 'delete';
+  if (change.force) return (change.reviewedVersion ?? record.version) === record.version;
+  return change.baseVersion === record.version;
+}
+
 /** One account's records, under the rules of `server/picot/sync`. */
 export class FakeRecords {
   /** In sequence order. */
@@ -91,10 +97,7 @@ export class FakeRecords {
 
   private findRefusal(change: Change, plan: Plan): Pick<ApiSchemas['Refusal'], 'reason' | 'record' | 'limit'> | null {
     const record = this.findRecord(change.entity, change.entityId) ?? null;
-    const isAlreadyPurged = change.op === 'delete' && !record;
-    if (change.baseVersion !== (record?.version ?? 0) && !change.force && !isAlreadyPurged) {
-      return { reason: 'version_conflict', record };
-    }
+    if (!canReplaceRecord(change, record)) return { reason: 'version_conflict', record };
     const limit = change.op === 'upsert' ? this.findExceededLimit(change, plan) : null;
     return limit && { reason: 'plan_limit', limit };
   }

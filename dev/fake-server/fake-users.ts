@@ -15,6 +15,7 @@ export function getBearerToken(request: Request): string {
 export class FakeUsers {
   readonly usersByEmail = new Map<string, User>();
   readonly usersByToken = new Map<string, User>();
+  private readonly deletedAccountTokens = new Set<string>();
 
   /** Creates the account on first use. */
   openSession(email: string, plan: Plan = 'free'): { token: string; user: User } {
@@ -40,7 +41,9 @@ export class FakeUsers {
   deleteUser(user: User): void {
     this.usersByEmail.delete(user.email);
     for (const [token, { id }] of this.usersByToken) {
-      if (id === user.id) this.usersByToken.delete(token);
+      if (id !== user.id) continue;
+      this.usersByToken.delete(token);
+      this.deletedAccountTokens.add(token);
     }
   }
 
@@ -50,7 +53,8 @@ export class FakeUsers {
 
   requireUser(request: Request): User {
     const user = this.findUser(request);
-    if (!user) throw createErrorResponse(401, { reason: 'unauthorized' });
-    return user;
+    if (user) return user;
+    const isAccountDeleted = this.deletedAccountTokens.has(getBearerToken(request));
+    throw createErrorResponse(401, { reason: isAccountDeleted ? 'account_deleted' : 'unauthorized' });
   }
 }

@@ -14,6 +14,7 @@ class ErrorReason(StrEnum):
     WRONG_PASSWORD = auto()
     INVALID_RECEIPT = auto()
     UNAUTHORIZED = auto()
+    ACCOUNT_DELETED = auto()
     REAUTHENTICATION_REQUIRED = auto()
     PLAN_LIMIT = auto()
     NOT_FOUND = auto()
@@ -35,6 +36,7 @@ STATUS_BY_REASON = {
     ErrorReason.WRONG_PASSWORD: 400,
     ErrorReason.INVALID_RECEIPT: 400,
     ErrorReason.UNAUTHORIZED: 401,
+    ErrorReason.ACCOUNT_DELETED: 401,
     ErrorReason.REAUTHENTICATION_REQUIRED: 403,
     ErrorReason.PLAN_LIMIT: 403,
     ErrorReason.NOT_FOUND: 404,

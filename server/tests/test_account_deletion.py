@@ -9,7 +9,7 @@ async def test_deletion_ends_every_session(user, sign_in):
 
     await user.delete("/account")
 
-    assert get_error(await second_device.get("/sync")) == (401, "unauthorized")
+    assert get_error(await second_device.get("/sync")) == (401, "account_deleted")
 
 
 async def test_deletion_ends_shares_at_once(user, other_user, invite):
@@ -28,7 +28,9 @@ async def test_address_can_sign_up_again_with_an_empty_account(user, pattern_id,
     assert await new_user.pull_records() == []
 
 
-async def test_deletion_leaves_only_hashed_rate_limit_counters(user, share, execute_sql):
+async def test_deletion_leaves_only_anonymous_sessions_and_hashed_rate_limit_counters(
+    user, share, execute_sql
+):
     await user.delete("/account")
 
     nonempty_tables = [
@@ -36,4 +38,4 @@ async def test_deletion_leaves_only_hashed_rate_limit_counters(user, share, exec
         for name, table in Base.metadata.tables.items()
         if (await execute_sql(select(func.count()).select_from(table))).scalar_one()
     ]
-    assert nonempty_tables == ["rate_limits"]
+    assert sorted(nonempty_tables) == ["auth_sessions", "rate_limits"]

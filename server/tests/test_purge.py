@@ -98,7 +98,7 @@ async def test_edit_of_a_purged_pattern_conflicts_without_a_record(user, pattern
 async def test_force_recreates_a_purged_pattern_above_its_old_versions(user, pattern_id, purge_pattern):
     await purge_pattern(pattern_id)
 
-    assert await user.apply_changes({**build_edit(pattern_id, 1), "force": True}) == [3]
+    assert await user.apply_changes({**build_edit(pattern_id, 1), "force": True, "reviewedVersion": 2}) == [3]
 
 
 async def test_retry_is_recognized_months_later(user, pattern_id, purge_after):

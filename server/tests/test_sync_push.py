@@ -76,6 +76,14 @@ async def test_force_overwrites_with_a_new_version(user, pattern_id):
     assert (record["version"], record["payload"]["name"]) == (3, "Mine")
 
 
+@pytest.mark.parametrize(("reviewed_version", "expected_status"), [(2, 200), (1, 409)])
+async def test_force_replaces_only_the_reviewed_version(user, pattern_id, reviewed_version, expected_status):
+    await user.apply_changes(build_edit(pattern_id, 1, name="Theirs"))
+    change = {**build_edit(pattern_id, 1, name="Mine"), "force": True, "reviewedVersion": reviewed_version}
+
+    assert (await user.push_changes(change)).status_code == expected_status
+
+
 @pytest.mark.parametrize("force", [False, True])
 async def test_retry_returns_the_first_result_and_changes_nothing(user, pattern_id, force):
     change = {**build_edit(pattern_id, 1, name="First"), "force": force}

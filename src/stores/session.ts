@@ -24,6 +24,8 @@ export const useSessionStore = createPersistedStore(
     session: sessionSchema.nullable().catch(null),
     /** Address of the account whose token the server refused. Sign-in explains it and fills it in. */
     expiredEmail: z.string().nullable().catch(null),
+    /** Id of a deleted account, until its local data is erased. */
+    deletedUserId: z.string().nullable().catch(null),
   }),
   secureStorage,
 );
@@ -44,10 +46,17 @@ export function endSession(): void {
   useSessionStore.setState({ session: null, expiredEmail: null });
 }
 
+export function endDeletedAccountSession(userId: string): void {
+  if (isUserSignedIn(userId)) endSession();
+  useSessionStore.setState({ deletedUserId: userId });
+}
+
 /** Ends the session that `token` belongs to. A late refusal of an earlier token changes nothing. */
-export function expireSession(token: string): void {
+export function expireSession(token: string, isAccountDeleted = false): void {
   const { session } = useSessionStore.getState();
-  if (session?.token === token) useSessionStore.setState({ session: null, expiredEmail: session.user.email });
+  if (session?.token !== token) return;
+  if (isAccountDeleted) endDeletedAccountSession(session.user.id);
+  else useSessionStore.setState({ session: null, expiredEmail: session.user.email });
 }
 
 /** Replaces the profile of the signed-in user. A late response for another account changes nothing. */

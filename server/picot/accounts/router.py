@@ -29,6 +29,6 @@ async def set_password(
 
 @router.delete("/account", status_code=204)
 async def delete_account(caller: CurrentCaller, session: DatabaseSession) -> None:
-    """Deletes the user's sessions, records and shares at once. The next purge deletes the media files."""
+    """Ends the user's sessions and deletes the records and shares. The next purge deletes the media."""
     await session.delete(await lock_user(session, caller.user_id))
     await session.commit()

@@ -12,7 +12,7 @@ from picot.errors import ApiError, ErrorReason
 
 class AccountDeletedError(ApiError):
     def __init__(self) -> None:
-        super().__init__(ErrorReason.UNAUTHORIZED, "The account was deleted.")
+        super().__init__(ErrorReason.ACCOUNT_DELETED, "The account was deleted.")
 
 
 def serialize_user(user: UserRow) -> User:

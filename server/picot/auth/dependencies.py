@@ -3,7 +3,8 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from picot.auth.sessions import Caller, find_caller
+from picot.accounts.service import AccountDeletedError
+from picot.auth.sessions import Caller, find_caller, is_account_deleted
 from picot.context import Context
 from picot.errors import ApiError, ErrorReason
 
@@ -17,10 +18,12 @@ async def get_optional_caller(credentials: BearerCredentials, context: Context) 
 OptionalCaller = Annotated[Caller | None, Depends(get_optional_caller)]
 
 
-async def require_caller(caller: OptionalCaller) -> Caller:
-    if caller is None:
-        raise ApiError(ErrorReason.UNAUTHORIZED, "The bearer token is missing, invalid or expired.")
-    return caller
+async def require_caller(caller: OptionalCaller, credentials: BearerCredentials, context: Context) -> Caller:
+    if caller is not None:
+        return caller
+    if credentials and await is_account_deleted(context, credentials.credentials):
+        raise AccountDeletedError
+    raise ApiError(ErrorReason.UNAUTHORIZED, "The bearer token is missing, invalid or expired.")
 
 
 CurrentCaller = Annotated[Caller, Depends(require_caller)]

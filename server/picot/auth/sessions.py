@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import bindparam, delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from picot.accounts.models import UserRow
@@ -62,13 +62,28 @@ async def end_session(session: AsyncSession, session_id: UUID) -> None:
     await session.commit()
 
 
-async def find_caller(context: AppContext, token: str) -> Caller | None:
-    """Returns None if `token` is invalid or expired, or its session has ended."""
+def decode_session_id(settings: Settings, token: str) -> UUID | None:
+    """Returns None if `token` is invalid or expired."""
     try:
-        claims = jwt.decode(token, load_signing_key(context.settings.secret_key), [JWT_ALGORITHM])
+        claims = jwt.decode(token, load_signing_key(settings.secret_key), [JWT_ALGORITHM])
     except jwt.InvalidTokenError:
         return None
-    session_id = UUID(claims["sid"])
+    return UUID(claims["sid"])
+
+
+async def is_account_deleted(context: AppContext, token: str) -> bool:
+    """Tells whether the session of `token` ended because its account was deleted."""
+    session_id = decode_session_id(context.settings, token)
+    statement = select(exists().where(AuthSessionRow.id == session_id, AuthSessionRow.user_id.is_(None)))
+    async with context.autocommit_engine.connect() as connection:
+        return bool(await connection.scalar(statement))
+
+
+async def find_caller(context: AppContext, token: str) -> Caller | None:
+    """Returns None if `token` is invalid or expired, or its session has ended."""
+    session_id = decode_session_id(context.settings, token)
+    if session_id is None:
+        return None
     async with context.autocommit_engine.connect() as connection:
         user = (await connection.execute(SELECT_SESSION_USER, {"session_id": session_id})).one_or_none()
     if user is None:

@@ -23,7 +23,13 @@ class BaseChange(ApiModel):
         description="An upsert needs a payload and restores a deleted record. A delete may carry a payload."
     )
     base_version: int = Field(ge=0, le=MAX_SAFE_INTEGER, description="0 for a new record.")
-    force: bool = Field(default=False, description="Skips the version check.")
+    force: bool = Field(default=False, description="Skips the check of `baseVersion`.")
+    reviewed_version: int | None = Field(
+        default=None,
+        ge=0,
+        le=MAX_SAFE_INTEGER,
+        description="Limits `force` to this version, which the user chose to discard, or to a purged record.",
+    )
     queued_at: datetime = Field(description="The device's clock, which never affects ordering.")
 
 

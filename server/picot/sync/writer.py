@@ -75,6 +75,15 @@ class VersionConflictError(ApiError):
         self.record = serialize_record(record) if record else None
 
 
+def can_replace_version(change: Change, record_version: int | None) -> bool:
+    """`record_version` is None for a new or purged record."""
+    if record_version is None:
+        return change.base_version == 0 or change.force or change.op == "delete"
+    if change.force:
+        return change.reviewed_version in (None, record_version)
+    return change.base_version == record_version
+
+
 @dataclass
 class RecordWriter:
     session: AsyncSession
@@ -125,8 +134,7 @@ class RecordWriter:
         }
 
     async def _check_base_version(self, change: Change, record_version: int | None) -> None:
-        deletes_purged_record = change.op == "delete" and record_version is None
-        if change.base_version != (record_version or 0) and not change.force and not deletes_purged_record:
+        if not can_replace_version(change, record_version):
             record = await find_record(self.session, self.user_id, change.entity, change.entity_id)
             raise VersionConflictError(change.base_version, record)
 

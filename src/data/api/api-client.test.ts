@@ -20,7 +20,7 @@ test('a request carries the token as a bearer header', async () => {
 test('a 401 reports the refused token', async () => {
   const onUnauthorized = jest.fn();
   await requestAccount(async () => new Response(null, { status: 401 }), onUnauthorized).catch(() => undefined);
-  expect(onUnauthorized).toHaveBeenCalledWith('token');
+  expect(onUnauthorized).toHaveBeenCalledWith('token', false);
 });
 
 test.each([

@@ -19,7 +19,7 @@ export function hasErrorReason(error: unknown, reason: ErrorBody['reason']): err
   return error instanceof ApiError && error.body.reason === reason;
 }
 
-function isErrorBody(value: unknown): value is ErrorBody {
+export function isErrorBody(value: unknown): value is ErrorBody {
   return typeof value === 'object' && value !== null && 'reason' in value && 'message' in value;
 }
 

@@ -42,19 +42,16 @@ function selectBatchIds(candidates: readonly BatchCandidate[]): string[] {
   return ids;
 }
 
-/**
- * Marks the next batch as sent and returns it: the oldest change of each record, in queue order.
- * A change is forced on its first attempt only, because a retry can come long after the user compared the versions.
- */
-export function claimBatch({ database, refusedIds }: SyncContext, includesForced: boolean): Promise<PendingChange[]> {
+/** Marks the next batch as sent and returns it: the oldest change of each record, in queue order. */
+export function claimBatch({ database, refusedIds }: SyncContext): Promise<PendingChange[]> {
   return database.runTransaction(async (connection) => {
     const candidates = await connection.selectRows<BatchCandidate>(
       `SELECT id, octet_length(changes.fields) + coalesce(length(changes.cells), 0) * 4 / 3 AS byteCount
        FROM ${CHANGES_WITH_RECORDS}
        WHERE sequence IN (SELECT min(sequence) FROM pending_changes WHERE user_id = ? GROUP BY entity, entity_id)
-         AND (is_sent OR NOT ${HAS_SNAPSHOT}) AND (? OR NOT is_forced)
+         AND (is_sent OR NOT ${HAS_SNAPSHOT})
        ORDER BY sequence`,
-      [database.userId, Number(includesForced)],
+      [database.userId],
     );
     const idsJson = JSON.stringify(selectBatchIds(candidates.filter(({ id }) => !refusedIds.has(id))));
     const inBatch = 'id IN (SELECT value FROM json_each(?))';
@@ -64,9 +61,7 @@ export function claimBatch({ database, refusedIds }: SyncContext, includesForced
        FROM ${CHANGES_WITH_RECORDS} WHERE ${inBatch} ORDER BY sequence`,
       [idsJson],
     );
-    await connection.executeStatement(`UPDATE pending_changes SET is_sent = 1, is_forced = 0 WHERE ${inBatch}`, [
-      idsJson,
-    ]);
+    await connection.executeStatement(`UPDATE pending_changes SET is_sent = 1 WHERE ${inBatch}`, [idsJson]);
     return changes;
   });
 }

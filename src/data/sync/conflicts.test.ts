@@ -106,6 +106,18 @@ describe('keep mine', () => {
     expect((await findPatternConflict(phone)).theirs.document.name).toBe('Newer');
   });
 
+  test('asks again about an edit that reached the server while the choice was in flight', async () => {
+    const { phone, tablet, server } = await createConflict();
+    await resolvePatternConflict(phone, { keep: 'mine' });
+    await tablet.savePattern('cuff', { name: 'Newer' });
+    phone.interceptRequest('POST', async (request) => {
+      await tablet.runSync();
+      return server.sendRequest(request);
+    });
+    await phone.runSync();
+    expect((await findPatternConflict(phone)).theirs.document.name).toBe('Newer');
+  });
+
   test('asks again about an edit that reached the server before the retry did', async () => {
     const { phone, tablet } = await createConflict();
     await resolvePatternConflict(phone, { keep: 'mine' });

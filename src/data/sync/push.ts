@@ -9,8 +9,10 @@ type ApiChange = ApiSchemas['PushRequest']['changes'][number];
 
 function encodeChange({ fields, cells, isForced, hasPayload, ...change }: PendingChange): ApiChange {
   const payload = hasPayload ? convertColumnsToPayload({ fields, cells }) : null;
+  // "Keep mine" must not replace an edit that reached the server after the user compared the versions.
+  const forceOptions = isForced ? { force: true, reviewedVersion: change.baseVersion } : { force: false };
   // `fields` was encoded from a document of `change.entity`.
-  return { ...change, force: isForced === 1, payload } as ApiChange;
+  return { ...change, ...forceOptions, payload } as ApiChange;
 }
 
 /** A refusal has an error status, but the same body as a success. */
@@ -40,14 +42,11 @@ async function pushBatch(context: SyncContext, batch: readonly PendingChange[]):
   emitSyncChanges(database, batch);
 }
 
-/**
- * Sends the queue until only conflicts and refused changes remain. When it resolves, every outcome is known.
- * A forced change replaces whatever the server holds, so pass `includesForced` only directly after a pull.
- */
-export async function pushChanges(context: SyncContext, { includesForced = false } = {}): Promise<void> {
-  let batch = await claimBatch(context, includesForced);
+/** Sends the queue until only conflicts and refused changes remain. When it resolves, every outcome is known. */
+export async function pushChanges(context: SyncContext): Promise<void> {
+  let batch = await claimBatch(context);
   while (batch.length > 0) {
     await pushBatch(context, batch);
-    batch = await claimBatch(context, includesForced);
+    batch = await claimBatch(context);
   }
 }

@@ -59,7 +59,7 @@ export function createSyncEngine({ isOnline, isInForeground, onPulled, ...option
     await pushChanges(context);
     if (includesPull) {
       await pullChanges(context);
-      await pushChanges(context, { includesForced: true });
+      await pushChanges(context);
       await purgeExpiredData(context.database);
       void queueDownloads();
       await onPulled();

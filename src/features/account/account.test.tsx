@@ -141,6 +141,15 @@ describe('deleting the account', () => {
     expect(await countRecords(app.database, 'pattern')).toBe(0);
   });
 
+  test('erases its data at the next sync of a device that received no response', async () => {
+    const app = await renderAccount();
+    await screen.findByText('Everything is synced');
+    app.server.users.deleteUser(app.user);
+    await pressControl('Sync now');
+    await screen.findByText('Your account was deleted');
+    expect(await countRecords(app.database, 'pattern')).toBe(0);
+  });
+
   test('needs the confirmation word', async () => {
     const app = await renderAccount();
     await confirmDeletion('del');

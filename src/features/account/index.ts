@@ -1,1 +1,2 @@
 export { AccountScreen } from './components/account-screen';
+export { useAccountErasure } from './use-account-erasure';

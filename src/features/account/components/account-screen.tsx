@@ -92,7 +92,7 @@ export function AccountScreen(): ReactNode {
                 icon={UserRoundX}
                 color="danger"
                 label="Delete account"
-                onPress={() => openDeleteAccountSheet(database)}
+                onPress={() => openDeleteAccountSheet(database.userId)}
               />
             </ListCard>
           </Section>

@@ -4,7 +4,6 @@ import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { openSheet } from '@/components/overlays/overlay-store';
 import { TextField } from '@/components/text-field';
-import type { UserDatabase } from '@/data/database/user-database';
 import { isPaidPlan } from '@/domain/plans/limits';
 import { RequestNotice } from '@/features/auth';
 import { playHaptic } from '@/lib/haptics';
@@ -15,10 +14,10 @@ import { useDeleteAccount } from '../api';
 
 const CONFIRMATION_WORD = 'DELETE';
 
-function DeleteAccountForm({ database, onCancel }: { database: UserDatabase; onCancel: () => void }): ReactNode {
+function DeleteAccountForm({ userId, onCancel }: { userId: string; onCancel: () => void }): ReactNode {
   const isOnline = useIsOnline();
   const plan = usePlan();
-  const deletion = useDeleteAccount(database);
+  const deletion = useDeleteAccount(userId);
   const [confirmation, setConfirmation] = useState('');
   return (
     <>
@@ -50,11 +49,11 @@ function DeleteAccountForm({ database, onCancel }: { database: UserDatabase; onC
   );
 }
 
-export function openDeleteAccountSheet(database: UserDatabase): void {
+export function openDeleteAccountSheet(userId: string): void {
   openSheet({
     title: 'Delete your account?',
     message:
       'Your patterns, palettes and photos are deleted for good, and your shares stop working. To keep a pattern, export it as JSON first.',
-    renderContent: (close) => <DeleteAccountForm database={database} onCancel={close} />,
+    renderContent: (close) => <DeleteAccountForm userId={userId} onCancel={close} />,
   });
 }

@@ -5,9 +5,10 @@ import { Platform } from 'react-native';
 
 import { openDatabase } from '@/data/database/database';
 import { createUserDatabase } from '@/data/database/user-database';
+import { useAccountErasure } from '@/features/account';
 import { DatabaseContext, type DatabaseState, refetchOnChanges } from '@/services/database-context';
 import { useServices } from '@/services/services';
-import { useUser } from '@/stores/session';
+import { useSessionStore, useUser } from '@/stores/session';
 import { saveUnsavedWork } from '@/stores/unsaved-work';
 
 /** Opens SQLite for the signed-in user, and refetches the queries that a write affects. */
@@ -15,6 +16,7 @@ export function DatabaseProvider({ children }: { children: ReactNode }): ReactNo
   const { openConnection, databaseLock, createId } = useServices();
   const queryClient = useQueryClient();
   const userId = useUser()?.id;
+  const hasDataToErase = useSessionStore((session) => session.deletedUserId !== null);
   // `sharedDatabase` is null while another browser tab holds the lock.
   const {
     data: sharedDatabase,
@@ -23,10 +25,12 @@ export function DatabaseProvider({ children }: { children: ReactNode }): ReactNo
   } = useQuery({
     queryKey: ['connection'],
     queryFn: async () => ((await databaseLock.tryAcquire()) ? openDatabase(await openConnection()) : null),
-    enabled: userId !== undefined,
+    enabled: userId !== undefined || hasDataToErase,
     staleTime: Infinity,
     gcTime: Infinity,
   });
+
+  useAccountErasure(sharedDatabase);
 
   const state = useMemo((): DatabaseState => {
     async function requestTransfer(): Promise<boolean> {

@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+
+import { showAlert } from '@/components/overlays/dialog';
+import { showToast } from '@/components/overlays/toast';
+import type { Database } from '@/data/database/database';
+import { createUserDatabase, type UserDatabase } from '@/data/database/user-database';
+import { eraseUserData } from '@/data/sync/user-data';
+import { deleteRecoveryCopy } from '@/features/editor';
+import { useServices } from '@/services/services';
+import { useSessionStore } from '@/stores/session';
+
+const DELETION_MESSAGE = 'Your account was deleted';
+
+async function eraseAccount(database: UserDatabase): Promise<void> {
+  try {
+    await eraseUserData(database);
+    deleteRecoveryCopy(database);
+    showToast(DELETION_MESSAGE);
+  } catch {
+    showAlert(DELETION_MESSAGE, 'Picot couldn’t erase its copy on this device. Clear the app’s data to remove it.');
+  }
+  useSessionStore.setState({ deletedUserId: null });
+}
+
+/** Erases the local data of an account once the server has confirmed its deletion, from this device or another. */
+export function useAccountErasure(database: Database | null | undefined): void {
+  const { createId } = useServices();
+  const deletedUserId = useSessionStore((state) => state.deletedUserId);
+  useEffect(() => {
+    if (database && deletedUserId) void eraseAccount(createUserDatabase(database, deletedUserId, createId));
+  }, [database, deletedUserId, createId]);
+}
