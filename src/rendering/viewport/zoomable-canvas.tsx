@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { usePreventFling } from '@/lib/use-prevent-fling';
+
 import { type CanvasInput, useCanvasGesture } from './use-canvas-gesture';
 import { useDesktopNavigation } from './use-desktop-navigation';
 import type { ViewportController } from './use-viewport';
@@ -26,6 +28,7 @@ export function ZoomableCanvas({
   const viewRef = useRef<View>(null);
   const isPanKeyPressed = useSharedValue(false);
   const gesture = useCanvasGesture(controller, { drawingPointer, onAction }, isPanKeyPressed);
+  usePreventFling(viewRef);
   useDesktopNavigation(viewRef, controller, isPanKeyPressed);
   return (
     <View ref={viewRef} accessible role="img" aria-label={label} onLayout={controller.handleLayout} style={styles.fill}>
