@@ -1,1 +1,12 @@
-export { LibraryScreen as default } from '@/features/library';
+import type { ReactNode } from 'react';
+
+import { LibraryScreen } from '@/features/library';
+import { LazyTab } from '@/features/shell';
+
+export default function LibraryRoute(): ReactNode {
+  return (
+    <LazyTab>
+      <LibraryScreen />
+    </LazyTab>
+  );
+}

@@ -7,9 +7,7 @@ import { PreviewScreen } from '@/features/preview';
 export default function PreviewRoute(): ReactNode {
   return (
     <PatternLoader>
-      {({ id, document }) => (
-        <PreviewScreen pattern={document} onExport={() => router.push(`/pattern/${id}/export`)} />
-      )}
+      {({ id, document }) => <PreviewScreen pattern={document} onExport={() => router.push(`/pattern/${id}/export`)} />}
     </PatternLoader>
   );
 }
