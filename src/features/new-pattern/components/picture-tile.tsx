@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { Icon, type IconComponent } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
-import { createStyles } from '@/components/use-theme';
+import { createStyles, useTheme } from '@/components/use-theme';
 import { createDesignPattern } from '@/domain/presets/designs';
 import { playHaptic } from '@/lib/haptics';
 import { RADIUS, SHADOW, SIZE, SPACING } from '@/lib/theme';
+import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
 import { PiecePicture } from '@/rendering/piece/piece-picture';
 
 /** Four tiles share a phone's width, so their labels cannot grow much. */
@@ -35,6 +36,10 @@ export function DesignTile({
   onPress,
 }: TileProps & { designId: string; isSelected: boolean }): ReactNode {
   const styles = useStyles();
+  const pattern = createDesignPattern(designId);
+  const backgroundColor = usePieceBackdrop(pattern.pieceType);
+  // The dark surface color has too little contrast with black beads.
+  const hasBackdrop = useTheme().scheme === 'dark';
   function handlePress(): void {
     if (isSelected) return;
     playHaptic('selection');
@@ -46,9 +51,9 @@ export function DesignTile({
       label={label}
       isSelected={isSelected}
       onPress={handlePress}
-      style={[styles.tile, styles.choice, isSelected && styles.selected]}
+      style={[styles.tile, styles.choice, isSelected && styles.selected, hasBackdrop && { backgroundColor }]}
     >
-      <PiecePicture pattern={createDesignPattern(designId)} style={styles.picture} />
+      <PiecePicture pattern={pattern} style={styles.picture} />
       <TileLabel label={label} />
     </Touchable>
   );
