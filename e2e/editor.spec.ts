@@ -1,7 +1,8 @@
 import { createPattern } from '@/domain/pattern/create-pattern';
+import { createPresetPattern, PRESET_DEFAULTS } from '@/domain/presets/presets';
 import { formatRows, parseRows } from '@/domain/testing/pattern-rows';
 
-import { fetchPatterns, getChart, openEditor } from './support/editor';
+import { createChartDriver, fetchPatterns, getChart, openEditor } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { performTouch, tapControl } from './support/touch';
 
@@ -44,6 +45,24 @@ test('acceptance 5: mirroring a 4×4 fragment reverses it left to right', async 
   await chart.touchCells([0, 0], [2, 2], [3, 3]);
   await tapControl(page, 'Mirror');
   await pollSavedRows(session).toEqual(['DCBAE', '..AAE', '...BE', '.CCCE', 'EE...']);
+});
+
+test('a new user makes a full symmetric bracelet in eight touches besides the motif', async ({ page, signIn }) => {
+  const motifRows = ['.....A.....', '....A.A....', '...A...A...'];
+  const session = await signIn('free');
+  await page.goto('/');
+  await tapControl(page, 'New');
+  await tapControl(page, 'Create pattern');
+  const chart = await createChartDriver(page, createPresetPattern(PRESET_DEFAULTS.bracelet));
+  await tapControl(page, 'Symmetry', 'checkbox');
+  await tapControl(page, 'Left and right', 'radio');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  for (const row of [0, 1, 2]) await chart.touchCells([row, 5 - row]);
+  await tapControl(page, 'Select', 'radio');
+  await chart.touchCells([0, 3], [2, 7]);
+  await tapControl(page, 'Repeat');
+  await tapControl(page, 'Apply');
+  await pollSavedRows(session).toEqual(Array(32).fill(motifRows).flat());
 });
 
 test('a pinch zooms around the fingers and paints nothing', async ({ page, signIn }) => {

@@ -24,7 +24,12 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 
 import type { IconComponent } from '@/components/icon';
-import { clearSelectedBeads, deselectAll, selectAll } from '@/domain/editor/selection/selection-commands';
+import {
+  clearSelectedBeads,
+  deselectAll,
+  selectAll,
+  trimFullSelection,
+} from '@/domain/editor/selection/selection-commands';
 import type { Editor, EditorState, ToolId } from '@/domain/editor/types';
 import { playHaptic } from '@/lib/haptics';
 import type { KeyPress } from '@/lib/key-press';
@@ -140,7 +145,10 @@ export const ACTIONS = {
     icon: Repeat,
     shortcuts: [{ key: 'd' }],
     isEnabled: hasSelection,
-    runAction: ({ openPanel }) => openPanel('repeat'),
+    runAction({ editor, openPanel }) {
+      trimFullSelection(editor);
+      openPanel('repeat');
+    },
   },
   clear: {
     label: 'Clear',

@@ -1,12 +1,31 @@
+import { measureCellRange } from '../../grid/cell-range';
+import { EMPTY_CELL } from '../../pattern/types';
 import type { Editor } from '../types';
 import { extractFragment, type FloatingFragment, getPlacedBounds, IDENTITY_PLACEMENT, stampFragment } from './fragment';
-import { selectCellRange, type Selection } from './selection';
+import { getSelectionRange, selectCellRange, type Selection, visitSelectedCells } from './selection';
 
 export function selectAll(editor: Editor): void {
   const { layout } = editor.store.getState();
   const range = { startRow: 0, startColumn: 0, endRow: layout.height - 1, endColumn: layout.width - 1 };
   editor.selectTool('select');
   editor.store.setState({ selection: selectCellRange(layout, range), floating: null });
+}
+
+/** Shrinks a selection of the whole grid, which leaves no room for copies, to the bounds of its beads. */
+export function trimFullSelection(editor: Editor): void {
+  const { layout, pattern, selection } = editor.store.getState();
+  if (!selection) return;
+  const { columnCount, rowCount } = measureCellRange(getSelectionRange(layout, selection));
+  if (columnCount < layout.width || rowCount < layout.height) return;
+  const bounds = { left: Infinity, top: Infinity, right: -1, bottom: -1 };
+  visitSelectedCells(layout, selection, (index, x, y) => {
+    if (pattern.cells[index] === EMPTY_CELL) return;
+    if (x < bounds.left) bounds.left = x;
+    if (x > bounds.right) bounds.right = x;
+    if (y < bounds.top) bounds.top = y;
+    if (y > bounds.bottom) bounds.bottom = y;
+  });
+  if (bounds.right >= 0) editor.store.setState({ selection: bounds, floating: null });
 }
 
 export function deselectAll(editor: Editor): void {

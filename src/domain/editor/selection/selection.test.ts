@@ -170,6 +170,16 @@ describe('repeating', () => {
     expect(repeatCells(parseRows(['.AB.......']), [0, 1], [0, 2], options)).toEqual([expectedRow]);
   });
 
+  test('netting copies share the equal beads at the two ends of a motif', () => {
+    const pattern = parseRows(['A.A....', 'BC.....'], { stitch: 'netting' });
+    expect(repeatCells(pattern, [0, 0], [1, 2], {})).toEqual(['A.A.A.A', 'BCBCBCB']);
+  });
+
+  test('netting copies do not overlap if that would recolor a bead', () => {
+    const pattern = parseRows(['A.D....', 'BC.....'], { stitch: 'netting' });
+    expect(repeatCells(pattern, [0, 0], [1, 2], {})).toEqual(['A.D.A.D', 'BC..BC.']);
+  });
+
   test('alternating copies on peyote leave no holes', () => {
     const pattern = parseRows(['AB', 'CD', '..', '..', '..', '..'], { stitch: 'peyote' });
     expect(repeatCells(pattern, [0, 0], [1, 1], { direction: 'vertical', isAlternating: true })).toEqual([
