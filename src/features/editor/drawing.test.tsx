@@ -85,6 +85,12 @@ test('a rectangle shows its size while it is dragged', async () => {
   expect(screen.getByText('3 × 2')).toBeOnTheScreen();
 });
 
+test('the symmetry menu says that even-count peyote has no center axis', async () => {
+  await openTestEditor(parseRows(['....'], { stitch: 'peyote' }));
+  await pressControl('Symmetry', 'checkbox');
+  expect(await screen.findByText('Off center until the width is odd')).toBeOnTheScreen();
+});
+
 test('the first-use hint can be dismissed', async () => {
   await openTestEditor(BLANK);
   await pressControl('Got it');

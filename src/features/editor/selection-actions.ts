@@ -4,12 +4,13 @@ import { showToast } from '@/components/overlays/toast';
 import { MAX_COLOR_COUNT } from '@/domain/color/types';
 import { copySelection, pasteContent } from '@/domain/editor/selection/clipboard';
 import { type Direction, planMirror, reverseSelection } from '@/domain/editor/selection/mirror';
-import { clearSelectedBeads } from '@/domain/editor/selection/selection-commands';
+import { getSelectionRect } from '@/domain/editor/selection/selection';
+import { clearSelectedBeads, deselectAll } from '@/domain/editor/selection/selection-commands';
 import type { Editor } from '@/domain/editor/types';
 import { findClampedCell } from '@/domain/grid/cell-range';
 import { formatCount } from '@/domain/text';
 import type { ViewportController } from '@/rendering/viewport/use-viewport';
-import { convertToGridPoint, getClearCenter } from '@/rendering/viewport/viewport';
+import { convertToGridPoint, getClearCenter, isRectVisible } from '@/rendering/viewport/viewport';
 
 import { useClipboard } from './store';
 
@@ -33,10 +34,10 @@ export function pasteFromClipboard(editor: Editor, { viewport, frame }: Viewport
     showToast('Copy some beads first');
     return;
   }
-  const center = findClampedCell(
-    editor.store.getState().layout,
-    convertToGridPoint(viewport.get(), getClearCenter(frame)),
-  );
+  const { layout, selection } = editor.store.getState();
+  // A paste lands on the selection, which the user may have panned away from.
+  if (selection && !isRectVisible(frame, viewport.get(), getSelectionRect(layout, selection))) deselectAll(editor);
+  const center = findClampedCell(layout, convertToGridPoint(viewport.get(), getClearCenter(frame)));
   if (!pasteContent(editor, content, center)) {
     showAlert(
       'Too many colors',

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { parseRows } from '@/domain/testing/pattern-rows';
+import { TIMING } from '@/lib/motion';
 
-import { sendTouches } from '../../../test/canvas-touch';
+import { performTouch, sendTouches } from '../../../test/canvas-touch';
 import { advanceTime, pressControl } from '../../../test/test-app';
 import { openTestEditor } from '../../../test/test-editor';
 
@@ -25,7 +26,7 @@ test('cut beads can be pasted elsewhere', async () => {
 test('a move past the edge says how many beads it leaves out', async () => {
   const editor = await openEditorWithSelection(parseRows(['AB..', '....']), [0, 0], [0, 1]);
   await editor.touchCells([0, 0], [0, 3]);
-  expect(screen.getByText('1 bead past the edge will be left out')).toBeOnTheScreen();
+  expect(screen.getByText('1 bead won’t fit and will be left out')).toBeOnTheScreen();
 });
 
 test('a mirror that would lose beads offers plain reversal', async () => {
@@ -41,6 +42,44 @@ test('a cancelled repeat changes nothing', async () => {
   await pressControl('Repeat');
   await pressControl('Cancel');
   expect(await editor.readAutosavedRows()).toEqual(['AB..', '....']);
+});
+
+test('a repeat after Select all repeats the drawn beads', async () => {
+  const editor = await openTestEditor(parseRows(['AB', '..', '..']));
+  await pressControl('Select', 'radio');
+  await pressControl('Select all');
+  await pressControl('Repeat');
+  await pressControl('Apply');
+  expect(await editor.readAutosavedRows()).toEqual(['AB', 'AB', 'AB']);
+});
+
+test('a repeat of empty cells says that it adds no beads', async () => {
+  await openEditorWithSelection(parseRows(['....', '....']), [0, 0], [0, 1]);
+  await pressControl('Repeat');
+  expect(screen.getByText('Adds no beads')).toBeOnTheScreen();
+});
+
+test('closing Repeat restores the zoom', async () => {
+  const editor = await openEditorWithSelection(parseRows(Array(60).fill('........')), [0, 0], [11, 7]);
+  await pressControl('Repeat');
+  await advanceTime(TIMING.long.duration);
+  await pressControl('Cancel');
+  await pressControl('Pencil', 'radio');
+  await editor.touchCells([5, 0]);
+  expect((await editor.readAutosavedRows())[5]).toBe('A.......');
+});
+
+test('a paste lands in view after a pan away from the selection', async () => {
+  const editor = await openEditorWithSelection(parseRows(['AB', ...Array(59).fill('..')]), [0, 0], [0, 1]);
+  await pressControl('Copy');
+  await performTouch(
+    [500, 100].map((y) => [
+      { x: 100, y },
+      { x: 200, y },
+    ]),
+  );
+  await pressControl('Paste');
+  expect((await editor.readAutosavedRows()).lastIndexOf('AB')).toBeGreaterThan(10);
 });
 
 test('a repeat lands correctly after a pan and zoom', async () => {

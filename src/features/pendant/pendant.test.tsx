@@ -45,12 +45,20 @@ test('the pencil paints a strand bead', async () => {
   expect((await pendant.readBeads()).map((bead) => bead.colorIndex).join('')).toBe('00010000000');
 });
 
-test('with the menu expanded, a tapped bead takes the chosen size', async () => {
+test('with the bead settings open, a tapped bead takes the chosen size', async () => {
   const pendant = await openPendant();
   await pressControl(/colors and sizes/, 'checkbox');
   await pendant.tapStrandBead(3);
   await pressControl('8/0', 'radio');
   expect((await pendant.readBeads()).filter((bead) => bead.size === '8/0')).toMatchObject([{ position: 3 }]);
+});
+
+test('Done closes the bead settings, and the pencil paints again', async () => {
+  const pendant = await openPendant();
+  await pressControl(/colors and sizes/, 'checkbox');
+  await pressControl('Done');
+  await pendant.tapStrandBead(3);
+  expect((await pendant.readBeads())[3].colorIndex).toBe(1);
 });
 
 test('the menu colors the selected bead', async () => {

@@ -10,7 +10,7 @@ export const usePendantPreferences = createPersistedStore(
   z.object({ menuEdge: z.enum(['top', 'bottom']).catch('top') }),
 );
 
-/** The menu shows the color and size of the bead at `position`. Null collapses it. */
+/** `BeadSettings` shows the color and size of the bead at `position`. Null closes it. */
 export const useStrandSelection = create<{ position: number | null }>(() => ({ position: null }));
 
 export function selectStrandBead(position: number | null): void {

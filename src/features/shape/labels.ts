@@ -22,7 +22,7 @@ export function formatRowRange({ startRow, endRow }: RowRange): string {
 }
 
 export function describeSection({ fringeStartRow }: Pattern, { shape, width, endWidth, startRow }: Section): string {
-  if (fringeStartRow !== null && startRow >= fringeStartRow) return 'Fringe strands';
+  if (fringeStartRow !== null && startRow >= fringeStartRow) return 'Shapes the fringe';
   if (shape === 'custom') return 'Custom outline';
   const hasOneWidth = endWidth === null || endWidth === width;
   return hasOneWidth

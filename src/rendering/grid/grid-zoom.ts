@@ -1,7 +1,13 @@
 import type { GridGeometry } from '@/domain/grid/grid-layout';
 import { clampNumber } from '@/domain/math';
 
-import { alignViewportToStart, getFitScale, type Viewport, type ViewportFrame } from '../viewport/viewport';
+import {
+  alignViewportToStart,
+  getClearCenter,
+  getFitScale,
+  type Viewport,
+  type ViewportFrame,
+} from '../viewport/viewport';
 
 /** The shorter side of a cell, in points. */
 const MIN_INITIAL_CELL_SIZE = 20;
@@ -29,4 +35,11 @@ export function getInitialGridViewport(geometry: GridGeometry, frame: ViewportFr
     MAX_INITIAL_CELL_SIZE / cellSize,
   );
   return alignViewportToStart(frame, Math.max(widthScale, getFitScale(frame)));
+}
+
+/** Fits the whole pendant, as far as its beads stay large enough to tap, and centers it on its loop. */
+export function getInitialPendantViewport(geometry: GridGeometry, frame: ViewportFrame): Viewport {
+  const scale = Math.max(getFitScale(frame), MIN_INITIAL_CELL_SIZE / getCellSize(geometry));
+  const centerX = frame.content.x + frame.content.width / 2;
+  return { ...alignViewportToStart(frame, scale), x: getClearCenter(frame).screenX - centerX * scale };
 }

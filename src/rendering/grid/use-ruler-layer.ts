@@ -31,6 +31,15 @@ function listLabels(start: number, end: number, lineCount: number, pitch: number
   return labels;
 }
 
+/**
+ * Returns the right edge of the row ruler and the bottom edge of the column ruler, in points.
+ * `contentTop` is negative for content that rises above the grid, such as a pendant's loop.
+ */
+export function getRulerEdges({ x, y, scale }: Viewport, contentTop: number): { right: number; bottom: number } {
+  'worklet';
+  return { right: Math.max(x, RULER_WIDTH), bottom: Math.max(y + Math.min(contentTop, 0) * scale, RULER_HEIGHT) };
+}
+
 export function measureLabel(font: SkFont, text: string): number {
   'worklet';
   return font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0);
@@ -46,13 +55,13 @@ function drawLabels(
   contentTop: number,
 ): void {
   'worklet';
-  const left = Math.max(x, RULER_WIDTH);
+  const edges = getRulerEdges({ x, y, scale }, contentTop);
   const top = Math.max(y, RULER_HEIGHT);
   const columnPitch = geometry.columnPitch * scale;
   const rowPitch =
     Math.min(geometry.rowPitch, geometry.fringeStartRow < geometry.height ? geometry.fringePitch : Infinity) * scale;
   for (const label of listLabels(
-    (left - x) / columnPitch,
+    (edges.right - x) / columnPitch,
     (size.width - x) / columnPitch,
     geometry.width,
     columnPitch,
@@ -62,7 +71,7 @@ function drawLabels(
     canvas.drawText(
       text,
       x + (label - 0.5) * columnPitch - measureLabel(font, text) / 2,
-      Math.max(y + contentTop * scale, RULER_HEIGHT) - LABEL_MARGIN,
+      edges.bottom - LABEL_MARGIN,
       paint,
       font,
     );
@@ -72,7 +81,7 @@ function drawLabels(
     const text = String(label);
     canvas.drawText(
       text,
-      left - LABEL_MARGIN - measureLabel(font, text),
+      edges.right - LABEL_MARGIN - measureLabel(font, text),
       y + getRowTop(geometry, label - 0.5) * scale + DIGIT_HEIGHT / 2,
       paint,
       font,
@@ -88,19 +97,17 @@ export function useRulerLayer(
 ): CanvasLayer {
   const textColor = useTheme().colors.textMuted;
   const font = useRulerFont();
-  // The column numbers stay above content that rises over the grid, such as a pendant's loop.
-  const contentTop = Math.min(frame.content.y, 0);
+  const contentTop = frame.content.y;
   return useMemo(() => {
     const geometry = getGridGeometry(layout);
     const bandColor = applyOpacity(backgroundColor, 0.94);
     const drawLayer = (canvas: SkCanvas): void => {
       'worklet';
       if (!font) return;
-      const { x, y, scale } = viewport.get();
+      const { right, bottom } = getRulerEdges(viewport.get(), contentTop);
       drawWithPaint({ color: bandColor }, (paint) => {
-        if (y + contentTop * scale < RULER_HEIGHT)
-          canvas.drawRect({ x: 0, y: 0, width: size.width, height: RULER_HEIGHT }, paint);
-        if (x < RULER_WIDTH) canvas.drawRect({ x: 0, y: 0, width: RULER_WIDTH, height: size.height }, paint);
+        if (bottom === RULER_HEIGHT) canvas.drawRect({ x: 0, y: 0, width: size.width, height: bottom }, paint);
+        if (right === RULER_WIDTH) canvas.drawRect({ x: 0, y: 0, width: right, height: size.height }, paint);
       });
       drawWithPaint({ color: textColor }, (paint) =>
         drawLabels(canvas, paint, font, geometry, viewport.get(), size, contentTop),

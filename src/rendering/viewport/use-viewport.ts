@@ -2,12 +2,12 @@ import { useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'reac
 import type { LayoutChangeEvent } from 'react-native';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import type { GridPoint, GridRect } from '@/domain/grid/positions';
+import type { GridRect } from '@/domain/grid/positions';
 import { TIMING } from '@/lib/motion';
 
 import {
   adaptViewport,
-  alignViewport,
+  clampViewport,
   fitViewport,
   frameRect,
   getClearCenter,
@@ -30,6 +30,8 @@ interface ViewportOptions {
   maxScale: number;
   /** Defaults to fitting the content. */
   getInitialViewport?: (frame: ViewportFrame) => Viewport;
+  /** When this turns false, the view returns to where it was when this turned true. */
+  isTemporary?: boolean;
 }
 
 export interface ViewportController {
@@ -39,7 +41,6 @@ export interface ViewportController {
   size: { width: number; height: number };
   handleLayout: (event: LayoutChangeEvent) => void;
   fitContent: () => void;
-  centerPoint: (point: GridPoint) => void;
   showRect: (rect: GridRect) => void;
   zoomBy: (zoomFactor: number) => void;
 }
@@ -49,10 +50,12 @@ export function useViewport({
   insets,
   maxScale,
   getInitialViewport = fitViewport,
+  isTemporary = false,
 }: ViewportOptions): ViewportController {
   const viewport = useSharedValue<Viewport>({ x: 0, y: 0, scale: 1 });
   const [size, setSize] = useState({ width: 0, height: 0 });
   const previousFrame = useRef<ViewportFrame>(null);
+  const savedView = useRef<{ frame: ViewportFrame; viewport: Viewport }>(null);
   const { top, right, bottom, left } = insets;
   const { x, y, width, height } = content;
   const frame = useMemo(
@@ -72,10 +75,21 @@ export function useViewport({
   const applyFrame = useEffectEvent(() => {
     if (size.width === 0) return;
     const previous = previousFrame.current;
+    const saved = savedView.current;
+    if (saved && !isTemporary) {
+      // `frame.clearArea` still excludes the closed panel, until the next layout event.
+      const restoredFrame = { ...frame, clearArea: saved.frame.clearArea };
+      const hasSameWidth = frame.content.width === saved.frame.content.width;
+      viewport.set(hasSameWidth ? clampViewport(restoredFrame, saved.viewport) : getInitialViewport(restoredFrame));
+      previousFrame.current = restoredFrame;
+      savedView.current = null;
+      return;
+    }
+    if (isTemporary && previous && !saved) savedView.current = { frame: previous, viewport: { ...viewport.get() } };
     viewport.set(previous ? adaptViewport(previous, frame, viewport.get()) : getInitialViewport(frame));
     previousFrame.current = frame;
   });
-  useLayoutEffect(() => applyFrame(), [frame]);
+  useLayoutEffect(() => applyFrame(), [frame, isTemporary]);
 
   return useMemo(() => {
     const center = getClearCenter(frame);
@@ -90,7 +104,6 @@ export function useViewport({
         if (layout.width > 0 && layout.height > 0 && isChanged) setSize({ width: layout.width, height: layout.height });
       },
       fitContent: () => animateViewport(fitViewport(frame)),
-      centerPoint: (point) => animateViewport(alignViewport(frame, point, center, viewport.get().scale)),
       showRect: (rect) => animateViewport(frameRect(frame, rect, viewport.get().scale)),
       zoomBy: (zoomFactor) => animateViewport(transformViewport(frame, viewport.get(), center, center, zoomFactor)),
     };

@@ -36,6 +36,15 @@ export function getClearCenter({ clearArea }: ViewportFrame): ScreenPoint {
   return { screenX: clearArea.left + clearArea.width / 2, screenY: clearArea.top + clearArea.height / 2 };
 }
 
+/** Tells whether any part of `rect` is in the clear area. */
+export function isRectVisible({ clearArea }: ViewportFrame, viewport: Viewport, rect: GridRect): boolean {
+  'worklet';
+  const { left, top, width, height } = clearArea;
+  const start = convertToScreenPoint(viewport, rect);
+  const end = convertToScreenPoint(viewport, { x: rect.x + rect.width, y: rect.y + rect.height });
+  return end.screenX > left && start.screenX < left + width && end.screenY > top && start.screenY < top + height;
+}
+
 export function getFitScale({ content, clearArea, maxScale }: ViewportFrame): number {
   'worklet';
   return Math.min(clearArea.width / content.width, clearArea.height / content.height, maxScale);

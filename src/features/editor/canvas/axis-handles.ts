@@ -1,43 +1,59 @@
-import { isAxisActive, type Symmetry, type SymmetryAxes } from '@/domain/editor/symmetry';
+import { isAxisActive, type SymmetryAxes, type SymmetryMode } from '@/domain/editor/symmetry';
 import type { GridGeometry } from '@/domain/grid/grid-layout';
 import { getRowTop } from '@/domain/grid/positions';
+import { clampNumber } from '@/domain/math';
 import { SIZE } from '@/lib/theme';
-import { RULER_HEIGHT, RULER_WIDTH } from '@/rendering/grid/use-ruler-layer';
-import { convertToScreenPoint, type ScreenPoint, type Viewport } from '@/rendering/viewport/viewport';
+import { getRulerEdges, RULER_HEIGHT } from '@/rendering/grid/use-ruler-layer';
+import {
+  convertToScreenPoint,
+  type ScreenPoint,
+  type Viewport,
+  type ViewportFrame,
+} from '@/rendering/viewport/viewport';
 
-/** Distance from a handle's center to the edge of the grid. */
+/** Distance from a handle's center to the inner edge of its ruler. */
 const HANDLE_OFFSET = RULER_HEIGHT / 2;
 
-/** Each handle sits on a ruler, so that dragging it never competes with drawing. */
-export function getAxisHandles(
-  geometry: GridGeometry,
-  axes: SymmetryAxes,
-  viewport: Viewport,
-): Record<keyof SymmetryAxes, ScreenPoint> {
+type AxisHandles = Record<keyof SymmetryAxes, ScreenPoint>;
+
+/** Returns where the two axes cross on the canvas. */
+export function getAxisIntersection(geometry: GridGeometry, axes: SymmetryAxes, viewport: Viewport): ScreenPoint {
   'worklet';
-  const { screenX, screenY } = convertToScreenPoint(viewport, {
+  return convertToScreenPoint(viewport, {
     x: ((axes.columnSum + 1) / 2) * geometry.columnPitch,
     y: getRowTop(geometry, (axes.rowSum + 1) / 2),
   });
+}
+
+/**
+ * Each handle sits on a ruler, so that dragging it never competes with drawing.
+ * The handle of an axis that is out of view stays at the end of its ruler.
+ */
+export function getAxisHandles(
+  { screenX, screenY }: ScreenPoint,
+  viewport: Viewport,
+  { content, clearArea }: ViewportFrame,
+): AxisHandles {
+  'worklet';
+  const { right, bottom } = getRulerEdges(viewport, content.y);
+  const { left, top, width, height } = clearArea;
   return {
-    columnSum: { screenX, screenY: Math.max(viewport.y, RULER_HEIGHT) - HANDLE_OFFSET },
-    rowSum: { screenX: Math.max(viewport.x, RULER_WIDTH) - HANDLE_OFFSET, screenY },
+    columnSum: { screenX: clampNumber(screenX, left, left + width), screenY: bottom - HANDLE_OFFSET },
+    rowSum: { screenX: right - HANDLE_OFFSET, screenY: clampNumber(screenY, top, top + height - SIZE.target / 2) },
   };
 }
 
 export function findAxisAt(
-  geometry: GridGeometry,
-  symmetry: Symmetry,
-  viewport: Viewport,
+  handles: AxisHandles,
+  mode: SymmetryMode,
   point: ScreenPoint,
 ): keyof SymmetryAxes | undefined {
-  const handles = getAxisHandles(geometry, symmetry, viewport);
   return (['columnSum', 'rowSum'] as const).find((axis) => {
     const deltaX = point.screenX - handles[axis].screenX;
     const deltaY = point.screenY - handles[axis].screenY;
     const [along, across] = axis === 'columnSum' ? [deltaY, deltaX] : [deltaX, deltaY];
     const isOnHandle =
       Math.abs(across) <= SIZE.target / 2 && along <= HANDLE_OFFSET && along >= HANDLE_OFFSET - SIZE.target;
-    return isOnHandle && isAxisActive(symmetry.mode, axis);
+    return isOnHandle && isAxisActive(mode, axis);
   });
 }

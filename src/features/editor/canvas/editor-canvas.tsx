@@ -30,7 +30,7 @@ export function EditorCanvas({ context: { editor, controller }, backgroundColor 
   const isShapePanelOpen = useIsShapePanelOpen();
   const draftCells = useDraftSource(editor, 'cells');
   const draftOutline = useDraftSource(editor, 'outline');
-  const handleAction = useMemo(() => createTouchHandler(editor), [editor]);
+  const handleAction = useMemo(() => createTouchHandler(editor, controller.frame), [editor, controller.frame]);
 
   const referenceLayer = useReferenceLayer(editor, controller);
   const isOverPhoto = isReferenceVisible(pattern);

@@ -10,9 +10,9 @@ import { playHaptic } from '@/lib/haptics';
 import { SIZE } from '@/lib/theme';
 import { RULER_HEIGHT, RULER_WIDTH } from '@/rendering/grid/use-ruler-layer';
 import { TOUCH_SLOP, type TouchAction } from '@/rendering/viewport/touch-tracker';
-import { convertToGridPoint, type ScreenPoint, type Viewport } from '@/rendering/viewport/viewport';
+import { convertToGridPoint, type ScreenPoint, type Viewport, type ViewportFrame } from '@/rendering/viewport/viewport';
 
-import { findAxisAt } from './axis-handles';
+import { findAxisAt, getAxisHandles, getAxisIntersection } from './axis-handles';
 
 export const LONG_PRESS_MS = 600;
 
@@ -27,21 +27,24 @@ function pickColor(editor: Editor, point: GridPoint): void {
   showToast(`Picked ${color.name}`);
 }
 
-export function createTouchHandler(editor: Editor): (action: TouchAction, viewport: Viewport) => void {
+export function createTouchHandler(
+  editor: Editor,
+  frame: ViewportFrame,
+): (action: TouchAction, viewport: Viewport) => void {
   let longPressTimer: ReturnType<typeof setTimeout> | undefined;
   let startPoint: ScreenPoint = { screenX: 0, screenY: 0 };
 
   function beginDrawing(point: ScreenPoint, viewport: Viewport): void {
     const { layout, symmetry } = editor.store.getState();
     const pointer = { ...convertToGridPoint(viewport, point), hitRadius: SIZE.target / 2 / viewport.scale };
-    const axis = findAxisAt(layout, symmetry, viewport, point);
+    const handles = getAxisHandles(getAxisIntersection(layout, symmetry, viewport), viewport, frame);
+    const axis = findAxisAt(handles, symmetry.mode, point);
     const isOnRuler = point.screenX < RULER_WIDTH || point.screenY < RULER_HEIGHT;
-    const strandTool = isOnRuler ? undefined : findStrandTool(editor, pointer);
     startPoint = point;
-    if (axis && !strandTool) {
+    if (axis) {
       editor.beginGesture(pointer, () => beginAxisDrag(editor, axis));
     } else if (!isOnRuler) {
-      editor.beginGesture(pointer, strandTool);
+      editor.beginGesture(pointer, findStrandTool(editor, pointer));
       longPressTimer = setTimeout(() => pickColor(editor, pointer), LONG_PRESS_MS);
     }
   }

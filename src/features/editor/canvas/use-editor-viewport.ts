@@ -17,7 +17,7 @@ import type { PanelId } from '../actions';
 /** The view reaches the outline and the strand. With the shape panel it also reaches the cells outside the outline. */
 export function useEditorViewport(editor: Editor, panelId: PanelId | null, coveredHeight: number): ViewportController {
   const layout = useStore(editor.store, (state) => state.layout);
-  const hasOverview = useStore(editor.store, (state) => isPendant(state.pattern));
+  const isCentered = useStore(editor.store, (state) => isPendant(state.pattern));
   const strand = useStrandGeometry(editor);
   const isShaping = panelId === 'shape';
   const content = useMemo(() => {
@@ -29,8 +29,8 @@ export function useEditorViewport(editor: Editor, panelId: PanelId | null, cover
   const insets = {
     top: RULER_HEIGHT + SPACING.tiny,
     left: RULER_WIDTH + SPACING.small,
-    right: hasOverview ? SPACING.small : SPACING.section,
+    right: SPACING.section,
     bottom: coveredHeight,
   };
-  return useGridViewport(layout, insets, { content, isCentered: hasOverview });
+  return useGridViewport(layout, insets, { content, isCentered, isTemporary: isShaping || panelId === 'repeat' });
 }

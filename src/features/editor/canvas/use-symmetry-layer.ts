@@ -8,7 +8,7 @@ import { getGridGeometry, type GridLayout } from '@/domain/grid/grid-layout';
 import { type CanvasLayer, drawWithPaint } from '@/rendering/canvas/canvas-layer';
 import type { ViewportController } from '@/rendering/viewport/use-viewport';
 
-import { getAxisHandles } from './axis-handles';
+import { getAxisHandles, getAxisIntersection } from './axis-handles';
 import { useDraftValue } from './use-draft-value';
 
 const HANDLE_RADIUS = 8;
@@ -21,7 +21,7 @@ function getVisibleSymmetry(state: EditorState, draft: Draft): Symmetry {
 export function useSymmetryLayer(
   editor: Editor,
   layout: GridLayout,
-  { viewport, size }: ViewportController,
+  { viewport, size, frame }: ViewportController,
 ): CanvasLayer {
   const { accent, surface } = useTheme().colors;
   const sharedSymmetry = useDraftValue(editor, getVisibleSymmetry);
@@ -30,18 +30,19 @@ export function useSymmetryLayer(
     const drawLayer = (canvas: SkCanvas): void => {
       'worklet';
       const symmetry = sharedSymmetry.get();
-      const handles = getAxisHandles(geometry, symmetry, viewport.get());
+      const intersection = getAxisIntersection(geometry, symmetry, viewport.get());
+      const handles = getAxisHandles(intersection, viewport.get(), frame);
       for (const axis of ['columnSum', 'rowSum'] as const) {
         if (!isAxisActive(symmetry.mode, axis)) continue;
         const { screenX: x, screenY: y } = handles[axis];
-        const [endX, endY] = axis === 'columnSum' ? [x, size.height] : [size.width, y];
-        drawWithPaint({ color: accent, strokeWidth: 1.5, dashLength: 4 }, (paint) =>
-          canvas.drawLine(x, y, endX, endY, paint),
-        );
+        drawWithPaint({ color: accent, strokeWidth: 1.5, dashLength: 4 }, (paint) => {
+          if (axis === 'columnSum') canvas.drawLine(intersection.screenX, y, intersection.screenX, size.height, paint);
+          else canvas.drawLine(x, intersection.screenY, size.width, intersection.screenY, paint);
+        });
         drawWithPaint({ color: accent }, (paint) => canvas.drawCircle(x, y, HANDLE_RADIUS, paint));
         drawWithPaint({ color: surface }, (paint) => canvas.drawCircle(x, y, HANDLE_DOT_RADIUS, paint));
       }
     };
     return { drawLayer, inputs: [viewport, sharedSymmetry] };
-  }, [layout, accent, surface, viewport, size, sharedSymmetry]);
+  }, [layout, accent, surface, viewport, size, frame, sharedSymmetry]);
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { isPendant } from '@/domain/pendant/strand-edits';
-import { LoopHandles, PendantMenu, usePendantPreferences } from '@/features/pendant';
-import { SIZE, SPACING } from '@/lib/theme';
+import { LoopHandles } from '@/features/pendant';
+import { SPACING } from '@/lib/theme';
 import { RULER_HEIGHT } from '@/rendering/grid/use-ruler-layer';
 
 import { CanvasReadout } from './canvas-readout';
@@ -36,38 +36,25 @@ export function CanvasArea({
   const { editor, controller } = context;
   const toolId = useStore(editor.store, (state) => state.toolId);
   const canEditStrand = useStore(editor.store, (state) => isPendant(state.pattern)) && !panel;
-  const menuEdge = usePendantPreferences((preferences) => preferences.menuEdge);
   return (
-    <View style={styles.fill}>
-      {canEditStrand && menuEdge === 'top' && (
-        <View style={styles.topMenu}>
-          <PendantMenu editor={editor} />
+    <View style={styles.area}>
+      <View style={styles.fill}>
+        <EditorCanvas context={context} backgroundColor={backgroundColor} />
+        {canEditStrand && <LoopHandles editor={editor} controller={controller} />}
+      </View>
+      {sidePane}
+      <View style={styles.overlay}>
+        <View style={styles.top}>
+          {notice}
+          <CanvasReadout editor={editor} />
         </View>
-      )}
-      <View style={styles.area}>
-        <View style={styles.fill}>
-          <EditorCanvas context={context} backgroundColor={backgroundColor} />
-          {canEditStrand && <LoopHandles editor={editor} controller={controller} />}
-        </View>
-        {sidePane}
-        <View style={styles.overlay}>
-          <View style={styles.top}>
-            {notice}
-            <CanvasReadout editor={editor} />
-          </View>
-          {!panel && (
-            <View style={styles.hints}>
-              {toolId === 'pencil' && <FirstUseHint />}
-              {toolId === 'rectangle' && <RectangleOptions editor={editor} />}
-            </View>
-          )}
-          <View
-            onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onCoveredHeightChange(layout.height)}
-            style={[styles.controls, { paddingBottom: bottomPadding }]}
-          >
-            {canEditStrand && menuEdge === 'bottom' && <PendantMenu editor={editor} />}
-            {children}
-          </View>
+        {!panel && toolId === 'pencil' && <FirstUseHint />}
+        {!panel && toolId === 'rectangle' && <RectangleOptions editor={editor} />}
+        <View
+          onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onCoveredHeightChange(layout.height)}
+          style={[styles.controls, { paddingBottom: bottomPadding }]}
+        >
+          {children}
         </View>
       </View>
     </View>
@@ -77,9 +64,7 @@ export function CanvasArea({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   area: { flex: 1, flexDirection: 'row' },
-  topMenu: { paddingHorizontal: SPACING.gap, paddingTop: SPACING.small },
   overlay: { position: 'absolute', inset: 0, paddingHorizontal: SPACING.gap, pointerEvents: 'box-none' },
   top: { flex: 1, gap: SPACING.small, paddingTop: RULER_HEIGHT + SPACING.small, pointerEvents: 'box-none' },
-  hints: { alignSelf: 'center', width: '100%', maxWidth: SIZE.maxDialogWidth, pointerEvents: 'box-none' },
   controls: { maxHeight: '58%', gap: SPACING.small, paddingTop: SPACING.small, pointerEvents: 'box-none' },
 });

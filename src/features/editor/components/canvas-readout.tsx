@@ -15,7 +15,7 @@ function formatMeasurement({ measurement }: Draft): string | null {
 }
 
 function formatOutsideCount({ floating }: EditorState): string | null {
-  return floating?.outsideCount ? `${formatCount(floating.outsideCount, 'bead')} past the edge will be left out` : null;
+  return floating?.outsideCount ? `${formatCount(floating.outsideCount, 'bead')} won’t fit and will be left out` : null;
 }
 
 /** The size of the shape being dragged, or the beads that a moved selection is about to lose. */

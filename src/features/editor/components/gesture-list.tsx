@@ -5,28 +5,32 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { useWindowClass } from '@/components/use-window-class';
 import { SHADOW, SIZE, SPACING } from '@/lib/theme';
 
 import { useEditorPreferences } from '../store';
 
 const GESTURES = [
   { icon: Move, text: 'One finger draws. Two move and zoom.' },
-  { icon: Undo, text: 'Tap with two fingers to undo, three to redo.' },
+  { icon: Undo, text: 'Two-finger tap undoes, three redoes.' },
   { icon: Pipette, text: 'Hold a bead to pick up its color.' },
   { icon: ChevronDown, text: 'Tap the title for shape, size and view.' },
 ];
 
-export function GestureList(): ReactNode {
+export function GestureList({ isCompact = false }: { isCompact?: boolean }): ReactNode {
+  const hasTwoColumns = useWindowClass().isShort && isCompact;
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, isCompact && styles.compactList]}>
       {GESTURES.map(({ icon, text }) => (
-        <View key={text} style={styles.row}>
+        <View key={text} style={[styles.row, { width: hasTwoColumns ? '50%' : '100%' }]}>
           <Icon icon={icon} size={SIZE.iconSmall} color="accentText" />
-          <Text style={styles.text}>{text}</Text>
+          <Text variant={isCompact ? 'caption' : 'body'} style={styles.text}>
+            {text}
+          </Text>
         </View>
       ))}
     </View>
@@ -36,24 +40,29 @@ export function GestureList(): ReactNode {
 /** Shown until the user dismisses it. */
 export function FirstUseHint(): ReactNode {
   const hasSeenHint = useEditorPreferences((preferences) => preferences.hasSeenHint);
+  const { isShort } = useWindowClass();
   if (hasSeenHint) return null;
   return (
-    <Card style={styles.card}>
-      <GestureList />
-      <Button
-        variant="plain"
+    <Card style={[styles.card, { maxWidth: isShort ? SIZE.maxFormWidth : SIZE.maxDialogWidth }]}>
+      <GestureList isCompact />
+      <Touchable
         label="Got it"
         onPress={() => useEditorPreferences.setState({ hasSeenHint: true })}
         style={styles.button}
-      />
+      >
+        <Text weight="semibold" color="accentText">
+          Got it
+        </Text>
+      </Touchable>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.gutter, paddingBottom: 0, boxShadow: SHADOW.raised },
-  list: { gap: SPACING.small },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  card: { alignSelf: 'center', width: '100%', flexDirection: 'row', padding: 0, boxShadow: SHADOW.raised },
+  list: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.small },
+  compactList: { flex: 1, rowGap: SPACING.tiny, padding: SPACING.gap, paddingRight: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   text: { flex: 1 },
-  button: { alignSelf: 'flex-end' },
+  button: { justifyContent: 'center', paddingLeft: SPACING.small, paddingRight: SPACING.gutter },
 });

@@ -7,7 +7,7 @@ import { createStyles, useTheme } from '@/components/use-theme';
 import { useWindowClass } from '@/components/use-window-class';
 import { isPendant } from '@/domain/pendant/strand-edits';
 import { PaletteStrip } from '@/features/pattern-colors';
-import { PendantOverview } from '@/features/pendant';
+import { BeadSettings, PendantPane, useSelectedBead } from '@/features/pendant';
 import { SIZE, SPACING } from '@/lib/theme';
 
 import { CanvasArea } from './canvas-area';
@@ -25,16 +25,15 @@ export function PhoneLayout(props: EditorLayoutProps): ReactNode {
   const { isShort, isWide } = useWindowClass();
   const bottomPadding = Math.max(useSafeAreaInsets().bottom, SPACING.gap);
   const isSelecting = useStore(context.editor.store, (state) => state.toolId === 'select');
-  const hasOverview = useStore(context.editor.store, (state) => isPendant(state.pattern)) && !panel;
-  const overview = hasOverview && (
-    <PendantOverview
-      editor={context.editor}
-      controller={context.controller}
-      style={[styles.overview, { marginBottom: coveredHeight }]}
-    />
+  const hasPendantPane = useStore(context.editor.store, (state) => isPendant(state.pattern)) && !panel;
+  const selectedBead = useSelectedBead(context.editor);
+  const pendantPane = hasPendantPane && (
+    <PendantPane editor={context.editor} controller={context.controller} bottomMargin={coveredHeight} />
   );
   const links = <ScreenLinks onOpen={onOpenScreen} />;
-  const bars = (
+  const bars = selectedBead ? (
+    <BeadSettings editor={context.editor} selectedBead={selectedBead} />
+  ) : (
     <View style={[styles.bars, isShort && styles.row]}>
       <View style={isShort && styles.fill}>
         {isSelecting ? <SelectionBar context={context} /> : <PaletteStrip editor={context.editor} />}
@@ -51,7 +50,7 @@ export function PhoneLayout(props: EditorLayoutProps): ReactNode {
         {!isWide && links}
       </View>
       <View style={[styles.fill, styles.row]}>
-        <CanvasArea {...props} backgroundColor={colors.background} bottomPadding={bottomPadding} sidePane={overview}>
+        <CanvasArea {...props} backgroundColor={colors.background} bottomPadding={bottomPadding} sidePane={pendantPane}>
           {panel ? !isShort && panel : bars}
         </CanvasArea>
         {isShort && panel && <View style={[styles.sidePanel, { paddingBottom: bottomPadding }]}>{panel}</View>}
@@ -73,6 +72,5 @@ const useStyles = createStyles(({ colors }) => ({
   singleRowHeader: { paddingBottom: SPACING.small },
   inlineLinks: { width: SIZE.sidePanelWidth + SPACING.section },
   bars: { gap: SPACING.small, pointerEvents: 'box-none' },
-  overview: { width: '25%', marginTop: SPACING.small, marginRight: SPACING.gap },
   sidePanel: { width: SIZE.sidePanelWidth + SPACING.gap, paddingTop: SPACING.small, paddingRight: SPACING.gap },
 }));

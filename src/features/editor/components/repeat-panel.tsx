@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -8,6 +8,7 @@ import { ListRow } from '@/components/list-row';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Stepper } from '@/components/stepper';
 import { SwitchRow } from '@/components/switch-row';
+import { Text } from '@/components/text';
 import type { Direction } from '@/domain/editor/selection/mirror';
 import { type RepeatOptions, repeatSelection, suggestRepeatDirection } from '@/domain/editor/selection/repeat';
 import { getSelectionRect, type Selection } from '@/domain/editor/selection/selection';
@@ -17,6 +18,7 @@ import type { GridLayout } from '@/domain/grid/grid-layout';
 import type { GridRect } from '@/domain/grid/positions';
 import { MAX_GRID_SIZE } from '@/domain/pattern/types';
 import { SPACING } from '@/lib/theme';
+import { usePatternPreview } from '@/rendering/grid/use-pattern-preview';
 import type { ViewportController } from '@/rendering/viewport/use-viewport';
 
 const DEFAULT_COPY_COUNT = 2;
@@ -60,17 +62,19 @@ export function RepeatPanel({ editor, controller, selection, onClose }: RepeatPa
   });
   const updateOptions = (change: Partial<RepeatOptions>): void => setOptions({ ...options, ...change });
 
-  useEffect(() => {
-    editor.showPreview(repeatSelection(pattern, layout, selection, options));
-    return () => editor.showPreview(null);
-  }, [editor, pattern, layout, selection, options]);
+  const result = useMemo(
+    () => repeatSelection(pattern, layout, selection, options),
+    [pattern, layout, selection, options],
+  );
+  const hasChanges = result.cells.some((colorIndex, index) => colorIndex !== pattern.cells[index]);
+  usePatternPreview(editor, result);
 
   useEffect(() => {
     controller.showRect(getPreviewRect(layout, selection, options.direction));
   }, [controller, layout, selection, options.direction]);
 
   function applyRepeat(): void {
-    editor.applyEdit((current) => repeatSelection(current, layout, selection, options));
+    editor.applyEdit(() => result);
     deselectAll(editor);
     onClose();
   }
@@ -78,6 +82,13 @@ export function RepeatPanel({ editor, controller, selection, onClose }: RepeatPa
   return (
     <CanvasPanel
       title="Repeat"
+      status={
+        !hasChanges && (
+          <Text variant="caption" color="textMuted">
+            Adds no beads
+          </Text>
+        )
+      }
       actions={
         <>
           <Button variant="plain" label="Cancel" onPress={onClose} />

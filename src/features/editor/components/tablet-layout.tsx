@@ -8,7 +8,7 @@ import { useTheme } from '@/components/use-theme';
 import type { Editor } from '@/domain/editor/types';
 import { isPendant } from '@/domain/pendant/strand-edits';
 import { ColorPanel } from '@/features/pattern-colors';
-import { PendantOverview } from '@/features/pendant';
+import { BeadSettings, PendantMenu, PendantOverview, usePendantPreferences, useSelectedBead } from '@/features/pendant';
 import { SIZE, SPACING } from '@/lib/theme';
 import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
 import { PiecePicture } from '@/rendering/piece/piece-picture';
@@ -46,6 +46,14 @@ export function TabletLayout(props: EditorLayoutProps): ReactNode {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
   const isSelecting = useStore(context.editor.store, (state) => state.toolId === 'select');
   const hasOverview = useStore(context.editor.store, (state) => isPendant(state.pattern));
+  const menuEdge = usePendantPreferences((preferences) => preferences.menuEdge);
+  const selectedBead = useSelectedBead(context.editor);
+  const pendantMenu = hasOverview && !panel && (
+    <View style={[styles.pendantMenu, menuEdge === 'top' && styles.topPendantMenu]}>
+      <PendantMenu editor={context.editor} />
+      {selectedBead && <BeadSettings editor={context.editor} selectedBead={selectedBead} />}
+    </View>
+  );
   const links = (
     <FloatingBar style={styles.links}>
       <ScreenLinks isPadded onOpen={onOpenScreen} />
@@ -62,7 +70,9 @@ export function TabletLayout(props: EditorLayoutProps): ReactNode {
           <ToolBar context={context} isVertical />
         </View>
         <Card style={styles.canvas}>
+          {menuEdge === 'top' && pendantMenu}
           <CanvasArea {...props} backgroundColor={colors.surface} bottomPadding={SPACING.gap}>
+            {menuEdge === 'bottom' && pendantMenu}
             {isSelecting && !panel && (
               <View style={styles.selectionBar}>
                 <SelectionBar context={context} />
@@ -91,6 +101,8 @@ const styles = StyleSheet.create({
   tools: { justifyContent: 'center' },
   canvas: { flex: 1, padding: 0, overflow: 'hidden' },
   selectionBar: { alignSelf: 'center', width: '100%', maxWidth: SIZE.maxDialogWidth },
+  pendantMenu: { gap: SPACING.small, pointerEvents: 'box-none' },
+  topPendantMenu: { paddingHorizontal: SPACING.gap, paddingTop: SPACING.small },
   side: { gap: SPACING.gap },
   overview: { height: '44%' },
   preview: { height: '34%', padding: SPACING.gap, overflow: 'hidden' },

@@ -11,7 +11,7 @@ import type { IconComponent } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { openMenu } from '@/components/overlays/menu';
 import { createStyles } from '@/components/use-theme';
-import type { SymmetryMode } from '@/domain/editor/symmetry';
+import { getCenterAxes, type SymmetryMode } from '@/domain/editor/symmetry';
 import type { Editor } from '@/domain/editor/types';
 import { SIZE, SPACING } from '@/lib/theme';
 
@@ -26,10 +26,13 @@ const SYMMETRY_OPTIONS: Record<SymmetryMode, { label: string; icon: IconComponen
 
 function openSymmetryMenu({ store }: Editor): void {
   const modes = Object.keys(SYMMETRY_OPTIONS) as SymmetryMode[];
+  const { pattern } = store.getState();
+  const hasCenterAxis = getCenterAxes(pattern).columnSum === pattern.width - 1;
   openMenu(
     'Symmetry',
     modes.map((mode) => ({
       ...SYMMETRY_OPTIONS[mode],
+      detail: mode === 'leftRight' && !hasCenterAxis ? 'Off center until the width is odd' : undefined,
       isSelected: mode === store.getState().symmetry.mode,
       onPress: () => store.setState(({ symmetry }) => ({ symmetry: { ...symmetry, mode } })),
     })),

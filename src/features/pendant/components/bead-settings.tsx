@@ -1,9 +1,11 @@
+import Check from 'lucide-react-native/icons/check';
 import Palette from 'lucide-react-native/icons/palette';
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { BeadSwatch } from '@/components/bead-swatch';
+import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { SegmentedControl } from '@/components/segmented-control';
 import { createStyles } from '@/components/use-theme';
@@ -21,7 +23,7 @@ import { selectStrandBead } from '../store';
 const MIN_SWATCH_SIZE = 20;
 const MAX_SWATCH_SIZE = 32;
 /** The two parts share a line from twice this width. */
-const MIN_PART_WIDTH = 280;
+const MIN_PART_WIDTH = 300;
 const INITIAL_ITEM_COUNT = 16;
 
 /** Spreads the sizes of `shape` evenly between the two swatch sizes. */
@@ -46,7 +48,7 @@ export function BeadSettings({ editor, selectedBead }: { editor: Editor; selecte
   async function chooseColor(): Promise<void> {
     const color = await requestColorChoice({
       title: `Color of bead ${position + 1}`,
-      message: 'With this menu folded, you can also draw on the strand.',
+      message: 'You can also color the strand by drawing on it.',
       colors,
     });
     if (color) changeBead({ colorIndex: color.index });
@@ -60,7 +62,7 @@ export function BeadSettings({ editor, selectedBead }: { editor: Editor; selecte
   }
 
   return (
-    <View style={styles.parts}>
+    <Card style={styles.parts}>
       <View role="radiogroup" aria-label="Beads of the strand" style={styles.part}>
         <FlatList
           {...revealProps}
@@ -88,18 +90,21 @@ export function BeadSettings({ editor, selectedBead }: { editor: Editor; selecte
           style={styles.sizes}
         />
         <IconButton icon={Palette} label={`Color of bead ${position + 1}`} onPress={() => void chooseColor()} />
+        <IconButton icon={Check} color="accentText" label="Done" onPress={() => selectStrandBead(null)} />
       </View>
-    </View>
+    </Card>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   parts: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZE.maxFormWidth,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: SPACING.tiny,
-    paddingVertical: SPACING.tiny,
-    paddingLeft: SPACING.small,
+    padding: SPACING.small,
   },
   part: { flexGrow: 1, flexBasis: MIN_PART_WIDTH, flexDirection: 'row' },
   sizes: { flex: 1 },

@@ -1,11 +1,10 @@
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Card } from '@/components/card';
@@ -24,12 +23,17 @@ import { RADIUS, SIZE, SPACING } from '@/lib/theme';
 
 import { END_LABELS, STRAND_KIND_LABELS } from '../labels';
 import { selectStrandBead, usePendantPreferences, useSelectedBead } from '../store';
-import { BeadSettings } from './bead-settings';
 
 /** Six full-size targets share a 360 pt screen, so the labels between them cannot grow much. */
 const MAX_FONT_SCALE = 1.1;
 
-function EndControls({ editor, end }: { editor: Editor; end: StrandEnd }): ReactNode {
+interface EndControlsProps {
+  editor: Editor;
+  end: StrandEnd;
+  style: StyleProp<ViewStyle>;
+}
+
+function EndControls({ editor, end, style }: EndControlsProps): ReactNode {
   const styles = useStyles();
   const beadCount = useStore(editor.store, (state) => state.pattern.pendantBeads.length);
   const selectedBead = useSelectedBead(editor);
@@ -47,7 +51,7 @@ function EndControls({ editor, end }: { editor: Editor; end: StrandEnd }): React
   }
 
   return (
-    <View style={styles.end}>
+    <View style={[styles.end, style]}>
       <IconButton
         icon={Minus}
         label={`Remove a bead at the ${end}`}
@@ -69,8 +73,8 @@ function EndControls({ editor, end }: { editor: Editor; end: StrandEnd }): React
   );
 }
 
-/** Adds and removes beads at both ends of the strand, and expands to the color and size of one bead. */
-export function PendantMenu({ editor }: { editor: Editor }): ReactNode {
+/** Adds and removes beads at both ends of the strand, and opens `BeadSettings`. */
+export function PendantMenu({ editor, isVertical = false }: { editor: Editor; isVertical?: boolean }): ReactNode {
   const styles = useStyles();
   const isAtTop = usePendantPreferences((preferences) => preferences.menuEdge === 'top');
   const kindLabel = useStore(editor.store, (state) => STRAND_KIND_LABELS[getStrandKind(state.pattern.pendantAnchors)]);
@@ -78,62 +82,64 @@ export function PendantMenu({ editor }: { editor: Editor }): ReactNode {
   const selectedBead = useSelectedBead(editor);
   const otherEdge = isAtTop ? 'bottom' : 'top';
   return (
-    <Card role="toolbar" aria-label="Pendant menu" style={styles.menu}>
-      <View style={styles.row}>
-        <Touchable
-          role="checkbox"
-          label={`${kindLabel} of ${formatCount(beadCount, 'bead')}: colors and sizes`}
-          isSelected={selectedBead !== undefined}
-          isDisabled={beadCount === 0}
-          onPress={() => selectStrandBead(selectedBead ? null : 0)}
-          style={styles.title}
-        >
-          <View style={styles.titleRow}>
-            <Text weight="semibold" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {kindLabel}
-            </Text>
-            <Icon icon={selectedBead ? ChevronUp : ChevronDown} size={SIZE.iconSmall} color="textMuted" />
-          </View>
-          <Text variant="tiny" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {formatCount(beadCount, 'bead')}
+    <Card role="toolbar" aria-label="Pendant menu" style={[styles.menu, !isVertical && styles.horizontalMenu]}>
+      <Touchable
+        role="checkbox"
+        label={`${kindLabel} of ${formatCount(beadCount, 'bead')}: colors and sizes`}
+        isSelected={selectedBead !== undefined}
+        isDisabled={beadCount === 0}
+        onPress={() => selectStrandBead(selectedBead ? null : 0)}
+        style={[styles.title, !isVertical && styles.horizontalTitle]}
+      >
+        <View style={styles.titleRow}>
+          <Text
+            weight="semibold"
+            color={selectedBead ? 'accentText' : 'text'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {kindLabel}
           </Text>
-        </Touchable>
-        {STRAND_ENDS.map((end) => (
-          <EndControls key={end} editor={editor} end={end} />
-        ))}
-        <IconButton
-          icon={isAtTop ? ArrowDownToLine : ArrowUpToLine}
-          color="textMuted"
-          label={`Move the menu to the ${otherEdge}`}
-          onPress={() => usePendantPreferences.setState({ menuEdge: otherEdge })}
-          style={styles.dock}
-        />
-      </View>
-      {selectedBead && <BeadSettings editor={editor} selectedBead={selectedBead} />}
+          <Icon icon={ChevronRight} size={SIZE.iconSmall} color="textMuted" />
+        </View>
+        <Text variant="tiny" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {formatCount(beadCount, 'bead')}
+        </Text>
+      </Touchable>
+      {STRAND_ENDS.map((end) => (
+        <EndControls key={end} editor={editor} end={end} style={!isVertical && styles.horizontalEnd} />
+      ))}
+      <IconButton
+        icon={isAtTop ? ArrowDownToLine : ArrowUpToLine}
+        color="textMuted"
+        label={`Move the menu to the ${otherEdge}`}
+        onPress={() => usePendantPreferences.setState({ menuEdge: otherEdge })}
+        style={isVertical ? styles.verticalDock : styles.horizontalDock}
+      />
     </Card>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  menu: {
+  menu: { gap: SPACING.tiny, padding: SPACING.tiny },
+  horizontalMenu: {
     alignSelf: 'center',
     width: '100%',
     maxWidth: SIZE.maxFormWidth,
-    padding: SPACING.tiny,
+    flexDirection: 'row',
     borderRadius: SIZE.floatingBar / 2,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
-  title: { flexGrow: 1, flexBasis: 74, minHeight: SIZE.target, justifyContent: 'center', paddingLeft: SPACING.gap },
+  title: { minHeight: SIZE.target, justifyContent: 'center', paddingLeft: SPACING.gap },
+  horizontalTitle: { flexGrow: 1, flexBasis: 74 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 1 },
   end: {
-    flexGrow: 2,
-    flexBasis: 100,
-    maxWidth: 3 * SIZE.target,
     flexDirection: 'row',
     justifyContent: 'space-between',
     borderRadius: RADIUS.round,
     backgroundColor: colors.surfaceMuted,
   },
+  horizontalEnd: { flexGrow: 2, flexBasis: 100, maxWidth: 3 * SIZE.target },
   endLabel: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  dock: { marginLeft: -SPACING.tiny },
+  verticalDock: { alignSelf: 'center', marginVertical: -SPACING.tiny },
+  horizontalDock: { marginLeft: -SPACING.tiny },
 }));

@@ -1,6 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { type ReactNode, useLayoutEffect, useMemo } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -31,7 +31,9 @@ import { useLengthUnit } from '@/stores/preferences';
 
 import { useStrandLayer } from '../use-strand-layer';
 
-const INSETS = { top: SPACING.gap, right: SPACING.small, bottom: SPACING.gap, left: SPACING.small };
+const INSETS = { top: SPACING.small, right: SPACING.small, bottom: SPACING.small, left: SPACING.small };
+/** In a shorter window the picture needs the whole card. */
+const MIN_CAPTIONED_HEIGHT = 760;
 const FRAME_MARGIN = SPACING.tiny;
 const MAX_FONT_SCALE = 1.15;
 const FRAME_WIDTH = 1.5;
@@ -102,6 +104,7 @@ interface PendantOverviewProps {
 /** The whole pendant, live. */
 export function PendantOverview({ editor, controller, style }: PendantOverviewProps): ReactNode {
   const backgroundColor = usePieceBackdrop('pendant');
+  const hasCaptions = useWindowDimensions().height >= MIN_CAPTIONED_HEIGHT;
   const unit = useLengthUnit();
   const pattern = useStore(editor.store, (state) => state.visiblePattern);
   const layout = useStore(editor.store, (state) => state.layout);
@@ -118,9 +121,11 @@ export function PendantOverview({ editor, controller, style }: PendantOverviewPr
 
   return (
     <Card style={[styles.card, { backgroundColor }, style]}>
-      <Text variant="label" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        Whole pendant
-      </Text>
+      {hasCaptions && (
+        <Text variant="label" align="center" style={styles.title} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          Whole pendant
+        </Text>
+      )}
       <GestureDetector gesture={gesture}>
         <View
           accessible
@@ -133,14 +138,24 @@ export function PendantOverview({ editor, controller, style }: PendantOverviewPr
           {overview.size.width > 0 && <LayerCanvas layers={[fillLayer, gridLayer, strandLayer, frameLayer]} />}
         </View>
       </GestureDetector>
-      <Text variant="tiny" color="textMuted" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {formatSize(content, unit)}
-      </Text>
+      {hasCaptions && (
+        <Text
+          style={styles.size}
+          variant="tiny"
+          color="textMuted"
+          align="center"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {formatSize(content, unit)}
+        </Text>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0, paddingVertical: SPACING.gap, overflow: 'hidden' },
+  card: { padding: 0, overflow: 'hidden' },
+  title: { marginTop: SPACING.gap },
+  size: { marginBottom: SPACING.gap },
   fill: { flex: 1 },
 });

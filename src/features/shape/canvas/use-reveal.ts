@@ -1,5 +1,5 @@
-/** Moves the view to what the shape panel edits, and back when the panel closes. */
-import { useEffect, useEffectEvent } from 'react';
+/** Moves the view to what the shape panel edits. */
+import { useEffect } from 'react';
 import { withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
@@ -8,13 +8,7 @@ import { getLineRect } from '@/domain/shape/lines';
 import { TIMING } from '@/lib/motion';
 import { SPACING } from '@/lib/theme';
 import type { ViewportController } from '@/rendering/viewport/use-viewport';
-import {
-  adaptViewport,
-  frameRect,
-  getFitScale,
-  type Viewport,
-  type ViewportFrame,
-} from '@/rendering/viewport/viewport';
+import { frameRect, getFitScale } from '@/rendering/viewport/viewport';
 
 import type { Mark } from './canvas-state';
 
@@ -57,15 +51,4 @@ export function useReveal(
     };
     viewport.set(withTiming(frameRect(frame, visibleRect, scale), TIMING.long));
   }, [frame, viewport, x, y, width, height, cellSize, alignX, alignY, minCellSize, isPaused]);
-}
-
-/** Returns to the view that was on screen when the calling component mounted. */
-export function useRestoreViewport({ frame, viewport }: ViewportController): void {
-  const getFrame = useEffectEvent((): ViewportFrame => frame);
-  // Not a layout effect: its cleanup must follow the one in which `useViewport` adapts to the closed panel.
-  useEffect(() => {
-    const initialFrame = getFrame();
-    const initialViewport: Viewport = { ...viewport.get() };
-    return () => viewport.set(adaptViewport(initialFrame, getFrame(), initialViewport));
-  }, [viewport]);
 }

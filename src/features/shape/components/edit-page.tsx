@@ -1,6 +1,5 @@
-import { type ReactNode, useLayoutEffect, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { Keyboard } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Button } from '@/components/button';
 import { CanvasPanel } from '@/components/canvas-panel';
@@ -11,6 +10,7 @@ import { countRemovedBeads } from '@/domain/shape/normalize-shape';
 import { formatCount } from '@/domain/text';
 import { checkGridSize } from '@/features/plans';
 import { playHaptic } from '@/lib/haptics';
+import { usePatternPreview } from '@/rendering/grid/use-pattern-preview';
 import type { ViewportController } from '@/rendering/viewport/use-viewport';
 
 export interface PageProps {
@@ -41,12 +41,7 @@ export function EditPage({
   children,
 }: EditPageProps): ReactNode {
   const removedCount = useMemo(() => countRemovedBeads(pattern, result), [pattern, result]);
-  const isPreviewed = useStore(editor.store, (state) => state.visiblePattern === preview);
-
-  useLayoutEffect(() => {
-    if (!isPreviewed) editor.showPreview(preview);
-  }, [editor, preview, isPreviewed]);
-  useLayoutEffect(() => () => editor.showPreview(null), [editor]);
+  usePatternPreview(editor, preview);
 
   function applyResult(): void {
     Keyboard.dismiss();

@@ -13,7 +13,6 @@ import { ResizePage } from './resize-page';
 import { SectionPage } from './section-page';
 import { SplitPage } from './split-page';
 import { StitchPage } from './stitch-page';
-import { useRestoreViewport } from '../canvas/use-reveal';
 
 interface ShapePanelProps extends Omit<PageProps, 'pattern'> {
   onRename: () => void;
@@ -25,7 +24,6 @@ export function ShapePanel({ editor, controller, onRename, onClose }: ShapePanel
   // The values of a page refer to the grid that it opened on, which an edit from another device can replace.
   const page = opened && hasSameLayout(opened.pattern, pattern) ? opened.page : null;
   const pageProps = { editor, controller, pattern, onClose: () => setOpened(null) };
-  useRestoreViewport(controller);
   useEffect(() => deselectAll(editor), [editor]);
 
   switch (page?.id) {
