@@ -108,6 +108,18 @@ test('unsynced work is hidden from another account, and syncs at its owner’s n
   await expect(getPatternCard(page, 'Plum fringe copy')).toContainText('Synced');
 });
 
+test('signing out also signs out a second tab', async ({ page, context, signIn }) => {
+  await signIn();
+  await page.goto('/');
+  await openSignOutDialog(page);
+  const secondTab = await context.newPage();
+  await secondTab.goto('/');
+  await expect(secondTab.getByRole('button', { name: 'Use Picot here' })).toBeVisible();
+
+  await tapControl(page, 'Sign out');
+  await expect(secondTab.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+});
+
 test('deleting the account ends its other sessions and leaves no pattern', async ({ page, signIn }) => {
   const { user } = await signIn();
   const otherSession = await createAccount('pro', user.email);

@@ -17,3 +17,6 @@ export const secureStorage: StateStorage = {
   setItem: (key, value) => SecureStore.setItem(key, value, SECURE_OPTIONS),
   removeItem: (key) => SecureStore.deleteItemAsync(key, SECURE_OPTIONS),
 };
+
+/** Calls `listener` when another instance of the app writes `key`. A phone runs only one instance. */
+export const addExternalChangeListener: (key: string, listener: () => void) => void = () => undefined;
