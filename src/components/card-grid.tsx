@@ -1,10 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { Children, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Platform, RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, RefreshControl, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { clampNumber } from '@/domain/math';
 import { SPACING } from '@/lib/theme';
 
+import { groupIntoRows } from './group-into-rows';
 import { useTabBarClearance } from './screen/screen-scroll';
 import { Skeleton } from './skeleton';
 import { useTheme } from './use-theme';
@@ -18,6 +19,11 @@ const SKELETON_ROW_COUNT = 3;
 export function useColumnCount(): number {
   const { width } = useWindowDimensions();
   return clampNumber(Math.floor(width / MIN_COLUMN_WIDTH), MIN_COLUMN_COUNT, MAX_COLUMN_COUNT);
+}
+
+function getCellWidth(columnCount: number): ViewStyle {
+  // Rounding down keeps the last column from wrapping.
+  return { width: `${Math.floor(10_000 / columnCount) / 100}%` };
 }
 
 /** Returns the pull-to-refresh control of a list. It spins until `onRefresh` settles. */
@@ -61,7 +67,9 @@ export function CardGrid<Item>({
   const columnCount = useColumnCount();
   const paddingBottom = useTabBarClearance();
   const refreshControl = useRefreshControl(onRefresh);
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const listRef = useRef<FlashListRef<Item[]>>(null);
+  // FlashList's `numColumns` overlaps two rows after cards of different heights change order.
+  const rows = groupIntoRows(items, columnCount, (item) => isFullWidth?.(item) ?? false);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -70,14 +78,18 @@ export function CardGrid<Item>({
   return (
     <FlashList
       ref={listRef}
-      data={items}
-      numColumns={columnCount}
-      renderItem={({ item }) => <View style={[styles.cell, styles.rowHeight]}>{renderCard(item)}</View>}
-      keyExtractor={getKey}
-      getItemType={(item) => (isFullWidth?.(item) ? 'row' : 'card')}
-      overrideItemLayout={(layout, item) => {
-        layout.span = isFullWidth?.(item) ? columnCount : 1;
-      }}
+      data={rows}
+      renderItem={({ item: row }) => (
+        <View style={styles.row}>
+          {row.map((item, columnIndex) => (
+            <View key={columnIndex} style={[styles.cell, getCellWidth(isFullWidth?.(item) ? 1 : columnCount)]}>
+              {renderCard(item)}
+            </View>
+          ))}
+        </View>
+      )}
+      keyExtractor={([firstItem]) => getKey(firstItem)}
+      getItemType={([firstItem]) => (isFullWidth?.(firstItem) ? 'fullWidth' : 'cards')}
       // The default keeps the first visible card in position, which would hide a new card above it.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
@@ -92,12 +104,10 @@ export function CardGrid<Item>({
 /** Lays out a few cards in the columns of a `CardGrid`, inside a padded parent. */
 export function CardRows({ children }: { children: ReactNode }): ReactNode {
   const columnCount = useColumnCount();
-  // Rounding down keeps the last column from wrapping.
-  const widthPercent = Math.floor(10_000 / columnCount) / 100;
   return (
     <View style={styles.rows}>
       {Children.map(children, (child) => (
-        <View style={[styles.cell, { width: `${widthPercent}%` }]}>{child}</View>
+        <View style={[styles.cell, getCellWidth(columnCount)]}>{child}</View>
       ))}
     </View>
   );
@@ -119,7 +129,7 @@ export function CardGridSkeleton(): ReactNode {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.gutter - CELL_PADDING },
   cell: { padding: CELL_PADDING },
-  rowHeight: { flexGrow: 1 },
+  row: { flexDirection: 'row' },
   rows: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   skeleton: { flex: 1, paddingHorizontal: SPACING.gutter, paddingTop: CELL_PADDING, overflow: 'hidden' },
   skeletonCard: { aspectRatio: 0.82 },
