@@ -72,6 +72,14 @@ describe('by code', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(message);
   });
 
+  test('after too many tries, a new code can be requested at once', async () => {
+    const app = await renderSignIn();
+    await requestCode();
+    app.server.auth.forcedFailure = { reason: 'too_many_attempts' };
+    await enterText('8-digit code', '00000000');
+    expect(await screen.findByRole('button', { name: 'Send a new code' })).toBeEnabled();
+  });
+
   test('a wrong code is cleared for the next attempt', async () => {
     await renderSignIn();
     await requestCode();

@@ -27,6 +27,9 @@ export function CodeForm({ sentCode: { email, resendTime }, onResend, onVerified
   const verification = useVerifyCode();
   const codeRequest = useRequestCode();
   const [code, setCode] = useState('');
+  // The server replaces a code that was invalidated by failed attempts without the usual delay.
+  const isCodeInvalidated =
+    hasErrorReason(verification.error, 'too_many_attempts') && !verification.error.body.retryAfterSeconds;
 
   function submitCode(enteredCode: string): void {
     if (enteredCode.length < CODE_LENGTH || verification.isPending || !isOnline) return;
@@ -49,9 +52,9 @@ export function CodeForm({ sentCode: { email, resendTime }, onResend, onVerified
   }
 
   function resendCode(): void {
-    verification.reset();
     codeRequest.mutate(email, {
       onSuccess: (sentCode) => {
+        verification.reset();
         setCode('');
         onResend(sentCode);
         showToast('A new code is on its way');
@@ -70,7 +73,7 @@ export function CodeForm({ sentCode: { email, resendTime }, onResend, onVerified
         </Text>
       </View>
       <CodeInput code={code} onChange={changeCode} onSubmit={() => submitCode(code)} />
-      <RequestNotice purpose="check your code" error={verification.error ?? codeRequest.error} />
+      <RequestNotice purpose="check your code" error={codeRequest.error ?? verification.error} />
       <View style={styles.actions}>
         <Button
           label="Continue"
@@ -80,7 +83,7 @@ export function CodeForm({ sentCode: { email, resendTime }, onResend, onVerified
         />
         <ResendButton
           key={resendTime}
-          resendTime={resendTime}
+          resendTime={isCodeInvalidated ? 0 : resendTime}
           isBusy={codeRequest.isPending}
           isDisabled={!isOnline}
           onPress={resendCode}
