@@ -88,7 +88,8 @@ async function insertCopy(
   name: string,
 ): Promise<void> {
   const key: RecordKey = [database.userId, entity, database.createId()];
-  await writeContent(connection, key, { ...content, fields: JSON.stringify({ ...JSON.parse(content.fields), name }) });
+  const fields = JSON.stringify({ ...JSON.parse(content.fields), name });
+  await writeContent(connection, key, { ...content, fields, updatedAt: database.getTimestamp() });
   await enqueueChange(database, connection, key);
   await requeueMedia(connection, key);
 }

@@ -17,7 +17,7 @@ import { DesignShowcase } from './components/design-showcase';
 const LIMIT_TEXTS: Record<PlanLimit, { title: string; message: string }> = {
   patternCount: {
     title: 'Room for more patterns',
-    message: `The Free plan holds ${FREE_PATTERN_COUNT} patterns. Upgrade for as many as you like, or delete one first.`,
+    message: `The Free plan holds ${FREE_PATTERN_COUNT} patterns. Upgrade for as many as you like, or delete some to make room.`,
   },
   patternSize: {
     title: 'Room for bigger pieces',
@@ -25,7 +25,7 @@ const LIMIT_TEXTS: Record<PlanLimit, { title: string; message: string }> = {
   },
   paletteCount: {
     title: 'Room for more palettes',
-    message: `The Free plan holds ${FREE_PALETTE_COUNT} palettes. Upgrade for as many as you like, or delete one first.`,
+    message: `The Free plan holds ${FREE_PALETTE_COUNT} palettes. Upgrade for as many as you like, or delete some to make room.`,
   },
   pdfBranding: {
     title: 'Sign your patterns',

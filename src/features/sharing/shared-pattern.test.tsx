@@ -31,6 +31,12 @@ test.each([SHARE_PATH, '/s/not-a-code'])('%s is no longer available if no share 
   expect(await screen.findByText('This share is no longer available.')).toBeOnTheScreen();
 });
 
+test('an unknown code is shown, so that it can be checked for a typo', async () => {
+  const app = await createTestApp();
+  await app.renderRoute('/s/abcdefgh');
+  expect(await screen.findByText('Code ABCD-EFGH')).toBeOnTheScreen();
+});
+
 test('a share that failed to open can be retried', async () => {
   const app = await createTestApp({ plan: null });
   seedShare(app.server);

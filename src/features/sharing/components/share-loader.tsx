@@ -6,7 +6,7 @@ import { LoadingScreen } from '@/components/screen/loading-screen';
 import { Screen } from '@/components/screen/screen';
 import { ScreenHeader } from '@/components/screen/screen-header';
 import { ScreenScroll } from '@/components/screen/screen-scroll';
-import { normalizeShareCode } from '@/domain/sharing/share-code';
+import { formatShareCode, normalizeShareCode, shareCodeSchema } from '@/domain/sharing/share-code';
 import { useIsOnline } from '@/services/services';
 
 import { openCodeEntry } from './code-entry';
@@ -20,9 +20,10 @@ export function ShareLoader({ children }: { children: (share: OpenedShare) => Re
   const isOnline = useIsOnline();
   if (opened.status === 'ready') return children(opened.share);
   if (opened.status === 'loading') return <LoadingScreen />;
+  const validCode = shareCodeSchema.safeParse(code).data;
   return (
     <Screen>
-      <ScreenHeader title="Shared pattern" />
+      <ScreenHeader title="Shared pattern" subtitle={validCode && `Code ${formatShareCode(validCode)}`} />
       <ScreenScroll>
         {opened.status === 'failed' ? (
           <EmptyState

@@ -21,7 +21,7 @@ export function SyncNotice({ style }: { style?: StyleProp<ViewStyle> }): ReactNo
   const [firstNotice, ...otherNotices] = listBlockerNotices(useSyncSummary()?.unsyncedRecords ?? []);
   if (!isUnavailable && !firstNotice) return null;
   const cause = isOnline ? 'Picot can’t sync right now.' : 'You’re offline.';
-  const suffix = otherNotices.length > 0 ? ` Account lists ${formatNumber(otherNotices.length)} more.` : '';
+  const suffix = otherNotices.length > 0 ? ` ${formatNumber(otherNotices.length)} more to check after this one.` : '';
   return (
     <View style={[styles.container, style]}>
       {isUnavailable && (

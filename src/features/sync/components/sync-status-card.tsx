@@ -27,7 +27,7 @@ function describeStatus(
   const waitingLabel = `${formatCount(changeCount, 'change')} waiting`;
   const waitingSuffix = changeCount > 0 ? ` · ${waitingLabel}` : '';
   if (!isOnline) return { label: `Offline${waitingSuffix}`, icon: CloudOff, color: 'textMuted' };
-  if (hasFailed) return { label: `Can’t sync right now${waitingSuffix}`, icon: CloudAlert, color: 'warning' };
+  if (hasFailed) return { label: `Can’t sync${waitingSuffix}`, icon: CloudAlert, color: 'warning' };
   if (changeCount > 0) return { label: waitingLabel, icon: CloudUpload, color: 'warning' };
   if (!summary?.lastPulledAt) return { label: 'Syncing…', icon: CloudUpload, color: 'textMuted' };
   return { label: 'Everything is synced', icon: CloudCheck, color: 'success' };
