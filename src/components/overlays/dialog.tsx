@@ -61,3 +61,8 @@ export async function requestConfirmation({
 export function showAlert(title: string, message: string): void {
   void requestChoice({ title, message, choices: [], cancelLabel: 'OK' });
 }
+
+/** Reports a failed write to the device's storage. */
+export function showWriteFailure(title: string): void {
+  showAlert(title, 'This device may be out of space. Free some up, then try again.');
+}

@@ -3,7 +3,7 @@ import { saveMedia } from '@/data/media';
 import { checkFileSize, parsePatternFile } from '@/domain/backup/parse-pattern-file';
 import { PatternFileError } from '@/domain/backup/pattern-file-error';
 import { addPattern } from '@/features/patterns';
-import { checkGridSize, checkPatternCount } from '@/features/plans';
+import { checkNewPattern } from '@/features/plans';
 import { MAX_PHOTO_SIZE } from '@/lib/photo';
 import type { PickedFile } from '@/lib/pick-file';
 import { parsePhoto } from '@/rendering/photo/render-photo';
@@ -25,7 +25,7 @@ export async function importPattern(
   const { pattern, referencePhoto } = parsePatternFile(await file.text());
   if (referencePhoto) checkReferencePhoto(referencePhoto);
   // `addPattern` checks the plan too, but only after the photo would have been stored.
-  if (!(await checkPatternCount(database)) || !checkGridSize(pattern)) return null;
+  if (!(await checkNewPattern(database, pattern))) return null;
   const referenceImageKey =
     referencePhoto &&
     (await saveMedia(database, { purpose: 'reference', contentType: 'image/jpeg', bytes: referencePhoto }));

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { showAlert } from '@/components/overlays/dialog';
+import { showWriteFailure } from '@/components/overlays/dialog';
 import type { UserDatabase } from '@/data/database/user-database';
 import { listRecords, type StoredRecord } from '@/data/records/read-records';
 import { saveRecord } from '@/data/records/write-records';
@@ -13,7 +13,7 @@ export function usePaletteRecords(): UseQueryResult<StoredRecord<Palette>[]> {
 }
 
 export function showSaveFailure(): void {
-  showAlert('The palette wasn’t saved', 'This device may be out of space. Free some up, then try again.');
+  showWriteFailure('The palette wasn’t saved');
 }
 
 /** Resolves to the new palette's id, or to null after it has shown the plan limit or the failure to the user. */

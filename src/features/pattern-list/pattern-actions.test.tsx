@@ -7,6 +7,7 @@ import { parseRows } from '@/domain/testing/pattern-rows';
 import { enterText } from '../../../test/enter-text';
 import { pressPatternsButton } from '../../../test/press-patterns-button';
 import { createTestApp, pressControl } from '../../../test/test-app';
+import { SHARE_CODE } from '../../../test/test-shares';
 
 const CUFF = parseRows(['AB', '.A'], { name: 'Cuff' });
 const BAND = { ...CUFF, name: 'Band' };
@@ -64,6 +65,15 @@ test('Undo restores a deleted pattern', async () => {
   await pressControl('Undo');
   await screen.findByRole('button', { name: /^Cuff, / });
   expect(await countRecords(app.database, 'pattern')).toBe(2);
+});
+
+test('Delete warns that the shares of a pattern end for good', async () => {
+  const { server, user, renderRoute } = await createTestApp();
+  server.sync.saveRecord(user.id, 'pattern', 'cuff', CUFF);
+  server.shares.createShare(user, { id: 'share', patternId: 'cuff', kind: 'link', code: SHARE_CODE });
+  await renderRoute('/');
+  await chooseAction('Delete');
+  expect(await screen.findByText(/links, codes and invites stop working for good/)).toBeOnTheScreen();
 });
 
 test('a failed write is reported', async () => {

@@ -4,7 +4,7 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 
-import { requestConfirmation, showAlert } from '@/components/overlays/dialog';
+import { requestConfirmation, showWriteFailure } from '@/components/overlays/dialog';
 import { openMenu } from '@/components/overlays/menu';
 import { requestName } from '@/components/overlays/name-dialog';
 import { showToast } from '@/components/overlays/toast';
@@ -15,11 +15,15 @@ import { createCopyName } from '@/domain/copy-name';
 import type { Pattern } from '@/domain/pattern/types';
 import { createDesignPattern } from '@/domain/presets/designs';
 import { addPattern } from '@/features/patterns';
-import { canUndoPatternDeletion, checkGridSize, checkPatternCount } from '@/features/plans';
+import { canUndoPatternDeletion, checkNewPattern, checkPatternCount } from '@/features/plans';
+import { isPatternShared } from '@/features/sharing';
 import { playHaptic } from '@/lib/haptics';
 
+const SHARED_WARNING = 'Its links, codes and invites stop working for good, even if you restore it.';
+const PLAN_LIMIT_WARNING = 'You won’t be able to undo this on the Free plan, which has no room to take it back.';
+
 function reportFailure(title: string, action: Promise<void>): void {
-  action.catch(() => showAlert(title, 'This device may be out of space. Free some up, then try again.'));
+  action.catch(() => showWriteFailure(title));
 }
 
 async function loadPattern(database: UserDatabase, id: string): Promise<StoredRecord<Pattern>> {
@@ -45,16 +49,18 @@ async function duplicatePattern(database: UserDatabase, id: string): Promise<voi
 
 async function restorePattern(database: UserDatabase, id: string): Promise<void> {
   const { document } = await loadPattern(database, id);
-  if ((await checkPatternCount(database)) && checkGridSize(document)) await restoreRecord(database, 'pattern', id);
+  if (await checkNewPattern(database, document)) await restoreRecord(database, 'pattern', id);
 }
 
-/** After a downgrade the plan may refuse an Undo, so such a deletion needs a confirmation. */
+/** Asks only if Undo cannot reverse the deletion: it revokes shares, or the plan would refuse the restoration. */
 async function confirmDeletion(database: UserDatabase, id: string): Promise<boolean> {
   const { document } = await loadPattern(database, id);
-  if (await canUndoPatternDeletion(database, document)) return true;
+  const warnings = (await isPatternShared(database, id)) ? [SHARED_WARNING] : [];
+  if (!(await canUndoPatternDeletion(database, document))) warnings.push(PLAN_LIMIT_WARNING);
+  if (warnings.length === 0) return true;
   return requestConfirmation({
     title: `Delete “${document.name}”?`,
-    message: 'It’s beyond what the Free plan holds, so you couldn’t bring it back right away without upgrading.',
+    message: warnings.join(' '),
     confirmLabel: 'Delete pattern',
     isDestructive: true,
   });

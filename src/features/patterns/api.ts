@@ -1,11 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { showAlert } from '@/components/overlays/dialog';
+import { showWriteFailure } from '@/components/overlays/dialog';
 import type { UserDatabase } from '@/data/database/user-database';
 import { findRecord, listPatternSummaries, type PatternSummary, type StoredRecord } from '@/data/records/read-records';
 import { saveRecord } from '@/data/records/write-records';
 import type { Pattern } from '@/domain/pattern/types';
-import { checkGridSize, checkPatternCount } from '@/features/plans';
+import { checkNewPattern } from '@/features/plans';
 import { useDatabaseQuery } from '@/services/database-context';
 
 export function usePatternSummaries(): UseQueryResult<PatternSummary[]> {
@@ -24,12 +24,12 @@ export function usePatternRecord(id: string): UseQueryResult<StoredRecord<Patter
  */
 export async function addPattern(database: UserDatabase, pattern: Pattern): Promise<string | null> {
   try {
-    if (!(await checkPatternCount(database)) || !checkGridSize(pattern)) return null;
+    if (!(await checkNewPattern(database, pattern))) return null;
     const id = database.createId();
     await saveRecord(database, 'pattern', id, pattern);
     return id;
   } catch {
-    showAlert('The pattern wasn’t saved', 'This device may be out of space. Free some up, then try again.');
+    showWriteFailure('The pattern wasn’t saved');
     return null;
   }
 }

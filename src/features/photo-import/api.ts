@@ -4,7 +4,7 @@ import type { Pattern } from '@/domain/pattern/types';
 import { getCoverTransform, getGridBounds } from '@/domain/photo/reference';
 import { normalizeText } from '@/domain/text';
 import { addPattern } from '@/features/patterns';
-import { checkGridSize, checkPatternCount } from '@/features/plans';
+import { checkNewPattern } from '@/features/plans';
 import { saveReferencePhoto } from '@/features/reference';
 
 import type { CroppedPhoto } from './conversion';
@@ -23,7 +23,7 @@ export async function addPhotoPattern(
   const pattern = { ...convertedPattern, name: normalizeText(settings.name) || DEFAULT_PATTERN_NAME };
   if (!settings.keepsReference) return addPattern(database, pattern);
   // The plan is checked first, so that a refused pattern leaves no photo in storage.
-  if (!(await checkPatternCount(database)) || !checkGridSize(pattern)) return null;
+  if (!(await checkNewPattern(database, pattern))) return null;
   return addPattern(database, {
     ...pattern,
     referenceImageKey: await saveReferencePhoto(database, photo, crop),

@@ -34,7 +34,12 @@ export function checkGridSize(size: GridSize, currentSize?: GridSize): boolean {
   return checkLimit('patternSize', canUseGridSize(getCurrentPlan(), size, currentSize));
 }
 
-/** Tells whether a pattern of `size` would pass both checks once it is deleted. Shows no prompt. */
+/** Checks the count and the size of a pattern that is about to be added or restored. */
+export async function checkNewPattern(database: UserDatabase, size: GridSize): Promise<boolean> {
+  return (await checkPatternCount(database)) && checkGridSize(size);
+}
+
+/** Tells whether a pattern of `size` would pass `checkNewPattern` once it is deleted. Shows no prompt. */
 export async function canUndoPatternDeletion(database: UserDatabase, size: GridSize): Promise<boolean> {
   const plan = getCurrentPlan();
   return canAddPattern(plan, (await countRecords(database, 'pattern')) - 1) && canUseGridSize(plan, size);

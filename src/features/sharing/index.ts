@@ -5,5 +5,5 @@ export { SharedPatternScreen } from './components/shared-pattern-screen';
 export { SharedWeaveScreen } from './components/shared-weave-screen';
 export { describeFailure } from './failure-messages';
 export { returnToShare } from './navigation';
-export { type Share, useOwnShares, useRevokeShares } from './own-shares';
+export { isPatternShared, type Share, useOwnShares, useRevokeShares } from './own-shares';
 export { useLibraryRefresh, useRemoveFromLibrary, useSavedShare, useSavedShares } from './received-shares';

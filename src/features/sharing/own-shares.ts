@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { showAlert } from '@/components/overlays/dialog';
 import { type ApiSchemas, hasErrorReason, unwrapResponse } from '@/data/api/api-error';
 import { readCacheEntry, writeCacheEntry } from '@/data/cache';
+import type { UserDatabase } from '@/data/database/user-database';
 import { findRecord } from '@/data/records/read-records';
 import { generateShareCode } from '@/domain/sharing/share-code';
 import { useSyncNow } from '@/features/sync';
@@ -55,6 +56,12 @@ export function useOwnShares(): { shares: Share[] | undefined; error: Error | nu
     gcTime: 0,
   });
   return { shares: data ?? cached.data ?? undefined, error, refetch };
+}
+
+/** Answers from the list that `useOwnShares` last received, so it works offline. */
+export async function isPatternShared(database: UserDatabase, patternId: string): Promise<boolean> {
+  const shares = (await readCacheEntry(database, CACHE_KEY, shareListSchema)) ?? [];
+  return shares.some((share) => share.patternId === patternId);
 }
 
 /** Syncs the pattern if it has local changes, so that recipients see what the owner sees, and then shares it. */

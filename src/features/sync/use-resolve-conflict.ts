@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { requestConfirmation, showAlert } from '@/components/overlays/dialog';
+import { requestConfirmation, showAlert, showWriteFailure } from '@/components/overlays/dialog';
 import { showToast } from '@/components/overlays/toast';
 import type { UserDatabase } from '@/data/database/user-database';
 import { type Conflict, type Resolution, resolveConflict } from '@/data/sync/conflicts';
@@ -42,7 +42,7 @@ async function prepareResolution(database: UserDatabase, conflict: Conflict, kee
 }
 
 function describeResult(conflict: Conflict, resolution: Resolution): string {
-  if (resolution.keep === 'both') return `Kept both. This device’s is now “${resolution.copyName}”.`;
+  if (resolution.keep === 'both') return `Kept both. Yours is now “${resolution.copyName}”.`;
   const { document } = conflict[resolution.keep];
   return document ? `Kept “${document.name}”` : `Deleted the ${conflict.entity}`;
 }
@@ -63,7 +63,6 @@ export function useResolveConflict(conflict: Conflict): UseMutationResult<void, 
       navigateBack();
       showToast(describeResult(conflict, resolution));
     },
-    onError: () =>
-      showAlert('Your choice wasn’t saved', 'This device may be out of space. Free some up, then try again.'),
+    onError: () => showWriteFailure('Your choice wasn’t saved'),
   });
 }

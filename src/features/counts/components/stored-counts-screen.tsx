@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { showAlert } from '@/components/overlays/dialog';
+import { showWriteFailure } from '@/components/overlays/dialog';
 import { showToast } from '@/components/overlays/toast';
 import type { UserDatabase } from '@/data/database/user-database';
 import type { StoredRecord } from '@/data/records/read-records';
@@ -30,7 +30,7 @@ function EditorCountsScreen({ editor }: { editor: Editor }): ReactNode {
 }
 
 function showSaveFailure(): void {
-  showAlert('The change wasn’t saved', 'This device may be out of space. Free some up, then try again.');
+  showWriteFailure('The change wasn’t saved');
 }
 
 async function saveEdit(database: UserDatabase, record: StoredRecord<Pattern>, edit: PatternEdit): Promise<void> {

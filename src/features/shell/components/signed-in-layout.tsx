@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/empty-state';
 import { LoadingScreen } from '@/components/screen/loading-screen';
 import { Screen } from '@/components/screen/screen';
 import { useRecoveryCopy } from '@/features/editor';
-import { useLibraryRefresh } from '@/features/sharing';
+import { useLibraryRefresh, useOwnShares } from '@/features/sharing';
 import { OtherTabScreen } from '@/features/sync';
 import { DatabaseContext } from '@/services/database-context';
 
@@ -13,7 +13,9 @@ import { ThemedStack } from './themed-stack';
 
 function SignedInStack(): ReactNode {
   useRecoveryCopy();
+  // Each sync refreshes the stored copies of both Library lists, whichever screen is open.
   useLibraryRefresh();
+  useOwnShares();
   return <ThemedStack />;
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BeadSwatch } from '@/components/bead-swatch';
 import { Card } from '@/components/card';
-import { showAlert } from '@/components/overlays/dialog';
+import { showWriteFailure } from '@/components/overlays/dialog';
 import { showToast } from '@/components/overlays/toast';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -41,7 +41,7 @@ export function DeletedRecordCard({ record }: { record: DeletedRecord }): ReactN
     mutationFn: () => restoreWithinPlan(database, record),
     // One at a time, so that two quick taps cannot both pass the plan check.
     scope: { id: 'restore' },
-    onError: () => showAlert('It wasn’t restored', 'This device may be out of space. Free some up, then try again.'),
+    onError: () => showWriteFailure('It wasn’t restored'),
   });
   const name = isPattern ? record.name : record.document.name;
   const isInConflict = record.syncState === 'conflict';
