@@ -133,7 +133,7 @@ def build_palette_change(**overrides):
 
 
 def build_progress_change(pattern_id, **payload_overrides):
-    payload = {"currentRow": 2, "doneRows": [0, 1], "runIndex": 0, **payload_overrides}
+    payload = {"currentRow": 2, "doneRows": [0, 1], "runIndex": 0, "stepHashes": [11, 22, 33], **payload_overrides}
     return build_change(entity="weaveProgress", entityId=pattern_id, payload=payload)
 
 

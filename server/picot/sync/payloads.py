@@ -25,6 +25,7 @@ ElementId = Annotated[str, Field(max_length=64), WithoutNul]
 BeadSize = Annotated[str, Field(max_length=40), WithoutNul]
 Dimension = Annotated[int, Field(ge=1, le=MAX_DIMENSION)]
 GridIndex = Annotated[int, Field(ge=0, lt=MAX_DIMENSION)]
+StepHash = Annotated[int, Field(ge=0, le=0xFFFF)]
 StepIndex = Annotated[int, Field(ge=0, le=MAX_CELL_COUNT)]
 Coordinate = Annotated[float, Field(ge=-MAX_COORDINATE, le=MAX_COORDINATE)]
 
@@ -128,6 +129,7 @@ class WeaveProgressPayload(ApiModel):
     current_row: StepIndex
     done_rows: list[StepIndex] = Field(max_length=MAX_CELL_COUNT + 1, fail_fast=True)
     run_index: StepIndex
+    step_hashes: list[StepHash] = Field(default_factory=list, max_length=MAX_CELL_COUNT + 1, fail_fast=True)
 
 
 def check_link_scheme(link: str) -> str:

@@ -41,6 +41,15 @@ test('the position is the further one if both devices moved', async () => {
   expect(await mergeThroughSync('weaveProgress', edits)).toMatchObject({ currentRow: 7, runIndex: 1 });
 });
 
+test('a row marked before the other device inserted one above it stays on its beads', async () => {
+  const edits = {
+    base: { doneRows: [0], stepHashes: [11, 22, 33] },
+    local: { doneRows: [0, 1] },
+    remote: { doneRows: [1], stepHashes: [99, 11, 22, 33] },
+  };
+  expect((await mergeThroughSync('weaveProgress', edits)).doneRows).toEqual([1, 2]);
+});
+
 test('PDF branding merges field by field', async () => {
   const edits = { base: { signature: 'Old' }, local: { link: 'https://beads.test' }, remote: { signature: 'New' } };
   expect(await mergeThroughSync('pdfBranding', edits)).toMatchObject({ signature: 'New', link: 'https://beads.test' });

@@ -1,5 +1,7 @@
 /** Three-way merges. `base` is the last state that both sides had. */
 import type { PdfBranding } from '@/domain/export/branding-schema';
+import { alignProgress } from '@/domain/weave/align-progress';
+import { INITIAL_PROGRESS } from '@/domain/weave/progress';
 import type { WeaveProgress } from '@/domain/weave/progress-schema';
 
 import { decodeDocument, type Documents, type MergedEntity } from '../records/documents';
@@ -21,8 +23,19 @@ function selectPosition({ base, local, remote }: MergeInput<WeaveProgress>): Wea
   return comparePositions(local, remote) >= 0 ? local : remote;
 }
 
+/** Converts all three to the row indexes of the side that has seen an edit of the pattern. */
+function alignSides({ base, local, remote }: MergeInput<WeaveProgress>): MergeInput<WeaveProgress> {
+  const { stepHashes } = local.stepHashes?.join() === base.stepHashes?.join() ? remote : local;
+  return {
+    base: alignProgress(base, stepHashes),
+    local: alignProgress(local, stepHashes),
+    remote: alignProgress(remote, stepHashes),
+  };
+}
+
 /** Keeps the union of the done rows, less those of `base` that either side has unmarked. */
-function mergeWeaveProgress(input: MergeInput<WeaveProgress>): WeaveProgress {
+function mergeWeaveProgress(sides: MergeInput<WeaveProgress>): WeaveProgress {
+  const input = alignSides(sides);
   const baseRows = new Set(input.base.doneRows);
   const localRows = new Set(input.local.doneRows);
   const remoteRows = new Set(input.remote.doneRows);
@@ -44,7 +57,7 @@ const MERGE_RULES: {
     mergeDocuments: (input: MergeInput<Documents[E]>) => Documents[E];
   };
 } = {
-  weaveProgress: { emptyDocument: { currentRow: 0, doneRows: [], runIndex: 0 }, mergeDocuments: mergeWeaveProgress },
+  weaveProgress: { emptyDocument: INITIAL_PROGRESS, mergeDocuments: mergeWeaveProgress },
   pdfBranding: { emptyDocument: { signature: null, link: null, logoKey: null }, mergeDocuments: mergePdfBranding },
 };
 

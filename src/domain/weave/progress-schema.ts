@@ -6,6 +6,8 @@ export const weaveProgressSchema = z.object({
   doneRows: z.array(z.int().min(0)),
   /** Position within the current row. */
   runIndex: z.int().min(0),
+  /** The `hashStep` of each step that the indexes refer to. Missing or empty if unknown. */
+  stepHashes: z.array(z.int().min(0)).optional(),
 });
 
 export type WeaveProgress = z.infer<typeof weaveProgressSchema>;

@@ -2,6 +2,7 @@
 import type { UserDatabase } from '@/data/database/user-database';
 import { findRecord } from '@/data/records/read-records';
 import { saveRecord } from '@/data/records/write-records';
+import { alignProgress } from '@/domain/weave/align-progress';
 import { addDoneRows, INITIAL_PROGRESS } from '@/domain/weave/progress';
 import { type WeaveProgress, weaveProgressSchema } from '@/domain/weave/progress-schema';
 import { plainStorage } from '@/lib/device-storage';
@@ -29,7 +30,7 @@ async function loadRecordProgress(database: UserDatabase, patternId: string): Pr
   for (const storageKey of [getStorageKey(null, patternId), getStorageKey(database.userId, patternId)]) {
     const deviceProgress = await readDeviceProgress(storageKey);
     if (!deviceProgress) continue;
-    progress = addDoneRows(deviceProgress, progress.doneRows);
+    progress = addDoneRows(deviceProgress, alignProgress(progress, deviceProgress.stepHashes).doneRows);
     await saveRecord(database, 'weaveProgress', patternId, progress);
     await plainStorage.removeItem(storageKey);
   }

@@ -7,7 +7,9 @@ import { LoadingScreen } from '@/components/screen/loading-screen';
 import { Screen } from '@/components/screen/screen';
 import { ScreenHeader } from '@/components/screen/screen-header';
 import type { Pattern } from '@/domain/pattern/types';
+import { alignProgress, hashStep } from '@/domain/weave/align-progress';
 import { clampProgress, getDonePercent } from '@/domain/weave/progress';
+import type { WeaveProgress } from '@/domain/weave/progress-schema';
 import { buildWeaveSteps } from '@/domain/weave/weave-steps';
 import { navigateBack } from '@/lib/navigation';
 
@@ -34,7 +36,17 @@ export function WeaveScreen({
   onBack = navigateBack,
 }: WeaveScreenProps): ReactNode {
   const steps = useMemo(() => buildWeaveSteps(pattern), [pattern]);
-  const { progress, hasLoadError, hasSaveError, updateProgress, retryLoad, retrySave } = useWeaveProgress(patternId);
+  const stepHashes = useMemo(() => steps.map(hashStep), [steps]);
+  const fitProgress = (saved: WeaveProgress): WeaveProgress => clampProgress(alignProgress(saved, stepHashes), steps);
+  const {
+    progress: savedProgress,
+    hasLoadError,
+    hasSaveError,
+    updateProgress,
+    retryLoad,
+    retrySave,
+  } = useWeaveProgress(patternId);
+  const progress = savedProgress && fitProgress(savedProgress);
   const isEmpty = steps.every((step) => step.beadCount === 0);
   const isFinished = progress !== undefined && getDonePercent(progress, steps) === 100;
   const [isReviewing, setIsReviewing] = useState(false);
@@ -65,8 +77,8 @@ export function WeaveScreen({
   const session: WeaveSession = {
     pattern,
     steps,
-    progress: clampProgress(progress, steps),
-    updateProgress: (applyChange) => updateProgress((latest) => applyChange(clampProgress(latest, steps))),
+    progress,
+    updateProgress: (applyChange) => updateProgress((latest) => ({ ...applyChange(fitProgress(latest)), stepHashes })),
   };
   const viewProps = {
     session,
