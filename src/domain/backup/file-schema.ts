@@ -67,7 +67,7 @@ export const patternFileSchema = z.object({
   pattern: patternFieldsSchema.omit({ colors: true, referenceImageKey: true }).extend({
     name: requireWellFormed(nameSchema),
     cells: uncheckedListSchema,
-    paletteId: fields.paletteId.default(null),
+    paletteId: z.guid('Expected a UUID or null.').nullable().default(null),
     sections: createOptionalSchema(createListSchema(fileSectionSchema, MAX_GRID_SIZE), []),
     fringeStartRow: fields.fringeStartRow.default(null),
     pendantBeads: createOptionalSchema(

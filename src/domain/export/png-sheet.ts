@@ -113,9 +113,9 @@ export function buildChartSheet(chart: Chart, plan: Plan, lengthUnit: LengthUnit
       ...drawChartBeads(chart, view, { isMonochrome: false, hasSymbols }),
       ...drawChartLabels(chart, view),
     ]),
-    createGroup(textOrigin.x, textOrigin.y, drawBlocks(blocks)),
-    // Over the beads, the wordmark would change the colors that a weaver reads.
+    // The wordmark lies behind the text, so that it changes no bead color and fades no count.
     ...drawWatermark(plan, size, { ...textOrigin, width: textWidth, height: measureBlocks(blocks) }),
+    createGroup(textOrigin.x, textOrigin.y, drawBlocks(blocks)),
   ];
   return { ...size, pixelRatio, pieceSize: null, hasSymbols, drawSheet };
 }

@@ -23,6 +23,14 @@ test.each<[WeaveRun, string]>([
   expect(formatUtterance({ ...step, runs: [run, run] }, 1, getColorName)).toBe(expectedText);
 });
 
+test('a color name with a number is set apart from the count', () => {
+  expect(formatUtterance(step, 1, () => '310')).toBe('1 bead of 310.');
+});
+
+test('the row below row 1 of shaped brick says where it joins', () => {
+  expect(formatUtterance({ ...step, isBelowFirstRow: true }, 0, getColorName)).toContain('Go back to row 1');
+});
+
 test('a row without beads says so', () => {
   expect(formatUtterance(buildWeaveSteps(parseRows(['.']))[0], 0, getColorName)).toBe('Row 1 has no beads.');
 });

@@ -1,7 +1,8 @@
 /** What the voice says for each run, and how long it waits afterwards. */
-import { DIRECTION_LABELS, formatStepLabel } from './step-labels';
+import { BELOW_FIRST_ROW_NOTE, DIRECTION_LABELS, formatStepLabel } from './step-labels';
 import type { WeaveRun, WeaveStep } from './types';
 import { EMPTY_CELL } from '../pattern/types';
+import { formatCount } from '../text';
 
 export const DICTATION_PACES = ['slow', 'medium', 'fast'] as const;
 export type DictationPace = (typeof DICTATION_PACES)[number];
@@ -17,9 +18,16 @@ function formatSpokenSize(size: string): string {
   return `size ${size.replace('/0', '').replace('mm', ' millimeters')}`;
 }
 
+/** A number in the name, as in "Navy 2" or "310", would be heard as part of the count. */
+function formatSpokenBeads(beadCount: number, colorName: string): string {
+  return /\d/.test(colorName) ? `${formatCount(beadCount, 'bead')} of ${colorName}` : `${beadCount} ${colorName}`;
+}
+
 function formatSpokenRun(run: WeaveRun, getColorName: (colorIndex: number) => string): string {
   const { colorIndex, beadCount, size, passThroughColorIndex } = run;
-  const phrases = [colorIndex === EMPTY_CELL ? `Skip ${beadCount}` : `${beadCount} ${getColorName(colorIndex)}`];
+  const phrases = [
+    colorIndex === EMPTY_CELL ? `Skip ${beadCount}` : formatSpokenBeads(beadCount, getColorName(colorIndex)),
+  ];
   if (size !== undefined) phrases.push(formatSpokenSize(size));
   if (passThroughColorIndex !== undefined) phrases.push(`then pass through ${getColorName(passThroughColorIndex)}`);
   return phrases.join(', ');
@@ -34,7 +42,9 @@ export function formatUtterance(
   const label = formatStepLabel(step).replace('&', 'and');
   if (step.runs.length === 0) return `${label} has no beads.`;
   const runText = `${formatSpokenRun(step.runs[runIndex], getColorName)}.`;
-  return runIndex === 0 ? `${label}. ${DIRECTION_LABELS[step.direction]}. ${runText}` : runText;
+  if (runIndex > 0) return runText;
+  const heading = step.isBelowFirstRow ? `${label}. ${BELOW_FIRST_ROW_NOTE}` : `${label}.`;
+  return `${heading} ${DIRECTION_LABELS[step.direction]}. ${runText}`;
 }
 
 export function formatClosingUtterance(step: WeaveStep): string {

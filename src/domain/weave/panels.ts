@@ -19,7 +19,7 @@ export interface Panel {
   /** One for each line, from top to bottom. */
   spans: Span[];
   /** True if another panel lies beside this one. */
-  isStrap: boolean;
+  isBranch: boolean;
 }
 
 export function getSpanWidth(span: Span): number {
@@ -98,10 +98,10 @@ export function buildPanels(lines: Span[][]): Panel[] {
   const panelsBySpan = new Map<Span | undefined, Panel>();
   for (const spans of lines) {
     for (const span of spans) {
-      const panel = panelsBySpan.get(findContinuedSpan(lines, span)) ?? { spans: [], isStrap: false };
+      const panel = panelsBySpan.get(findContinuedSpan(lines, span)) ?? { spans: [], isBranch: false };
       if (panel.spans.length === 0) panels.push(panel);
       panel.spans.push(span);
-      panel.isStrap ||= spans.length > 1;
+      panel.isBranch ||= spans.length > 1;
       panelsBySpan.set(span, panel);
     }
   }

@@ -1,12 +1,14 @@
 /** The order in which the spans of the body are woven. */
 import { buildLines, buildPanels, getSpanWidth, type Panel, type Span } from './panels';
+import type { WeaveBranch } from './types';
 import type { OutlineSource } from '../grid/outline';
 
 export interface OrderedSpan {
   span: Span;
   /** One-based position of the span's line in the weaving order. */
   lineNumber: number;
-  strapNumber: number | null;
+  branch: WeaveBranch | null;
+  isBelowFirstRow: boolean;
 }
 
 /** Shaped brick starts at its widest line; of several, at the one nearest the fringe. All else starts at the top. */
@@ -24,18 +26,18 @@ function orderPanels(panels: Panel[], startLine: number): Panel[] {
   const startPanels: Panel[] = [];
   const upwardPanels: Panel[] = [];
   const downwardPanels: Panel[] = [];
-  for (const { spans, isStrap } of panels) {
+  for (const { spans, isBranch } of panels) {
     const upwardSpans = spans.filter((span) => span.lineIndex <= startLine).reverse();
     const downwardSpans = spans.slice(upwardSpans.length);
     if (upwardSpans.length === 0) {
-      downwardPanels.push({ spans, isStrap });
+      downwardPanels.push({ spans, isBranch });
     } else if (upwardSpans[0].lineIndex < startLine) {
-      upwardPanels.push({ spans: upwardSpans, isStrap });
-    } else if (isStrap) {
-      startPanels.push({ spans: [...upwardSpans, ...downwardSpans], isStrap });
+      upwardPanels.push({ spans: upwardSpans, isBranch });
+    } else if (isBranch) {
+      startPanels.push({ spans: [...upwardSpans, ...downwardSpans], isBranch });
     } else {
-      startPanels.push({ spans: upwardSpans, isStrap });
-      downwardPanels.push({ spans: downwardSpans, isStrap });
+      startPanels.push({ spans: upwardSpans, isBranch });
+      downwardPanels.push({ spans: downwardSpans, isBranch });
     }
   }
   upwardPanels.sort(
@@ -45,16 +47,24 @@ function orderPanels(panels: Panel[], startLine: number): Panel[] {
   return [...startPanels, ...upwardPanels, ...downwardPanels];
 }
 
+function getBranchKind(spans: Span[]): WeaveBranch['kind'] {
+  const isHanging = spans.every((span) => span.upperSpans.length > 0);
+  return isHanging && spans.some((span) => span.lowerSpanCount === 0) ? 'point' : 'strap';
+}
+
 export function listOrderedSpans(pattern: OutlineSource): OrderedSpan[] {
   const lines = buildLines(pattern);
   const startLine = findStartLine(pattern, lines);
   const orderedSpans: OrderedSpan[] = [];
-  let strapCount = 0;
-  for (const { spans, isStrap } of orderPanels(buildPanels(lines), startLine)) {
-    if (isStrap) strapCount += 1;
+  const branchCounts = { strap: 0, point: 0 };
+  for (const { spans, isBranch } of orderPanels(buildPanels(lines), startLine)) {
+    const kind = getBranchKind(spans);
+    if (isBranch) branchCounts[kind] += 1;
+    const branch = isBranch ? { kind, number: branchCounts[kind] } : null;
     for (const span of spans) {
       const lineNumber = (span.lineIndex <= startLine ? startLine - span.lineIndex : span.lineIndex) + 1;
-      orderedSpans.push({ span, lineNumber, strapNumber: isStrap ? strapCount : null });
+      const isBelowFirstRow = startLine > 0 && span.lineIndex === startLine + 1;
+      orderedSpans.push({ span, lineNumber, branch, isBelowFirstRow });
     }
   }
   return orderedSpans;

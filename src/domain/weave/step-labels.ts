@@ -1,5 +1,5 @@
 /** The text of steps and runs, as Weaving mode and the PDF show it. */
-import type { WeaveDirection, WeaveRun, WeaveStep } from './types';
+import type { WeaveBranch, WeaveDirection, WeaveRun, WeaveStep } from './types';
 import { EMPTY_CELL } from '../pattern/types';
 import { formatCount } from '../text';
 
@@ -9,6 +9,11 @@ export const DIRECTION_LABELS: Record<WeaveDirection, string> = {
   topToTip: 'Top to tip',
   startToEnd: 'Start to end',
 };
+
+const BRANCH_LABELS: Record<WeaveBranch['kind'], string> = { strap: 'Strap', point: 'Point' };
+
+/** The instruction for a step with `isBelowFirstRow`. */
+export const BELOW_FIRST_ROW_NOTE = 'Go back to row 1, and work down from it.';
 
 /** A working-row number beside the chart, `centerRow` row pitches below its top. */
 export type RowLabel = Pick<WeaveStep, 'number' | 'centerRow'>;
@@ -24,7 +29,21 @@ export function formatStepTitle({ kind, number, rowCount }: WeaveStep): string {
 export function formatStepLabel(step: WeaveStep): string {
   if (step.kind === 'pendant') return 'Pendant strand';
   const title = formatStepTitle(step);
-  return step.strapNumber === null ? title : `Strap ${step.strapNumber}, ${title.toLowerCase()}`;
+  const { branch } = step;
+  return branch ? `${BRANCH_LABELS[branch.kind]} ${branch.number}, ${title.toLowerCase()}` : title;
+}
+
+/** Sentences on where the order of `steps` differs from one row after another, top to bottom. */
+export function listOrderNotes(steps: readonly WeaveStep[]): string[] {
+  const lowerStep = steps.find((step) => step.isBelowFirstRow);
+  const branchKinds = [...new Set(steps.flatMap((step) => step.branch?.kind ?? []))];
+  const [topLabel] = listRowLabels(steps);
+  return [
+    steps.some((step) => step.rowCount === 2) && 'String the first two rows together, from the right.',
+    topLabel !== undefined && topLabel.number > 1 && 'Start at row 1, the widest, and work up.',
+    lowerStep !== undefined && `For row ${lowerStep.number}, go back to row 1 and work down from it.`,
+    branchKinds.length > 0 && `Weave each ${branchKinds.join(' and ')} whole, from the left one to the right one.`,
+  ].filter((note) => note !== false);
 }
 
 /** "3 × Red", "skip 3", "1 × Gold (8/0)" or "3 × Red, pass through Black". */
@@ -55,5 +74,5 @@ export function formatStepDetail(step: WeaveStep, steps: readonly WeaveStep[]): 
   const lastNumber = steps
     .filter(({ kind }) => kind === step.kind)
     .reduce((max, { number, rowCount }) => Math.max(max, number + rowCount - 1), 0);
-  return `of ${lastNumber}${step.strapNumber === null ? '' : ` · strap ${step.strapNumber}`} · ${beads}`;
+  return `of ${lastNumber}${step.branch ? ` · ${step.branch.kind} ${step.branch.number}` : ''} · ${beads}`;
 }

@@ -124,7 +124,7 @@ describe('shaped brick', () => {
   });
 });
 
-describe('straps', () => {
+describe('straps and points', () => {
   test('each is woven whole before the row that joins them', () => {
     expect(formatWordChart(['AA BB', 'CC DD', 'AAAAA'])).toEqual([
       'Strap 1, row 1 → 2 × A',
@@ -135,12 +135,12 @@ describe('straps', () => {
     ]);
   });
 
-  test('a strap that is longer than its neighbor stays whole', () => {
+  test('a point that is longer than its neighbor stays whole', () => {
     expect(formatWordChart(['AAA', 'B C', 'B  '])).toEqual([
       'Row 1 → 3 × A',
-      'Strap 1, row 2 → 1 × B',
-      'Strap 1, row 3 → 1 × B',
-      'Strap 2, row 2 → 1 × C',
+      'Point 1, row 2 → 1 × B',
+      'Point 1, row 3 → 1 × B',
+      'Point 2, row 2 → 1 × C',
     ]);
   });
 
@@ -151,7 +151,7 @@ describe('straps', () => {
 
   test('a slanting strap stays whole', () => {
     const steps = buildWeaveSteps(parseShape(['AA   BB', ' AA BB ', '  CCC  ']));
-    expect(steps.map((step) => step.strapNumber)).toEqual([1, 1, 2, 2, null]);
+    expect(steps.map((step) => step.branch?.number)).toEqual([1, 1, 2, 2, undefined]);
   });
 });
 
@@ -265,7 +265,7 @@ describe('for every stitch and outline', () => {
   test('a full grid has no straps', () => {
     fc.assert(
       fc.property(createBlankPatternArbitrary(), (pattern) => {
-        expect(buildWeaveSteps(pattern).filter((step) => step.strapNumber !== null)).toEqual([]);
+        expect(buildWeaveSteps(pattern).filter((step) => step.branch !== null)).toEqual([]);
       }),
     );
   });

@@ -46,12 +46,12 @@ function encodeMesh(pattern: Pattern, outline: Uint8Array, span: Span, direction
 }
 
 /** A span with nothing above it is strung whole, as two working rows. Any other gives one step for each. */
-function buildPeyoteSteps(pattern: Pattern, { span, lineNumber, strapNumber }: OrderedSpan): WeaveStep[] {
+function buildPeyoteSteps(pattern: Pattern, { span, lineNumber, branch }: OrderedSpan): WeaveStep[] {
   const buildStep = (direction: WeaveDirection, columnParity?: 0 | 1): WeaveStep => ({
     kind: 'row',
     number: 2 * lineNumber - 1 + (columnParity ?? 0),
     rowCount: columnParity === undefined ? 2 : 1,
-    strapNumber,
+    branch,
     centerRow: span.startRow + (columnParity === 1 ? 1 : 0.5),
     direction,
     ...encodeRow(pattern, span, direction, columnParity),
@@ -63,14 +63,14 @@ function buildPeyoteSteps(pattern: Pattern, { span, lineNumber, strapNumber }: O
 function buildBodySteps(pattern: Pattern, outline: Uint8Array): WeaveStep[] {
   const orderedSpans = listOrderedSpans(pattern);
   if (pattern.stitch === 'peyote') return orderedSpans.flatMap((orderedSpan) => buildPeyoteSteps(pattern, orderedSpan));
-  return orderedSpans.map(({ span, lineNumber, strapNumber }) => {
+  return orderedSpans.map(({ span, lineNumber, branch, isBelowFirstRow }) => {
     const direction = pattern.stitch === 'loom' || lineNumber % 2 === 1 ? 'leftToRight' : 'rightToLeft';
     const beads =
       pattern.stitch === 'netting'
         ? encodeMesh(pattern, outline, span, direction)
         : encodeRow(pattern, span, direction);
     const centerRow = (span.startRow + span.endRow + 1) / 2;
-    return { kind: 'row', number: lineNumber, rowCount: 1, strapNumber, centerRow, direction, ...beads };
+    return { kind: 'row', number: lineNumber, rowCount: 1, branch, isBelowFirstRow, centerRow, direction, ...beads };
   });
 }
 
@@ -87,7 +87,7 @@ function buildFringeSteps({ cells, width, height, fringeStartRow }: Pattern, out
       kind: 'fringe',
       number: steps.length + 1,
       rowCount: 1,
-      strapNumber: null,
+      branch: null,
       centerRow: fringeStartRow,
       direction: 'topToTip',
       ...encodeCells(cells, new Uint32Array(path)),
@@ -99,9 +99,7 @@ function buildFringeSteps({ cells, width, height, fringeStartRow }: Pattern, out
 function buildPendantSteps({ pendantBeads }: Pattern): WeaveStep[] {
   if (pendantBeads.length === 0) return [];
   const beads = encodePendantBeads(pendantBeads);
-  return [
-    { kind: 'pendant', number: 1, rowCount: 1, strapNumber: null, centerRow: 0, direction: 'startToEnd', ...beads },
-  ];
+  return [{ kind: 'pendant', number: 1, rowCount: 1, branch: null, centerRow: 0, direction: 'startToEnd', ...beads }];
 }
 
 /** Lists the steps in weaving order: the body, the fringe, the pendant strand. They hold each bead exactly once. */

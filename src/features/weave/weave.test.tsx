@@ -52,6 +52,12 @@ describe('rows', () => {
     expect(labels).toEqual(['1 × Red', 'skip 3', '1 × Red']);
   });
 
+  test('a list that hides runs says that there are more', async () => {
+    await openWeaving();
+    fireEvent(await screen.findByRole('radio', { name: '3 × Red' }), 'contentSizeChange', 300, 2000);
+    expect(screen.getByText('More')).toBeOnTheScreen();
+  });
+
   test('marking a row done saves at once', async () => {
     const { readProgress } = await openWeaving();
     await pressControl('Row done');

@@ -1,4 +1,5 @@
 import { buildOverviewBlock, formatTileName } from './overview-block';
+import { listOrderNotes } from '../../weave/step-labels';
 import { type Chart, getRangeBounds } from '../chart/chart';
 import { drawChartBeads } from '../chart/chart-beads';
 import { drawChartLabels, LABEL_MARGIN, listRangeRowLabels } from '../chart/chart-labels';
@@ -17,14 +18,9 @@ import { estimateTextWidth } from '../drawing/text-layout';
 const MIN_OVERVIEW_HEIGHT = 220;
 
 function describeChart({ steps }: Chart, isTiled: boolean): string {
-  // Straps that lie side by side share a number, but can run in opposite directions.
-  const hasStraps = steps.some((step) => step.strapNumber !== null);
   return [
-    hasStraps
-      ? 'Rows are numbered in weaving order.'
-      : 'Rows are numbered in weaving order, on the side where each starts.',
-    steps.some((step) => step.rowCount === 2) && 'String the first two together, from the right.',
-    hasStraps && 'Weave each strap whole, in turn.',
+    'Rows are numbered in weaving order, on the side where each starts.',
+    ...listOrderNotes(steps),
     steps.some((step) => step.kind === 'fringe') && 'The fringe hangs from the dark line, numbered at its tips.',
     isTiled && 'Pale beads repeat the neighboring part.',
   ]

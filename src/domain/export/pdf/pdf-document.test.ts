@@ -5,6 +5,7 @@ import { clipToOutline } from '../../grid/outline';
 import { countBeads } from '../../pattern/count-beads';
 import { createPattern } from '../../pattern/create-pattern';
 import { BEAD_SHAPES, type Pattern, STITCHES } from '../../pattern/types';
+import { createDesignPattern } from '../../presets/designs';
 import { parseRows } from '../../testing/pattern-rows';
 import { buildWeaveSteps } from '../../weave/weave-steps';
 import { MIN_BEAD_SIZE } from '../chart/chart-tiles';
@@ -185,6 +186,11 @@ test('the legend prints shop codes and grams', () => {
   const colors = [{ ...SMALL_PATTERN.colors[0], productCode: 'DB-0723' }];
   const texts = listTexts(drawShapes(createFilledPattern({ width: 20, height: 60, colors }), { hasLegend: true }));
   expect(texts).toEqual(expect.arrayContaining(['Red', 'DB-0723', '1,200', '6.0 g']));
+});
+
+test.each(['hasChart', 'hasWordChart'])('with %s, a brick diamond says where its lower half joins', (part) => {
+  const text = listTexts(drawShapes(createDesignPattern('jade-diamond'), { [part]: true })).join(' ');
+  expect(text).toContain('Start at row 1, the widest, and work up. For row 12, go back to row 1');
 });
 
 describe('plans', () => {

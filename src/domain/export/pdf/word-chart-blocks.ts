@@ -1,6 +1,6 @@
 import { appendRunShapes, type RunShapes, SWATCH_SIZE, wrapRuns } from './word-chart-runs';
 import { mapColorsByIndex } from '../../color/color-list';
-import { formatStepLabel } from '../../weave/step-labels';
+import { formatStepLabel, listOrderNotes } from '../../weave/step-labels';
 import type { WeaveDirection, WeaveRun, WeaveStep } from '../../weave/types';
 import type { Chart } from '../chart/chart';
 import { createSwatchStyle } from '../drawing/bead-style';
@@ -95,10 +95,16 @@ function drawColumn(chart: Chart, entries: readonly Entry[], metrics: ColumnMetr
   return [...output.textShapes, ...swatches];
 }
 
-function describeWordChart({ layout }: Chart): string {
-  const note =
-    'Pick up the beads as listed: each number counts the bead after it. Arrows show the direction on the chart.';
-  return layout.isMesh ? `${note} At “through”, pass the needle through that bead of the row before.` : note;
+function describeWordChart({ layout, steps }: Chart): string {
+  return [
+    'Pick up the beads as listed: each number counts the bead after it. Arrows show the direction on the chart.',
+    layout.isMesh && 'At “through”, pass the needle through that bead of the row before.',
+    ...listOrderNotes(steps),
+    steps.some((step) => step.kind === 'fringe') &&
+      'Fringe strands are counted from the left, and listed from top to tip.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** One block for each page. */

@@ -1,5 +1,5 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
-import { type ReactNode, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
@@ -9,6 +9,7 @@ import { type Crop, getRotatedSize, roundCropRect } from '@/domain/photo/crop';
 import { getContainScale, type ImageRect, type ImageSize } from '@/domain/photo/image';
 import type { Photo } from '@/lib/photo';
 import { applyOpacity, SPACING, THEMES } from '@/lib/theme';
+import { usePreventFling } from '@/lib/use-prevent-fling';
 import { LayerCanvas } from '@/rendering/canvas/layer-canvas';
 import { drawCropFrame } from '@/rendering/photo/draw-crop-frame';
 import { convertToScreenRect, drawPhoto } from '@/rendering/photo/draw-photo';
@@ -45,6 +46,8 @@ export function CropCanvas({ photo, crop, onChange }: CropCanvasProps): ReactNod
 
   const onRelease = (releasedRect: ImageRect): void => onChange({ ...crop, rect: roundCropRect(releasedRect) });
   const gesture = useCropGesture({ rect, viewport, photoSize, aspectRatio, onRelease });
+  const viewRef = useRef<View>(null);
+  usePreventFling(viewRef);
 
   const handleColor = THEMES.light.colors.surface;
   const frameColors = {
@@ -67,6 +70,7 @@ export function CropCanvas({ photo, crop, onChange }: CropCanvasProps): ReactNod
 
   return (
     <View
+      ref={viewRef}
       accessible
       role="img"
       aria-label={`Photo, cropped to ${crop.rect.width} by ${crop.rect.height} pixels`}

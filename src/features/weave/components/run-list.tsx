@@ -1,12 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type NativeScrollEvent, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
+import { createStyles } from '@/components/use-theme';
 import type { Color } from '@/domain/color/types';
 import type { WeaveRun } from '@/domain/weave/types';
-import { SPACING } from '@/lib/theme';
+import { RADIUS, SIZE, SPACING } from '@/lib/theme';
 
 import { RunRow } from './run-row';
 
@@ -17,10 +20,22 @@ interface RunListProps {
   onSelectRun: (runIndex: number) => void;
 }
 
+/** A run with no more than this height cut off is still readable. */
+const MAX_HIDDEN_HEIGHT = SIZE.row / 3;
+
+function isScrolledToEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
+  return contentSize.height - layoutMeasurement.height - contentOffset.y <= MAX_HIDDEN_HEIGHT;
+}
+
 /** The dictation list of one step. It keeps the current run in the middle of the view. */
 export function RunList({ runs, runIndex, colorsByIndex, onSelectRun }: RunListProps): ReactNode {
+  const styles = useStyles();
   const listRef = useRef<FlashListRef<WeaveRun>>(null);
   const [listHeight, setListHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [isAtEnd, setIsAtEnd] = useState(false);
+  // A list that is cut between two runs looks complete, and the weaver would drop the rest of the row.
+  const hasHiddenRuns = !isAtEnd && contentHeight - listHeight > MAX_HIDDEN_HEIGHT;
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
@@ -37,25 +52,53 @@ export function RunList({ runs, runIndex, colorsByIndex, onSelectRun }: RunListP
     );
   }
   return (
-    <FlashList
-      ref={listRef}
-      data={runs}
-      maintainVisibleContentPosition={{ disabled: true }}
-      onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
-      onLoad={() => void listRef.current?.scrollToIndex({ index: runIndex, viewPosition: 0.5 })}
-      renderItem={({ item, index }) => (
-        <RunRow
-          run={item}
-          colorsByIndex={colorsByIndex}
-          isDone={index < runIndex}
-          isCurrent={index === runIndex}
-          onPress={() => onSelectRun(index)}
-        />
+    <>
+      <FlashList
+        ref={listRef}
+        data={runs}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_, height) => setContentHeight(height)}
+        onScroll={(event) => setIsAtEnd(isScrolledToEnd(event.nativeEvent))}
+        onLoad={() => void listRef.current?.scrollToIndex({ index: runIndex, viewPosition: 0.5 })}
+        renderItem={({ item, index }) => (
+          <RunRow
+            run={item}
+            colorsByIndex={colorsByIndex}
+            isDone={index < runIndex}
+            isCurrent={index === runIndex}
+            onPress={() => onSelectRun(index)}
+          />
+        )}
+      />
+      {hasHiddenRuns && (
+        <View style={styles.moreBadge}>
+          <Text variant="caption" weight="semibold" color="accentText">
+            More
+          </Text>
+          <Icon icon={ChevronDown} size={SIZE.iconSmall} color="accentText" />
+        </View>
       )}
-    />
+    </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   empty: { flex: 1, justifyContent: 'center', padding: SPACING.card },
-});
+  moreBadge: {
+    position: 'absolute',
+    right: SPACING.gap,
+    bottom: SPACING.small,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.tiny,
+    paddingVertical: SPACING.tiny,
+    paddingLeft: SPACING.gap,
+    paddingRight: SPACING.small,
+    borderRadius: RADIUS.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
+  },
+}));

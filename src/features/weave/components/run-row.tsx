@@ -73,6 +73,6 @@ const useStyles = createStyles(({ colors }) => ({
   content: { minHeight: SIZE.row, flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, paddingVertical: 6 },
   divider: { height: 1, backgroundColor: colors.border },
   faded: { opacity: DISABLED_OPACITY },
-  count: { minWidth: 32 },
+  count: { minWidth: 44 },
   name: { flex: 1 },
 }));

@@ -1,14 +1,17 @@
 import { useFocusEffect, useIsFocused } from 'expo-router';
+import CornerLeftDown from 'lucide-react-native/icons/corner-left-down';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/card';
+import { Notice } from '@/components/notice';
 import { useHasOverlay } from '@/components/overlays/overlay-store';
 import { useWindowClass } from '@/components/use-window-class';
 import { Watermark } from '@/components/watermark';
 import { mapColorsByIndex } from '@/domain/color/color-list';
 import { moveToRun } from '@/domain/weave/progress';
+import { BELOW_FIRST_ROW_NOTE } from '@/domain/weave/step-labels';
 import { keepScreenAwake } from '@/lib/keep-awake';
 import { RADIUS, SIZE, SPACING } from '@/lib/theme';
 
@@ -68,6 +71,7 @@ export function StepView({ session, hasWatermark, notice, onBack }: StepViewProp
       </View>
       <View style={[styles.pane, isLandscape ? styles.sidePane : styles.bottomPane]}>
         <StepHeading session={session} />
+        {step.isBelowFirstRow && <Notice icon={CornerLeftDown} message={BELOW_FIRST_ROW_NOTE} />}
         <Card style={styles.card}>
           <View style={styles.cardContent}>
             <RunList
