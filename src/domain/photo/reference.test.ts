@@ -1,4 +1,4 @@
-import { beginReferenceDrag, getCoverTransform, getReferenceRect, setReferenceImage } from './reference';
+import { beginReferenceDrag, buildFadedOpacities, getCoverTransform, getReferenceRect, setReferenceImage } from './reference';
 import { createEditor } from '../editor/create-editor';
 import { createPattern, DEFAULT_REFERENCE_TRANSFORM } from '../pattern/create-pattern';
 import type { Pattern } from '../pattern/types';
@@ -60,4 +60,8 @@ test('a hidden photo does not move', () => {
 test('a photo that replaces a hidden one is visible', () => {
   const pattern = createPattern({ width: 2, height: 2, referenceImageKey: 'old', referenceOpacity: 0 });
   expect(setReferenceImage(pattern, 'new').referenceOpacity).toBe(0.5);
+});
+
+test('beads fade over the photo, and the outlines of empty cells do not', () => {
+  expect([...buildFadedOpacities(Uint16Array.of(0, 1, 255))]).toEqual([255, 90, 90]);
 });

@@ -4,9 +4,12 @@ import type { Editor, ToolGesture } from '../editor/types';
 import type { GridGeometry } from '../grid/grid-layout';
 import { getRowTop, type GridPoint, type GridRect } from '../grid/positions';
 import { DEFAULT_REFERENCE_TRANSFORM } from '../pattern/create-pattern';
-import type { Pattern, ReferenceTransform } from '../pattern/types';
+import { EMPTY_CELL, type Pattern, type ReferenceTransform } from '../pattern/types';
 
 export const DEFAULT_REFERENCE_OPACITY = 0.5;
+
+/** From 0 to 255. */
+const CELL_OPACITIES = { bead: 90, empty: 255 };
 
 /** Returns the size of the full grid in millimeters. It ignores sections, so that shaping does not move the photo. */
 export function getGridBounds(geometry: GridGeometry): ImageSize {
@@ -34,6 +37,11 @@ export function getReferenceRect(bounds: ImageSize, photoSize: ImageSize, transf
 /** Centers the photo at the smallest scale that covers the grid. */
 export function getCoverTransform(bounds: ImageSize, photoSize: ImageSize): ReferenceTransform {
   return { x: 0, y: 0, scale: getCoverScale(photoSize, bounds) / getContainScale(photoSize, bounds) };
+}
+
+/** Returns an opacity for each cell at which the photo shows through its bead. */
+export function buildFadedOpacities(cells: Uint16Array): Uint8Array {
+  return new Uint8Array(cells).map((colorIndex) => CELL_OPACITIES[colorIndex === EMPTY_CELL ? 'empty' : 'bead']);
 }
 
 export function isReferenceVisible(pattern: Pattern): boolean {

@@ -12,7 +12,7 @@ import { openRowPicker } from './components/row-picker';
 import { useWeaveSettings } from './store';
 import type { WeaveSession } from './weave-session';
 
-export async function confirmRestart({ updateProgress }: WeaveSession): Promise<void> {
+async function confirmRestart({ updateProgress }: WeaveSession): Promise<void> {
   const isConfirmed = await requestConfirmation({
     title: 'Start over?',
     message: 'Every row goes back to not done. The pattern itself stays as it is.',

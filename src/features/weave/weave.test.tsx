@@ -128,9 +128,19 @@ describe('rows', () => {
     expect(await screen.findByRole('heading', { name: 'Finished!' })).toBeOnTheScreen();
   });
 
-  test('starting over clears the progress after a confirmation', async () => {
-    const { readProgress } = await openWeaving({ currentRow: 3, doneRows: [0, 1, 2, 3], runIndex: 0 });
+  test('Weave it again can be undone', async () => {
+    await openWeaving({ currentRow: 3, doneRows: [0, 1, 2, 3], runIndex: 0 });
     await pressControl('Weave it again');
+    await screen.findByText('0%');
+    await pressControl('Undo');
+    expect(await screen.findByRole('heading', { name: 'Finished!' })).toBeOnTheScreen();
+  });
+
+  test('starting over clears the progress after a confirmation', async () => {
+    const { readProgress } = await openWeaving({ currentRow: 3, doneRows: [0, 1, 2], runIndex: 0 });
+    await pressControl('Weaving options');
+    await pressControl('Start over');
+    await screen.findByText('Start over?');
     await pressControl('Start over');
     expect(await readProgress()).toMatchObject({ currentRow: 0, doneRows: [], runIndex: 0 });
   });

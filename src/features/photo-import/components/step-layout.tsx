@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/components/screen/screen';
@@ -20,16 +20,14 @@ interface StepLayoutProps {
 
 /** A picture above its controls, or beside them in a landscape window. */
 export function StepLayout({ picture, controlsFlex, children, ...headerProps }: StepLayoutProps): ReactNode {
-  const { isWide, isShort } = useWindowClass();
+  const { isLandscape } = useWindowClass();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
-  const { width, height } = useWindowDimensions();
-  const isRow = isShort || (isWide && width > height);
   return (
     <Screen width="wide">
       <ScreenHeader {...headerProps} />
-      <View style={[styles.body, isRow && styles.row]}>
-        <View style={[styles.picture, isRow && { paddingRight: 0, paddingBottom }]}>{picture}</View>
-        <View style={isRow ? styles.sideControls : [styles.lowerControls, { flex: controlsFlex }]}>{children}</View>
+      <View style={[styles.body, isLandscape && styles.row]}>
+        <View style={[styles.picture, isLandscape && { paddingRight: 0, paddingBottom }]}>{picture}</View>
+        <View style={isLandscape ? styles.sideControls : [styles.lowerControls, { flex: controlsFlex }]}>{children}</View>
       </View>
     </Screen>
   );

@@ -97,7 +97,7 @@ export function ReferencePanel({ editor, controller, onClose }: ReferencePanelPr
           <View style={styles.visibility}>
             <SwitchRow
               label="Show photo"
-              detail="Behind empty cells"
+              detail="Under the beads"
               value={isVisible}
               onChange={() => toggleReferenceVisibility(editor)}
             />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { LabeledValue } from '@/components/labeled-value';
+import { showToast } from '@/components/overlays/toast';
 import { PictureLayout } from '@/components/screen/picture-layout';
 import { ScreenHeader } from '@/components/screen/screen-header';
 import { Text } from '@/components/text';
@@ -12,12 +13,12 @@ import { Watermark } from '@/components/watermark';
 import { getFinishedSize } from '@/domain/grid/positions';
 import { formatSize } from '@/domain/pattern/labels';
 import { formatNumber } from '@/domain/text';
+import { INITIAL_PROGRESS } from '@/domain/weave/progress';
 import { SPACING } from '@/lib/theme';
 import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
 import { PiecePicture } from '@/rendering/piece/piece-picture';
 import { useLengthUnit } from '@/stores/preferences';
 
-import { confirmRestart } from '../weave-menu';
 import type { WeaveSession } from '../weave-session';
 
 interface FinishViewProps {
@@ -29,10 +30,16 @@ interface FinishViewProps {
 }
 
 export function FinishView({ session, hasWatermark, notice, onBack, onReview }: FinishViewProps): ReactNode {
-  const { pattern, steps } = session;
+  const { pattern, steps, progress, updateProgress } = session;
   const backgroundColor = usePieceBackdrop(pattern.pieceType);
   const lengthUnit = useLengthUnit();
   const isPair = pattern.pieceType === 'earrings';
+
+  function restartWeaving(): void {
+    updateProgress(() => INITIAL_PROGRESS);
+    showToast('Back at the first row.', { label: 'Undo', onPress: () => updateProgress(() => progress) });
+  }
+
   const picture = (
     <Card style={[styles.fill, { backgroundColor }]}>
       <PiecePicture pattern={pattern} framing="whole" style={styles.fill} />
@@ -57,7 +64,7 @@ export function FinishView({ session, hasWatermark, notice, onBack, onReview }: 
           <LabeledValue label="Beads" value={formatNumber(steps.reduce((sum, step) => sum + step.beadCount, 0))} />
           <LabeledValue label="Size" value={formatSize(getFinishedSize(pattern), lengthUnit)} />
         </Card>
-        <Button icon={RotateCcw} label="Weave it again" onPress={() => void confirmRestart(session)} />
+        <Button icon={RotateCcw} label="Weave it again" onPress={restartWeaving} />
         <Button variant="secondary" label="Back to the rows" onPress={onReview} />
       </PictureLayout>
     </>
