@@ -1,4 +1,10 @@
-import { beginReferenceDrag, buildFadedOpacities, getCoverTransform, getReferenceRect, setReferenceImage } from './reference';
+import {
+  beginReferenceDrag,
+  buildFadedOpacities,
+  getCoverTransform,
+  getReferenceRect,
+  setReferenceImage,
+} from './reference';
 import { createEditor } from '../editor/create-editor';
 import { createPattern, DEFAULT_REFERENCE_TRANSFORM } from '../pattern/create-pattern';
 import type { Pattern } from '../pattern/types';

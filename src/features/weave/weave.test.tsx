@@ -6,8 +6,10 @@ import { findRecord } from '@/data/records/read-records';
 import { saveRecord } from '@/data/records/write-records';
 import { buildColors } from '@/domain/color/color-list';
 import { parseRows } from '@/domain/testing/pattern-rows';
+import { hashStep } from '@/domain/weave/align-progress';
 import { getPauseDuration } from '@/domain/weave/dictation';
 import type { WeaveProgress } from '@/domain/weave/progress-schema';
+import { buildWeaveSteps } from '@/domain/weave/weave-steps';
 
 import { useWeaveSettings } from './store';
 import { CANVAS_SIZE, layOutCanvas, performTouch } from '../../../test/canvas-touch';
@@ -24,6 +26,7 @@ const COLORS = buildColors([
   ['White', '#FFFFFF'],
 ]);
 const ROWS = ['AAABB', 'BBBBA', 'A...A', 'BBBBB'];
+const STEP_HASHES = buildWeaveSteps(parseRows(ROWS)).map(hashStep);
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -38,11 +41,7 @@ async function openWeaving(progress?: WeaveProgress, rows = ROWS) {
   if (progress) await saveRecord(app.database, 'weaveProgress', id, progress);
   await app.renderRoute(`/pattern/${id}/weave`);
   await screen.findByRole('heading', { name: 'Untitled' });
-  return {
-    ...app,
-    patternId: id,
-    readProgress: async () => (await findRecord(app.database, 'weaveProgress', id))?.document,
-  };
+  return { ...app, readProgress: async () => (await findRecord(app.database, 'weaveProgress', id))?.document };
 }
 
 describe('rows', () => {
@@ -61,7 +60,7 @@ describe('rows', () => {
   test('marking a row done saves at once', async () => {
     const { readProgress } = await openWeaving();
     await pressControl('Row done');
-    expect(await readProgress()).toMatchObject({ currentRow: 1, doneRows: [0], runIndex: 0 });
+    expect(await readProgress()).toEqual({ currentRow: 1, doneRows: [0], runIndex: 0, stepHashes: STEP_HASHES });
   });
 
   test('Next row moves on without marking', async () => {
@@ -114,10 +113,8 @@ describe('rows', () => {
   });
 
   test('a done row stays done when a row is inserted above it', async () => {
-    const { database, patternId, readProgress } = await openWeaving();
-    await pressControl('Row done');
-    await act(() => saveRecord(database, 'pattern', patternId, parseRows(['ABABA', ...ROWS], { colors: COLORS })));
-    await screen.findByText('Row 3');
+    const progress = { currentRow: 1, doneRows: [0], runIndex: 0, stepHashes: STEP_HASHES };
+    const { readProgress } = await openWeaving(progress, ['ABABA', ...ROWS]);
     await pressControl('Row done');
     expect(await readProgress()).toMatchObject({ doneRows: [1, 2] });
   });

@@ -23,11 +23,11 @@ export function StepLayout({ picture, controlsFlex, children, ...headerProps }: 
   const { isLandscape } = useWindowClass();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
   return (
-    <Screen width="wide">
+    <Screen width={isLandscape ? 'wide' : 'form'}>
       <ScreenHeader {...headerProps} />
       <View style={[styles.body, isLandscape && styles.row]}>
         <View style={[styles.picture, isLandscape && { paddingRight: 0, paddingBottom }]}>{picture}</View>
-        <View style={isLandscape ? styles.sideControls : [styles.lowerControls, { flex: controlsFlex }]}>{children}</View>
+        <View style={isLandscape ? styles.sideControls : { flex: controlsFlex }}>{children}</View>
       </View>
     </Screen>
   );
@@ -43,6 +43,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.small,
     paddingLeft: SPACING.gutter,
   },
-  lowerControls: { width: '100%', maxWidth: SIZE.maxFormWidth, alignSelf: 'center' },
   sideControls: { width: '46%', maxWidth: SIZE.maxDialogWidth },
 });

@@ -1,5 +1,5 @@
 import { useFocusEffect, useIsFocused } from 'expo-router';
-import CornerLeftDown from 'lucide-react-native/icons/corner-left-down';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +11,7 @@ import { useWindowClass } from '@/components/use-window-class';
 import { Watermark } from '@/components/watermark';
 import { mapColorsByIndex } from '@/domain/color/color-list';
 import { moveToRun } from '@/domain/weave/progress';
-import { BELOW_FIRST_ROW_NOTE } from '@/domain/weave/step-labels';
+import { formatStepNote } from '@/domain/weave/step-note';
 import { keepScreenAwake } from '@/lib/keep-awake';
 import { RADIUS, SIZE, SPACING } from '@/lib/theme';
 
@@ -37,6 +37,7 @@ export function StepView({ session, hasWatermark, notice, onBack }: StepViewProp
   const { pattern, steps, progress, updateProgress } = session;
   const { currentRow, runIndex } = progress;
   const step = steps[currentRow];
+  const stepNote = formatStepNote(pattern, steps, step);
   const colorsByIndex = mapColorsByIndex(pattern.colors);
   const { isLandscape } = useWindowClass();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
@@ -71,7 +72,7 @@ export function StepView({ session, hasWatermark, notice, onBack }: StepViewProp
       </View>
       <View style={[styles.pane, isLandscape ? styles.sidePane : styles.bottomPane]}>
         <StepHeading session={session} />
-        {step.isBelowFirstRow && <Notice icon={CornerLeftDown} message={BELOW_FIRST_ROW_NOTE} />}
+        {stepNote !== null && <Notice icon={Info} message={stepNote} />}
         <Card style={styles.card}>
           <View style={styles.cardContent}>
             <RunList
