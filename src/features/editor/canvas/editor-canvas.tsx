@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { isReferenceVisible } from '@/domain/photo/reference';
 import { useStrandLayer } from '@/features/pendant';
-import { useReferenceLayer } from '@/features/reference';
+import { useFadedBeads, useReferenceLayer } from '@/features/reference';
 import { useCutLayer, useIsShapePanelOpen, useMarkLayer } from '@/features/shape';
 import { useDraftSource } from '@/rendering/grid/use-draft-source';
 import { useGridLayer } from '@/rendering/grid/use-grid-layer';
@@ -34,6 +34,7 @@ export function EditorCanvas({ context: { editor, controller }, backgroundColor 
 
   const referenceLayer = useReferenceLayer(editor, controller);
   const isOverPhoto = isReferenceVisible(pattern);
+  const cellOpacities = useFadedBeads(editor);
   const cutLayer = useCutLayer(editor, controller);
   const gridLayer = useGridLayer({
     pattern,
@@ -41,6 +42,7 @@ export function EditorCanvas({ context: { editor, controller }, backgroundColor 
     viewport: controller.viewport,
     hasSymbols,
     isOverPhoto,
+    cellOpacities,
     draftCells,
     draftOutline,
   });
