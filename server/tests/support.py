@@ -133,7 +133,13 @@ def build_palette_change(**overrides):
 
 
 def build_progress_change(pattern_id, **payload_overrides):
-    payload = {"currentRow": 2, "doneRows": [0, 1], "runIndex": 0, "stepHashes": [11, 22, 33], **payload_overrides}
+    payload = {
+        "currentRow": 2,
+        "doneRows": [0, 1],
+        "runIndex": 0,
+        "stepHashes": [7, 8, 9],
+        **payload_overrides,
+    }
     return build_change(entity="weaveProgress", entityId=pattern_id, payload=payload)
 
 
