@@ -53,6 +53,23 @@ test('acceptance 7: an offline edit appears on another device after reconnecting
   await expect(getVisibleText(secondDevice, '3')).toHaveCount(2);
 });
 
+test('patterns that are pushed in one request keep their own beads', async ({ page, signIn }) => {
+  const session = await signIn();
+  const patterns = ['A', 'B', 'C'].map((name) => ({ ...CUFF, name }));
+  for (const pattern of patterns) await seedPattern(session, pattern);
+  await skipEditorHint(page);
+  await page.goto('/');
+  await expectSyncState(page, 'C', 'synced');
+
+  await page.context().setOffline(true);
+  for (const [column, pattern] of patterns.entries()) await drawStroke(page, pattern, [0, column], [1, column]);
+  await expectSyncState(page, 'C', 'pending');
+  await page.context().setOffline(false);
+  await expectSyncState(page, 'C', 'synced');
+
+  expect((await fetchPatterns(session)).map((pattern) => formatRows(pattern)[0])).toEqual(['A..', '.A.', '..A']);
+});
+
 test('acceptance 8: offline edits on two devices give the second a choice', async ({ page, browser, signIn }) => {
   const session = await signIn('free');
   await seedPattern(session, CUFF);
