@@ -5,7 +5,7 @@ import type { SyncContext } from './sync-context';
 import type { ApiSchemas } from '../api/api-error';
 import type { SqlConnection } from '../database/connection';
 import type { UserDatabase } from '../database/user-database';
-import type { DocumentColumns, Entity } from '../records/documents';
+import { convertColumnsToPayload, type DocumentColumns, type Entity } from '../records/documents';
 import { BY_KEY, HAS_SNAPSHOT, type RecordKey } from '../records/record-sql';
 
 const MAX_BATCH_BYTES = 1_000_000;
@@ -13,7 +13,7 @@ const MAX_BATCH_BYTES = 1_000_000;
 const CHANGE_ENVELOPE_BYTES = 320;
 const CHANGES_WITH_RECORDS = 'pending_changes AS changes JOIN records USING (user_id, entity, entity_id)';
 
-export interface PendingChange extends DocumentColumns {
+interface ChangeRow extends DocumentColumns {
   id: string;
   entity: Entity;
   entityId: string;
@@ -24,6 +24,8 @@ export interface PendingChange extends DocumentColumns {
   /** A deletion carries the content too, so that every device can restore it, unless that content is invalid. */
   hasPayload: number;
 }
+
+export type PendingChange = Omit<ChangeRow, 'cells' | 'hasPayload'> & { payload: unknown };
 
 interface BatchCandidate {
   id: string;
@@ -55,12 +57,17 @@ export function claimBatch({ database, refusedIds }: SyncContext): Promise<Pendi
     );
     const idsJson = JSON.stringify(selectBatchIds(candidates.filter(({ id }) => !refusedIds.has(id))));
     const inBatch = 'id IN (SELECT value FROM json_each(?))';
-    const changes = await connection.selectRows<PendingChange>(
+    const rows = await connection.selectRows<ChangeRow>(
       `SELECT id, entity, entity_id AS entityId, op, base_version AS baseVersion, is_forced AS isForced,
          queued_at AS queuedAt, op = 'upsert' OR refusal IS NOT 'invalid' AS hasPayload, changes.fields, changes.cells
        FROM ${CHANGES_WITH_RECORDS} WHERE ${inBatch} ORDER BY sequence`,
       [idsJson],
     );
+    // Encoding a large pattern and sending it are both slow. The `await` below puts them in separate tasks.
+    const changes = rows.map(({ cells, hasPayload, ...change }) => ({
+      ...change,
+      payload: hasPayload ? convertColumnsToPayload({ fields: change.fields, cells }) : null,
+    }));
     await connection.executeStatement(`UPDATE pending_changes SET is_sent = 1 WHERE ${inBatch}`, [idsJson]);
     return changes;
   });

@@ -3,16 +3,14 @@ import { callApi, emitSyncChanges, type SyncContext } from './sync-context';
 import type { ApiClient } from '../api/api-client';
 import type { ApiSchemas } from '../api/api-error';
 import { enforceRequestTimeout } from '../api/request-timeout';
-import { convertColumnsToPayload } from '../records/documents';
 
 type ApiChange = ApiSchemas['PushRequest']['changes'][number];
 
-function encodeChange({ fields, cells, isForced, hasPayload, ...change }: PendingChange): ApiChange {
-  const payload = hasPayload ? convertColumnsToPayload({ fields, cells }) : null;
+function encodeChange({ fields, isForced, ...change }: PendingChange): ApiChange {
   // "Keep mine" must not replace an edit that reached the server after the user compared the versions.
   const forceOptions = isForced ? { force: true, reviewedVersion: change.baseVersion } : { force: false };
-  // `fields` was encoded from a document of `change.entity`.
-  return { ...change, ...forceOptions, payload } as ApiChange;
+  // `payload` was encoded from a document of `change.entity`.
+  return { ...change, ...forceOptions } as ApiChange;
 }
 
 /** A refusal has an error status, but the same body as a success. */
