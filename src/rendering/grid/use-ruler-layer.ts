@@ -1,5 +1,5 @@
 /** Row and column numbers. They follow the grid's edges, and stay in view once those have scrolled out. */
-import { type SkCanvas, type SkFont, type SkPaint } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 
 import { useTheme } from '@/components/use-theme';
@@ -7,6 +7,7 @@ import { getGridGeometry, type GridGeometry, type GridLayout } from '@/domain/gr
 import { getRowAt, getRowTop } from '@/domain/grid/positions';
 import { applyOpacity } from '@/lib/theme';
 
+import { drawNumbers, type NumberLabel } from './draw-numbers';
 import { type CanvasLayer, drawWithPaint } from '../canvas/canvas-layer';
 import { useRulerFont } from '../typefaces';
 import type { ViewportController } from '../viewport/use-viewport';
@@ -22,7 +23,7 @@ export const MIN_ROW_LABEL_SPACING = 17;
 export const LABEL_INTERVALS = [1, 5, 10, 25, 50, 100];
 
 /** Lists the one-based numbers to show between two fractional line indexes. `pitch` and `minSpacing` are in points. */
-function listLabels(start: number, end: number, lineCount: number, pitch: number, minSpacing: number): number[] {
+function listNumbers(start: number, end: number, lineCount: number, pitch: number, minSpacing: number): number[] {
   'worklet';
   const interval = LABEL_INTERVALS.find((candidate) => candidate * pitch >= minSpacing) ?? lineCount;
   const labels = interval > 1 && start < 1 ? [1] : [];
@@ -40,53 +41,37 @@ export function getRulerEdges({ x, y, scale }: Viewport, contentTop: number): { 
   return { right: Math.max(x, RULER_WIDTH), bottom: Math.max(y + Math.min(contentTop, 0) * scale, RULER_HEIGHT) };
 }
 
-export function measureLabel(font: SkFont, text: string): number {
-  'worklet';
-  return font.getGlyphWidths(font.getGlyphIDs(text)).reduce((sum, width) => sum + width, 0);
-}
-
-function drawLabels(
-  canvas: SkCanvas,
-  paint: SkPaint,
-  font: SkFont,
+function layoutLabels(
   geometry: GridGeometry,
   { x, y, scale }: Viewport,
   size: { width: number; height: number },
   contentTop: number,
-): void {
+): NumberLabel[] {
   'worklet';
   const edges = getRulerEdges({ x, y, scale }, contentTop);
   const top = Math.max(y, RULER_HEIGHT);
   const columnPitch = geometry.columnPitch * scale;
   const rowPitch =
     Math.min(geometry.rowPitch, geometry.fringeStartRow < geometry.height ? geometry.fringePitch : Infinity) * scale;
-  for (const label of listLabels(
-    (edges.right - x) / columnPitch,
-    (size.width - x) / columnPitch,
-    geometry.width,
-    columnPitch,
-    MIN_COLUMN_LABEL_SPACING,
-  )) {
-    const text = String(label);
-    canvas.drawText(
-      text,
-      x + (label - 0.5) * columnPitch - measureLabel(font, text) / 2,
-      edges.bottom - LABEL_MARGIN,
-      paint,
-      font,
-    );
-  }
+  const [startColumn, endColumn] = [(edges.right - x) / columnPitch, (size.width - x) / columnPitch];
+  const columnLabels = listNumbers(startColumn, endColumn, geometry.width, columnPitch, MIN_COLUMN_LABEL_SPACING).map(
+    (number): NumberLabel => ({
+      number,
+      x: x + (number - 0.5) * columnPitch,
+      y: edges.bottom - LABEL_MARGIN,
+      anchor: 'middle',
+    }),
+  );
   const [startRow, endRow] = [getRowAt(geometry, (top - y) / scale), getRowAt(geometry, (size.height - y) / scale)];
-  for (const label of listLabels(startRow, endRow, geometry.height, rowPitch, MIN_ROW_LABEL_SPACING)) {
-    const text = String(label);
-    canvas.drawText(
-      text,
-      edges.right - LABEL_MARGIN - measureLabel(font, text),
-      y + getRowTop(geometry, label - 0.5) * scale + DIGIT_HEIGHT / 2,
-      paint,
-      font,
-    );
-  }
+  const rowLabels = listNumbers(startRow, endRow, geometry.height, rowPitch, MIN_ROW_LABEL_SPACING).map(
+    (number): NumberLabel => ({
+      number,
+      x: edges.right - LABEL_MARGIN,
+      y: y + getRowTop(geometry, number - 0.5) * scale + DIGIT_HEIGHT / 2,
+      anchor: 'end',
+    }),
+  );
+  return [...columnLabels, ...rowLabels];
 }
 
 /** `backgroundColor` is that of the view behind the canvas. It backs the numbers where they overlap beads. */
@@ -109,9 +94,7 @@ export function useRulerLayer(
         if (bottom === RULER_HEIGHT) canvas.drawRect({ x: 0, y: 0, width: size.width, height: bottom }, paint);
         if (right === RULER_WIDTH) canvas.drawRect({ x: 0, y: 0, width: right, height: size.height }, paint);
       });
-      drawWithPaint({ color: textColor }, (paint) =>
-        drawLabels(canvas, paint, font, geometry, viewport.get(), size, contentTop),
-      );
+      drawNumbers(canvas, font, layoutLabels(geometry, viewport.get(), size, contentTop), textColor);
     };
     return { drawLayer, inputs: [viewport] };
   }, [layout, backgroundColor, textColor, font, viewport, size, contentTop]);

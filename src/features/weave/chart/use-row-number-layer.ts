@@ -1,4 +1,4 @@
-import { type SkCanvas, type SkPaint } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 
 import { useTheme } from '@/components/use-theme';
@@ -6,11 +6,11 @@ import { listRowLabels, type RowLabel } from '@/domain/weave/step-labels';
 import type { WeaveStep } from '@/domain/weave/types';
 import { SPACING } from '@/lib/theme';
 import { type CanvasLayer, drawWithPaint } from '@/rendering/canvas/canvas-layer';
+import { drawNumbers, type NumberLabel } from '@/rendering/grid/draw-numbers';
 import {
   DIGIT_HEIGHT,
   LABEL_INTERVALS,
   LABEL_MARGIN,
-  measureLabel,
   MIN_ROW_LABEL_SPACING,
   RULER_WIDTH,
 } from '@/rendering/grid/use-ruler-layer';
@@ -42,23 +42,24 @@ export function useRowNumberLayer(
       const right = Math.max(x + contentLeft * scale - SPACING.tiny, BAND_WIDTH) - LABEL_MARGIN;
       const interval = LABEL_INTERVALS.find((count) => count * labelPitch * scale >= MIN_ROW_LABEL_SPACING) ?? Infinity;
       const getCenterY = (label: RowLabel): number => y + label.centerRow * rowPitch * scale;
-      const drawLabel = (label: RowLabel, paint: SkPaint): void => {
-        const text = String(label.number);
-        canvas.drawText(text, right - measureLabel(font, text), getCenterY(label) + DIGIT_HEIGHT / 2, paint, font);
-      };
+      const layoutLabel = (label: RowLabel): NumberLabel => ({
+        number: label.number,
+        x: right,
+        y: getCenterY(label) + DIGIT_HEIGHT / 2,
+        anchor: 'end',
+      });
+      const currentY = currentLabel ? getCenterY(currentLabel) : Infinity;
+      const visibleLabels = labels.filter((label) => {
+        const centerY = getCenterY(label);
+        const hasRoom = Math.abs(centerY - currentY) >= 2 * DIGIT_HEIGHT;
+        return label.number % interval === 0 && centerY > 0 && centerY < size.height && hasRoom;
+      });
 
       drawWithPaint({ color: surface }, (paint) => {
         canvas.drawRect({ x: 0, y: 0, width: BAND_WIDTH, height: size.height }, paint);
       });
-      drawWithPaint({ color: textMuted }, (paint) => {
-        const currentY = currentLabel ? getCenterY(currentLabel) : Infinity;
-        for (const label of labels) {
-          const centerY = getCenterY(label);
-          const hasRoom = Math.abs(centerY - currentY) >= 2 * DIGIT_HEIGHT;
-          if (label.number % interval === 0 && centerY > 0 && centerY < size.height && hasRoom) drawLabel(label, paint);
-        }
-      });
-      if (currentLabel) drawWithPaint({ color: accentText }, (paint) => drawLabel(currentLabel, paint));
+      drawNumbers(canvas, font, visibleLabels.map(layoutLabel), textMuted);
+      if (currentLabel) drawNumbers(canvas, font, [layoutLabel(currentLabel)], accentText);
     };
     return { drawLayer, inputs: [viewport] };
   }, [labels, currentNumber, rowPitch, contentLeft, font, viewport, size, accentText, surface, textMuted]);
