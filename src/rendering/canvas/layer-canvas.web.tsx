@@ -2,39 +2,49 @@ import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'rea
 import { useAnimatedReaction } from 'react-native-reanimated';
 
 import type { LayerCanvasProps } from './canvas-layer';
-import { createWebGlSurface, type WebGlSurface } from './webgl-surface';
+import { acquireWebGlSurface, releaseWebGlSurface } from './webgl-surface';
 
 const FILL_STYLE = { position: 'absolute', inset: '0', width: '100%', height: '100%', pointerEvents: 'none' } as const;
 
 export function LayerCanvas({ layers }: LayerCanvasProps): ReactNode {
   const containerRef = useRef<HTMLDivElement>(null);
-  const surfaceRef = useRef<WebGlSurface>(null);
+  const requestDrawRef = useRef<() => void>(null);
   const [contextLossCount, setContextLossCount] = useState(0);
-  const handleResize = useEffectEvent(() => surfaceRef.current?.drawLayers(layers));
+  const getLayers = useEffectEvent(() => layers);
 
-  // A canvas element has one WebGL context for life, so each surface gets a new element.
   useEffect(() => {
-    const element = document.createElement('canvas');
+    const surface = acquireWebGlSurface();
+    const { element } = surface;
+    let frameId: number | null = null;
+    const drawLayers = (): void => surface.drawLayers(getLayers());
+    const handleContextLoss = (): void => setContextLossCount(contextLossCount + 1);
+    // Each finger changes the inputs in an event of its own, and a frame needs only one draw.
+    requestDrawRef.current = () => {
+      if (frameId !== null) return;
+      frameId = requestAnimationFrame(() => {
+        frameId = null;
+        drawLayers();
+      });
+    };
+
     Object.assign(element.style, FILL_STYLE);
     containerRef.current?.append(element);
-    const surface = createWebGlSurface(element);
-    surfaceRef.current = surface;
-    const handleContextLoss = (): void => setContextLossCount(contextLossCount + 1);
     element.addEventListener('webglcontextlost', handleContextLoss);
-    const observer = new ResizeObserver(() => handleResize());
+    const observer = new ResizeObserver(drawLayers);
     observer.observe(element);
     return () => {
+      requestDrawRef.current = null;
+      if (frameId !== null) cancelAnimationFrame(frameId);
       observer.disconnect();
       element.removeEventListener('webglcontextlost', handleContextLoss);
-      surfaceRef.current = null;
-      surface.dispose();
       element.remove();
+      releaseWebGlSurface(surface);
     };
   }, [contextLossCount]);
 
   useAnimatedReaction(
     () => layers.flatMap((layer) => layer.inputs.map((input) => input.get())),
-    () => surfaceRef.current?.drawLayers(layers),
+    () => requestDrawRef.current?.(),
   );
 
   return <div ref={containerRef} style={FILL_STYLE} />;

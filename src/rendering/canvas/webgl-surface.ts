@@ -7,10 +7,21 @@ import type { SkPicture as CanvasKitPicture, Surface } from 'canvaskit-wasm';
 
 import type { CanvasLayer } from './canvas-layer';
 
-export interface WebGlSurface {
+/** Skia's default. */
+const TEXTURE_CACHE_BYTES = 256 * 1024 * 1024;
+
+interface WebGlSurface {
+  /** A canvas element has one WebGL context for life, so each surface owns its element. */
+  element: HTMLCanvasElement;
   drawLayers(layers: CanvasLayer[]): void;
+  /** Frees the drawing buffer and the cached textures. The next draw allocates them again. */
+  freePixels(): void;
+  isContextLost(): boolean;
   dispose(): void;
 }
+
+/** Reusing a context saves compiling its shaders, which is most of the time that a chart takes to open. */
+let idleSurface: WebGlSurface | null = null;
 
 function recordLayers(layers: CanvasLayer[]): CanvasKitPicture {
   const recorder = Skia.PictureRecorder();
@@ -24,12 +35,14 @@ function recordLayers(layers: CanvasLayer[]): CanvasKitPicture {
 }
 
 /** Renders on the CPU if the browser has no WebGL. */
-export function createWebGlSurface(element: HTMLCanvasElement): WebGlSurface {
+function createWebGlSurface(): WebGlSurface {
+  const element = document.createElement('canvas');
   const contextHandle = CanvasKit.GetWebGLContext(element);
   const context = contextHandle ? CanvasKit.MakeWebGLContext(contextHandle) : null;
   let surface: Surface | null = null;
 
   function resizeSurface(width: number, height: number): void {
+    context?.setResourceCacheLimitBytes(TEXTURE_CACHE_BYTES);
     surface?.dispose();
     element.width = width;
     element.height = height;
@@ -39,6 +52,7 @@ export function createWebGlSurface(element: HTMLCanvasElement): WebGlSurface {
   }
 
   return {
+    element,
     drawLayers(layers) {
       const width = Math.round(element.clientWidth * devicePixelRatio);
       const height = Math.round(element.clientHeight * devicePixelRatio);
@@ -50,6 +64,13 @@ export function createWebGlSurface(element: HTMLCanvasElement): WebGlSurface {
       surface?.flush();
       picture.delete();
     },
+    freePixels() {
+      context?.setResourceCacheLimitBytes(0);
+      surface?.dispose();
+      surface = null;
+      Object.assign(element, { width: 1, height: 1 });
+    },
+    isContextLost: () => context !== null && element.getContext('webgl2')?.isContextLost() !== false,
     dispose() {
       context?.releaseResourcesAndAbandonContext();
       surface?.dispose();
@@ -59,4 +80,18 @@ export function createWebGlSurface(element: HTMLCanvasElement): WebGlSurface {
       CanvasKit.deleteContext(contextHandle);
     },
   };
+}
+
+export function acquireWebGlSurface(): WebGlSurface {
+  const surface = idleSurface;
+  idleSurface = null;
+  if (surface && !surface.isContextLost()) return surface;
+  surface?.dispose();
+  return createWebGlSurface();
+}
+
+export function releaseWebGlSurface(surface: WebGlSurface): void {
+  surface.freePixels();
+  idleSurface?.dispose();
+  idleSurface = surface;
 }
