@@ -21,6 +21,13 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+// Jest has no worklet runtimes, so images are encoded on the test's thread.
+jest.mock('@/rendering/export/encode-image', () => {
+  const { ImageFormat } = jest.requireMock('@shopify/react-native-skia');
+  const getFormat = (mimeType) => ImageFormat[mimeType.replace('image/', '').toUpperCase()];
+  return { encodeImage: async (image, mimeType) => image.encodeToBase64(getFormat(mimeType)) };
+});
+
 // Jest has no layout engine, so lists measure as a phone screen.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

@@ -23,11 +23,11 @@ export function renderImage(width: number, height: number, drawContent: (canvas:
 export async function renderImageAsync(
   width: number,
   height: number,
-  drawContent: (canvas: SkCanvas) => Promise<void>,
+  drawContent: (canvas: SkCanvas, surface: SkSurface) => Promise<void>,
 ): Promise<SkImage> {
   const surface = createSurface(width, height);
   try {
-    await drawContent(surface.getCanvas());
+    await drawContent(surface.getCanvas(), surface);
     return surface.makeImageSnapshot();
   } finally {
     surface.dispose();

@@ -10,6 +10,8 @@ import { drawPhoto } from '../photo/draw-photo';
 import { createBeadSprite } from '../piece/bead-sprite';
 
 const STAMP_PADDING_PIXELS = 2;
+/** The cost of a large chart follows the pixels of its stamps, and a plain bead has no edge to make room for. */
+const PLAIN_STAMP_PADDING_PIXELS = 0.8;
 /** On a smaller bead, the edge and the symbol would only darken its color. */
 const MIN_DETAILED_BEAD_PIXELS = 8;
 /** Closes the gaps between plain beads, through which the paper would wash out the picture. */
@@ -56,13 +58,14 @@ function drawSymbol(canvas: SkCanvas, style: BeadStyle): void {
 
 /** Rasterizes one bead with its symbol, centered, so that each of its copies is one image draw. The caller disposes it. */
 export function createBeadStamp(style: BeadStyle, pixelRatio: number, isShaded: boolean): SkImage {
+  const isDetailed = Math.min(style.length, style.diameter) * pixelRatio >= MIN_DETAILED_BEAD_PIXELS;
+  const padding = isDetailed ? STAMP_PADDING_PIXELS : PLAIN_STAMP_PADDING_PIXELS;
   const radians = (style.angle * Math.PI) / 180;
   const [cosine, sine] = [Math.abs(Math.cos(radians)), Math.abs(Math.sin(radians))];
   const [width, height] = [
     style.length * cosine + style.diameter * sine,
     style.length * sine + style.diameter * cosine,
-  ].map((side) => Math.ceil(side * pixelRatio) + 2 * STAMP_PADDING_PIXELS);
-  const isDetailed = Math.min(style.length, style.diameter) * pixelRatio >= MIN_DETAILED_BEAD_PIXELS;
+  ].map((side) => Math.ceil(side * pixelRatio + 2 * padding));
   return renderImage(width, height, (canvas) => {
     canvas.translate(width / 2, height / 2);
     canvas.scale(pixelRatio, pixelRatio);

@@ -6,6 +6,7 @@ import { detectImageType } from '@/domain/export/image-type';
 import { encodeImage } from './encode-image';
 import { renderImage } from '../canvas/render-image';
 
+jest.unmock('./encode-image');
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   createWorkletRuntime: jest.fn(() => ({})),
@@ -16,6 +17,10 @@ const image = renderImage(2, 2, () => undefined);
 
 test.each(['image/png', 'image/jpeg'] as const)('an image is encoded as %s', async (mimeType) => {
   expect(detectImageType(toByteArray(await encodeImage(image, mimeType)))).toBe(mimeType);
+});
+
+test('an image is encoded as image/webp', async () => {
+  expect(atob(await encodeImage(image, 'image/webp')).slice(8, 12)).toBe('WEBP');
 });
 
 test('all encodings share one thread', async () => {

@@ -1,5 +1,9 @@
 import { AlphaType, ColorType, type SkImage } from '@shopify/react-native-skia';
 
+import type { EncodedImageType } from './encode-image';
+
+const LOSSY_QUALITY = 0.92;
+
 function readBase64(blob: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
@@ -9,8 +13,11 @@ function readBase64(blob: Blob): Promise<string> {
   });
 }
 
-/** The browser's encoder, unlike CanvasKit's, does not block the page. */
-export async function encodeImage(image: SkImage, mimeType: 'image/png' | 'image/jpeg'): Promise<string> {
+/**
+ * The browser's encoder, unlike CanvasKit's, does not block the page. Safari has no WebP encoder and returns a PNG,
+ * which an image element shows under either MIME type.
+ */
+export async function encodeImage(image: SkImage, mimeType: EncodedImageType): Promise<string> {
   const [width, height] = [image.width(), image.height()];
   const pixels = image.readPixels(0, 0, {
     width,
@@ -24,5 +31,5 @@ export async function encodeImage(image: SkImage, mimeType: 'image/png' | 'image
   const imageData = context.createImageData(width, height);
   imageData.data.set(pixels);
   context.putImageData(imageData, 0, 0);
-  return readBase64(await canvas.convertToBlob({ type: mimeType }));
+  return readBase64(await canvas.convertToBlob({ type: mimeType, quality: LOSSY_QUALITY }));
 }

@@ -1,5 +1,5 @@
 /** Renders a rectangle of a piece, without its shadow. */
-import { FilterMode, MipmapMode, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, type SkCanvas, type SkImage, type SkSurface } from '@shopify/react-native-skia';
 
 import { mapColorsByIndex } from '@/domain/color/color-list';
 import type { Color } from '@/domain/color/types';
@@ -53,7 +53,30 @@ async function groupBeads(
   return [...groups.values()];
 }
 
-/** `scale` is the number of pixels a millimeter. */
+/** Fills `surface` with `area`. `scale` is the number of pixels a millimeter. */
+export async function drawScene(
+  surface: SkSurface,
+  scene: PieceScene,
+  area: GridRect,
+  scale: number,
+  checkpoint: Checkpoint,
+): Promise<void> {
+  const { grid, findings } = scene.layout;
+  const tiles = listVisibleTiles(scene.layout, area);
+  const isFlat = grid.outline.length > MAX_SMALL_GRID_CELL_COUNT && grid.beadDiameter * scale < MIN_SPRITE_PIXELS;
+  const canvas = surface.getCanvas();
+  canvas.save();
+  canvas.scale(surface.width() / area.width, surface.height() / area.height);
+  canvas.translate(-area.x, -area.y);
+  for (const finding of findings) {
+    drawFinding(canvas, finding);
+    await checkpoint(0);
+  }
+  if (isFlat) await drawFlatTiles(canvas, scene, tiles, checkpoint);
+  await drawBeads(canvas, await groupBeads(scene, isFlat ? [] : tiles, checkpoint), scale, checkpoint);
+  canvas.restore();
+}
+
 export async function renderRegion(
   scene: PieceScene,
   area: GridRect,
@@ -61,20 +84,10 @@ export async function renderRegion(
   control: RenderControl,
 ): Promise<PieceRegion> {
   const checkpoint = createCheckpoint(control);
-  const { grid, findings } = scene.layout;
-  const tiles = listVisibleTiles(scene.layout, area);
-  const isFlat = grid.outline.length > MAX_SMALL_GRID_CELL_COUNT && grid.beadDiameter * scale < MIN_SPRITE_PIXELS;
   const [width, height] = [area.width, area.height].map((side) => Math.max(Math.round(side * scale), 1));
-  const image = await renderImageAsync(width, height, async (canvas) => {
-    canvas.scale(width / area.width, height / area.height);
-    canvas.translate(-area.x, -area.y);
-    for (const finding of findings) {
-      drawFinding(canvas, finding);
-      await checkpoint(0);
-    }
-    if (isFlat) await drawFlatTiles(canvas, scene, tiles, checkpoint);
-    await drawBeads(canvas, await groupBeads(scene, isFlat ? [] : tiles, checkpoint), scale, checkpoint);
-  });
+  const image = await renderImageAsync(width, height, (_canvas, surface) =>
+    drawScene(surface, scene, area, scale, checkpoint),
+  );
   return { image, area };
 }
 

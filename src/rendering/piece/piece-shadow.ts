@@ -1,18 +1,22 @@
-import { Skia } from '@shopify/react-native-skia';
+import { FilterMode, MipmapMode, Skia, TileMode } from '@shopify/react-native-skia';
 
 import type { GridRect } from '@/domain/grid/positions';
 
-import { drawRegion, type PieceRegion } from './piece-region';
+import type { PieceRegion } from './piece-region';
 import { drawWithPaint } from '../canvas/canvas-layer';
 import { renderImage } from '../canvas/render-image';
 
-const SHADOW_COLOR = '#1E120A70';
 /** The blur's standard deviation, as a fraction of the piece's longer side and in pixels of the shadow's image. */
 const BLUR_FRACTION = 0.009;
-const BLUR_PIXELS = 1.5;
+const BLUR_PIXELS = 1.2;
 
-/** Lowers alpha 0.5 to 0.3 and keeps alpha 1, so that clear, unpainted beads cast little shadow. */
-const OPACITY_MATRIX = [1, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 1.4, -0.4];
+/** Turns every color to #1E120A. Alpha 1 becomes 0.44 and 0.5 only 0.13, so that clear beads cast little shadow. */
+const SHADOW_MATRIX = [
+  [0, 0, 0, 0, 0.118],
+  [0, 0, 0, 0, 0.071],
+  [0, 0, 0, 0, 0.039],
+  [0, 0, 0, 0.616, -0.176],
+].flat();
 
 function getBlurRadius(bounds: GridRect): number {
   return BLUR_FRACTION * Math.max(bounds.width, bounds.height);
@@ -30,29 +34,28 @@ export function addShadowMargin(bounds: GridRect): GridRect {
 }
 
 /** Returns the shadow that `region` casts. It has no detail, so its image is small at any zoom. */
-export function renderShadow(region: PieceRegion, bounds: GridRect): PieceRegion {
+export function renderShadow(region: PieceRegion, bounds: GridRect, backgroundColor = 'transparent'): PieceRegion {
   const { area } = region;
   const [width, height] = [area.width, area.height].map((side) =>
     Math.ceil((side * BLUR_PIXELS) / getBlurRadius(bounds)),
   );
-  const colorFilter = Skia.ColorFilter.MakeMatrix(OPACITY_MATRIX);
-  const opacityFilter = Skia.ImageFilter.MakeColorFilter(colorFilter, null);
-  const filter = Skia.ImageFilter.MakeDropShadowOnly(
-    0.3 * BLUR_PIXELS,
-    1.1 * BLUR_PIXELS,
-    BLUR_PIXELS,
-    BLUR_PIXELS,
-    Skia.Color(SHADOW_COLOR),
-    opacityFilter,
-  );
-  const image = renderImage(width, height, (canvas) =>
+  const colorFilter = Skia.ColorFilter.MakeMatrix(SHADOW_MATRIX);
+  const blurFilter = Skia.ImageFilter.MakeBlur(BLUR_PIXELS, BLUR_PIXELS, TileMode.Decal, null);
+  const source = { x: 0, y: 0, width: region.image.width(), height: region.image.height() };
+  const target = { x: 0.3 * BLUR_PIXELS, y: 1.1 * BLUR_PIXELS, width, height };
+  const image = renderImage(width, height, (canvas) => {
+    canvas.clear(Skia.Color(backgroundColor));
     drawWithPaint({}, (paint) => {
-      paint.setImageFilter(filter);
+      paint.setImageFilter(blurFilter);
       canvas.saveLayer(paint);
-      drawRegion(canvas, { image: region.image, area: { x: 0, y: 0, width, height } });
-      canvas.restore();
-    }),
-  );
-  for (const resource of [filter, opacityFilter, colorFilter]) resource.dispose();
+    });
+    drawWithPaint({}, (paint) => {
+      paint.setColorFilter(colorFilter);
+      canvas.drawImageRectOptions(region.image, source, target, FilterMode.Linear, MipmapMode.Nearest, paint);
+    });
+    canvas.restore();
+  });
+  colorFilter.dispose();
+  blurFilter.dispose();
   return { image, area };
 }

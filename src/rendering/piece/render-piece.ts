@@ -1,18 +1,18 @@
-import { ClipOp, ImageFormat, Skia, type SkImage } from '@shopify/react-native-skia';
+import { BlendMode, ClipOp, FilterMode, MipmapMode, type SkImage, type SkSurface } from '@shopify/react-native-skia';
 
 import type { Pattern } from '@/domain/pattern/types';
 import { layoutPiece } from '@/domain/piece/layout-piece';
 import type { PieceFraming } from '@/domain/piece/types';
 
-import { drawRegion, renderRegion } from './piece-region';
+import { drawScene } from './piece-region';
 import { addShadowMargin, renderShadow } from './piece-shadow';
-import { createCheckpoint, type RenderControl } from './render-queue';
+import { type Checkpoint, createCheckpoint, type RenderControl } from './render-queue';
+import { drawWithPaint } from '../canvas/canvas-layer';
 import { renderImageAsync } from '../canvas/render-image';
+import { encodeImage } from '../export/encode-image';
 
 /** The piece and its shadow are blended in bands of this many pixel rows, with a chance to yield after each. */
-const BAND_HEIGHT = 32;
-const IMAGE_FORMATS = { png: ImageFormat.PNG, webp: ImageFormat.WEBP };
-const WEBP_QUALITY = 92;
+const BAND_HEIGHT = 16;
 
 interface PieceImageOptions extends RenderControl {
   /** In pixels. */
@@ -26,9 +26,26 @@ interface PieceImageOptions extends RenderControl {
   padding?: number;
 }
 
+/** Stretches `image` over all of `surface`, under the pixels that it already holds. */
+async function drawBehindContent(surface: SkSurface, image: SkImage, checkpoint: Checkpoint): Promise<void> {
+  const canvas = surface.getCanvas();
+  const source = { x: 0, y: 0, width: image.width(), height: image.height() };
+  const target = { x: 0, y: 0, width: surface.width(), height: surface.height() };
+  for (let y = 0; y < target.height; y += BAND_HEIGHT) {
+    await checkpoint(1);
+    canvas.save();
+    canvas.clipRect({ ...target, y, height: BAND_HEIGHT }, ClipOp.Intersect, false);
+    drawWithPaint({}, (paint) => {
+      paint.setBlendMode(BlendMode.DstOver);
+      canvas.drawImageRectOptions(image, source, target, FilterMode.Linear, MipmapMode.None, paint);
+    });
+    canvas.restore();
+  }
+}
+
 /** Draws the finished piece with its shadow, centered and as large as fits. The caller disposes the image. */
 export async function renderPieceImage(pattern: Pattern, options: PieceImageOptions): Promise<SkImage> {
-  const { width, height, backgroundColor = 'transparent', framing = 'whole', padding = 0 } = options;
+  const { width, height, backgroundColor, framing = 'whole', padding = 0 } = options;
   const layout = layoutPiece(pattern, { framing, aspectRatio: width / height });
   const content = addShadowMargin(layout.bounds);
   const scale = Math.min((width - 2 * padding) / content.width, (height - 2 * padding) / content.height);
@@ -38,37 +55,23 @@ export async function renderPieceImage(pattern: Pattern, options: PieceImageOpti
     width: width / scale,
     height: height / scale,
   };
-  const piece = await renderRegion({ layout, colors: pattern.colors }, area, scale, options);
-  const shadow = renderShadow(piece, layout.bounds);
-  try {
-    return await renderImageAsync(width, height, async (canvas) => {
-      const checkpoint = createCheckpoint(options);
-      canvas.clear(Skia.Color(backgroundColor));
-      for (let y = 0; y < height; y += BAND_HEIGHT) {
-        canvas.save();
-        canvas.clipRect({ x: 0, y, width, height: BAND_HEIGHT }, ClipOp.Intersect, false);
-        drawRegion(canvas, { image: shadow.image, area: { x: 0, y: 0, width, height } });
-        canvas.drawImage(piece.image, 0, 0);
-        canvas.restore();
-        await checkpoint(1);
-      }
-    });
-  } finally {
+  const checkpoint = createCheckpoint(options);
+  return renderImageAsync(width, height, async (_canvas, surface) => {
+    await drawScene(surface, { layout, colors: pattern.colors }, area, scale, checkpoint);
+    const piece = { image: surface.makeImageSnapshot(), area };
+    const shadow = renderShadow(piece, layout.bounds, backgroundColor);
     piece.image.dispose();
-    shadow.image.dispose();
-  }
+    await drawBehindContent(surface, shadow.image, checkpoint).finally(() => shadow.image.dispose());
+  });
 }
 
 /** Returns a data URI, which an image view shows without a GPU context. PNG encodes faster, and WebP is smaller. */
 export async function renderPieceUri(
   pattern: Pattern,
-  format: keyof typeof IMAGE_FORMATS,
+  format: 'png' | 'webp',
   options: PieceImageOptions,
 ): Promise<string> {
   const image = await renderPieceImage(pattern, options);
-  try {
-    return `data:image/${format};base64,${image.encodeToBase64(IMAGE_FORMATS[format], WEBP_QUALITY)}`;
-  } finally {
-    image.dispose();
-  }
+  const mimeType = `image/${format}` as const;
+  return `data:${mimeType};base64,${await encodeImage(image, mimeType).finally(() => image.dispose())}`;
 }
