@@ -6,6 +6,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 import { API_PORT, API_URL } from '../e2e/support/environment';
 
@@ -14,6 +15,13 @@ const OUTPUT_DIRECTORY = 'build/production';
 const TEMPORARY_DIRECTORY = path.join(tmpdir(), `picot-bundles-${API_PORT}`);
 const PLATFORMS = process.argv.length > 2 ? process.argv.slice(2) : ['ios', 'android', 'web'];
 const FORBIDDEN_SOURCE = /^\/?(dev|test|e2e|src\/domain\/testing)\/|^\/?src\/.*\.test\.tsx?$/;
+
+function measureGzippedMegabytes(bundleDirectory: string): number {
+  return readdirSync(bundleDirectory)
+    .filter((fileName) => fileName.endsWith('.js'))
+    .map((fileName) => gzipSync(readFileSync(path.join(bundleDirectory, fileName)), { level: 9 }))
+    .reduce((sum, bytes) => sum + bytes.length / 1e6, 0);
+}
 
 mkdirSync(TEMPORARY_DIRECTORY, { recursive: true });
 const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
@@ -37,5 +45,6 @@ for (const platform of PLATFORMS) {
   if (!sources.includes('/src/start-app.tsx')) throw new Error(`The ${platform} bundle lacks /src/start-app.tsx`);
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
   if (forbiddenSources.length > 0) throw new Error(`The ${platform} bundle holds ${forbiddenSources.join(', ')}`);
-  console.log(`${platform}: ${sources.length} modules, none from dev/ or tests`);
+  const size = `${measureGzippedMegabytes(bundleDirectory).toFixed(3)} MB of JavaScript gzipped`;
+  console.log(`${platform}: ${size}, ${sources.length} modules, none from dev/ or tests`);
 }

@@ -35,13 +35,26 @@ function selectFont(symbol: string): Font {
   return font;
 }
 
-function formatCommand(command: PathCommand): string {
-  const points = [
+function listCoordinates(command: PathCommand): number[] {
+  return [
     ...('x1' in command ? [command.x1, command.y1] : []),
     ...('x2' in command ? [command.x2, command.y2] : []),
     ...('x' in command ? [command.x, command.y] : []),
-  ];
-  return command.type + points.map(Math.round).join(' ');
+  ].map(Math.round);
+}
+
+/** Uses relative coordinates, which compress better, and omits segments of zero length. */
+function formatPathData(commands: PathCommand[]): string {
+  let position = [0, 0];
+  let pathData = '';
+  for (const command of commands) {
+    const coordinates = listCoordinates(command);
+    const offsets = coordinates.map((value, index) => value - position[index % 2]);
+    if (command.type !== 'M' && offsets.every((offset) => offset === 0)) continue;
+    pathData += command.type.toLowerCase() + offsets.join(' ');
+    position = coordinates.slice(-2);
+  }
+  return pathData;
 }
 
 function buildCenteredPath(symbol: string): string {
@@ -53,7 +66,7 @@ function buildCenteredPath(symbol: string): string {
   const fontSize = isLetterSized ? Math.min(TEXT_FONT_SIZE, MAX_GLYPH_SIZE / extent) : SHAPE_SIZE / extent;
   const x = (BOX_SIZE - (x1 + x2) * fontSize) / 2;
   const y = (BOX_SIZE - (y1 + y2) * fontSize) / 2;
-  return glyph.getPath(x, y, fontSize).commands.map(formatCommand).join('');
+  return formatPathData(glyph.getPath(x, y, fontSize).commands);
 }
 
 const entries = [...new Set(SYMBOL_GROUPS.join(''))].map(
