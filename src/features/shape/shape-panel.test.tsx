@@ -23,6 +23,14 @@ test('a resize says how many beads it removes before it is applied', async () =>
   expect(await editor.readShape()).toEqual(['ABC', 'A.C']);
 });
 
+test('widening a shaped piece keeps its beads centered', async () => {
+  const pattern = parseRows(['.A.', 'BAB'], { sections: [createCustomSection(0, [' . '])] });
+  const editor = await openShapePage(pattern, 'Resize');
+  await pressControl('Increase width');
+  await pressControl('Apply');
+  expect(await editor.readShape()).toEqual([' .A. ', '.BAB.']);
+});
+
 test('typing 1 on the way to 12 removes nothing', async () => {
   const editor = await openShapePage(parseRows(['ABC']), 'Resize');
   await enterText('Width', '1');

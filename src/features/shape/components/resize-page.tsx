@@ -23,7 +23,7 @@ import { EditPage, type PageProps } from './edit-page';
 import { FieldRow, Hint, StepperField } from './fields';
 import { usePublishCanvasState } from '../canvas/canvas-state';
 import { useReveal } from '../canvas/use-reveal';
-import { AXIS_LABELS, describePeriod } from '../labels';
+import { describePeriod } from '../labels';
 import { usePendingValues } from '../use-pending-values';
 
 const AXES: readonly Axis[] = ['column', 'row'];
@@ -35,7 +35,7 @@ const DIMENSIONS = {
 } as const;
 
 function describeChange(axis: Axis, change: number): string {
-  if (change === 0) return `${AXIS_LABELS[axis]}s at`;
+  if (change === 0) return `${DIMENSIONS[axis].label} from`;
   return `${change > 0 ? '+' : '−'}${formatCount(Math.abs(change), axis)}`;
 }
 
@@ -44,7 +44,8 @@ export function ResizePage(props: PageProps): ReactNode {
   const unit = useLengthUnit();
   const size = getOutlineBounds(useStore(editor.store, (state) => state.layout));
   const [resize, changeResize] = usePendingValues<Resize>(editor, () => ({
-    column: { lineCount: pattern.width, edge: 'end' },
+    // Sections are centered, so a change at one side alone would move the beads off their center line.
+    column: { lineCount: pattern.width, edge: pattern.sections.length > 0 ? 'both' : 'end' },
     row: { lineCount: pattern.height, edge: 'end' },
   }));
   const result = useMemo(() => resizePattern(pattern, resize), [pattern, resize]);
