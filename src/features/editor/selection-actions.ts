@@ -47,10 +47,11 @@ export function pasteFromClipboard(editor: Editor, { viewport, frame }: Viewport
 }
 
 export async function mirrorSelection(editor: Editor, direction: Direction): Promise<void> {
-  const { selection } = editor.store.getState();
+  const { selection, floating } = editor.store.getState();
   if (!selection) return;
   const { outsideCount, applyMirror } = planMirror(editor, selection, direction);
-  if (outsideCount === 0) {
+  // A paste loses no bead until it is placed, and a reversal would also move the beads under it.
+  if (outsideCount === 0 || floating?.paste) {
     applyMirror();
     return;
   }

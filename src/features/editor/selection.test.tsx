@@ -37,6 +37,15 @@ test('a mirror that would lose beads offers plain reversal', async () => {
   expect(await editor.readAutosavedRows()).toEqual(['BA', 'DC']);
 });
 
+test('mirroring a paste at the edge leaves the beads under it in place', async () => {
+  const editor = await openEditorWithSelection(parseRows(['A.B...', '....CC']), [0, 0], [0, 2]);
+  await pressControl('Copy');
+  await pressControl('Paste');
+  await editor.touchCells([0, 1], [1, 5]);
+  await pressControl('Mirror');
+  expect(await editor.readAutosavedRows()).toEqual(['A.B...', '....BC']);
+});
+
 test('a cancelled repeat changes nothing', async () => {
   const editor = await openEditorWithSelection(parseRows(['AB..', '....']), [0, 0], [0, 1]);
   await pressControl('Repeat');
