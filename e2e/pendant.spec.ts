@@ -63,6 +63,14 @@ test('a tap low on the whole pendant moves the view down', async ({ page, signIn
   await expect.poll(async () => (await getCenter(getHandle(page, 'Start'))).y).toBeLessThan(initialCenter.y - 150);
 });
 
+test('Escape closes the bead settings', async ({ page, signIn }) => {
+  await openPendant(page, await signIn());
+  await tapControl(page, /colors and sizes/, 'checkbox');
+  await expect(page.getByRole('radiogroup', { name: 'Beads of the strand' })).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('radio', { name: 'Pencil' })).toBeVisible();
+});
+
 test('the menu stays at the bottom after a reload', async ({ page, signIn }) => {
   await openPendant(page, await signIn());
   await tapControl(page, 'Move the menu to the bottom');

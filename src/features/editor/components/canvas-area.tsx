@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { isPendant } from '@/domain/pendant/strand-edits';
-import { LoopHandles } from '@/features/pendant';
+import { LoopHandles, selectStrandBead, useSelectedBead } from '@/features/pendant';
 import { SPACING } from '@/lib/theme';
+import { useDismissRequest } from '@/lib/use-dismiss-request';
 import { RULER_HEIGHT } from '@/rendering/grid/use-ruler-layer';
 
 import { CanvasReadout } from './canvas-readout';
@@ -12,6 +13,7 @@ import { FirstUseHint } from './gesture-list';
 import type { EditorLayoutProps } from './layout-props';
 import { RectangleOptions } from './rectangle-options';
 import { EditorCanvas } from '../canvas/editor-canvas';
+import { useIsEditorActive } from '../use-shortcuts';
 
 interface CanvasAreaProps extends Pick<EditorLayoutProps, 'context' | 'notice' | 'panel' | 'onCoveredHeightChange'> {
   backgroundColor: string;
@@ -36,6 +38,8 @@ export function CanvasArea({
   const { editor, controller } = context;
   const toolId = useStore(editor.store, (state) => state.toolId);
   const canEditStrand = useStore(editor.store, (state) => isPendant(state.pattern)) && !panel;
+  const hasBeadSettings = useSelectedBead(editor) !== undefined;
+  useDismissRequest(() => selectStrandBead(null), useIsEditorActive() && hasBeadSettings);
   return (
     <View style={styles.area}>
       <View style={styles.fill}>
