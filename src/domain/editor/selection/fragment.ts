@@ -129,12 +129,16 @@ export function listNearestPlacements(lattice: Lattice, fragment: Fragment, targ
   return placements.sort((first, second) => getSquaredDistance(first) - getSquaredDistance(second));
 }
 
-/** Writes the fragment into `cells`, and returns the number of its beads that fall outside the outline. */
+/**
+ * Writes the fragment into `cells`, and returns the number of its beads that fall outside the outline.
+ * It stops once that number exceeds `maxOutsideCount`.
+ */
 export function stampFragment(
   layout: GridLayout,
   cells: Uint16Array,
   fragment: Fragment,
   placement: Placement,
+  maxOutsideCount = Infinity,
 ): number {
   const { originX, originY, signX, signY } = getTransform(fragment, placement);
   const { xPositions, yPositions, colorIndexes } = fragment;
@@ -145,8 +149,12 @@ export function stampFragment(
     // Halving and rounding down drops the shift of an offset line.
     const column = (originX + signX * xPositions[beadIndex]) >> 1;
     const index = ((originY + signY * yPositions[beadIndex]) >> 1) * width + column;
-    if (column >= 0 && column < width && outline[index] === 1) cells[index] = colorIndexes[beadIndex];
-    else outsideCount += 1;
+    if (column >= 0 && column < width && outline[index] === 1) {
+      cells[index] = colorIndexes[beadIndex];
+    } else {
+      outsideCount += 1;
+      if (outsideCount > maxOutsideCount) break;
+    }
   }
   return outsideCount;
 }

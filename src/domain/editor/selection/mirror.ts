@@ -18,8 +18,8 @@ export function flipPlacement(placement: Placement, direction: Direction): Place
     : { ...placement, isFlippedY: !placement.isFlippedY };
 }
 
-function createPlan(editor: Editor, floating: FloatingFragment): MirrorPlan {
-  const { cells, outsideCount } = stampFloating(editor, floating);
+function createPlan(editor: Editor, floating: FloatingFragment, maxOutsideCount?: number): MirrorPlan {
+  const { cells, outsideCount } = stampFloating(editor, floating, maxOutsideCount);
   return { outsideCount, applyMirror: () => commitFloating(editor, floating, { cells, outsideCount }) };
 }
 
@@ -33,7 +33,7 @@ export function planMirror(editor: Editor, selection: Selection, direction: Dire
   const plan = createPlan(editor, { ...floating, placement: nearest, mirrorOrigin });
   const isInPlace = nearest.offsetX === offsetX && nearest.offsetY === offsetY;
   if (isInPlace || plan.outsideCount === 0) return plan;
-  const alternativePlan = createPlan(editor, { ...floating, placement: alternative, mirrorOrigin });
+  const alternativePlan = createPlan(editor, { ...floating, placement: alternative, mirrorOrigin }, 0);
   return alternativePlan.outsideCount === 0 ? alternativePlan : plan;
 }
 

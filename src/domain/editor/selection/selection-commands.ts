@@ -49,9 +49,16 @@ export function liftSelection(editor: Editor, selection: Selection): FloatingFra
 export function stampFloating(
   editor: Editor,
   floating: FloatingFragment,
+  maxOutsideCount?: number,
 ): { cells: Uint16Array; outsideCount: number } {
   const cells = floating.basePattern.cells.slice();
-  const outsideCount = stampFragment(editor.store.getState().layout, cells, floating.fragment, floating.placement);
+  const outsideCount = stampFragment(
+    editor.store.getState().layout,
+    cells,
+    floating.fragment,
+    floating.placement,
+    maxOutsideCount,
+  );
   return { cells, outsideCount };
 }
 
