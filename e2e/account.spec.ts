@@ -131,6 +131,7 @@ test('deleting the account ends its other sessions and leaves no pattern', async
   await tapControl(page, 'Delete account');
   await page.getByRole('textbox', { name: 'Type “DELETE” to confirm' }).fill('DELETE');
   await tapControl(page, 'Delete my account');
+  await tapControl(page, 'OK');
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 
   await expect(callApi('GET', '/account', undefined, otherSession)).rejects.toThrow('returned 401');

@@ -130,6 +130,7 @@ describe('deleting the account', () => {
   test('removes it from the server', async () => {
     const app = await renderAccount();
     await confirmDeletion();
+    await pressControl('OK');
     await screen.findByRole('heading', { name: 'Sign in' });
     expect(app.server.users.usersByEmail.size).toBe(0);
   });

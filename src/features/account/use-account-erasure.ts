@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 
 import { showAlert } from '@/components/overlays/dialog';
-import { showToast } from '@/components/overlays/toast';
 import type { Database } from '@/data/database/database';
 import { createUserDatabase, type UserDatabase } from '@/data/database/user-database';
 import { eraseUserData } from '@/data/sync/user-data';
@@ -9,15 +8,15 @@ import { deleteRecoveryCopy } from '@/features/editor';
 import { useServices } from '@/services/services';
 import { useSessionStore } from '@/stores/session';
 
-const DELETION_MESSAGE = 'Your account was deleted';
+const DELETION_TITLE = 'Your account was deleted';
 
 async function eraseAccount(database: UserDatabase): Promise<void> {
   try {
     await eraseUserData(database);
     deleteRecoveryCopy(database);
-    showToast(DELETION_MESSAGE);
+    showAlert(DELETION_TITLE, 'Its patterns, palettes and photos were erased from this device too.');
   } catch {
-    showAlert(DELETION_MESSAGE, 'Picot couldn’t erase its copy on this device. Clear the app’s data to remove it.');
+    showAlert(DELETION_TITLE, 'Picot couldn’t erase its copy on this device. Clear the app’s data to remove it.');
   }
   useSessionStore.setState({ deletedUserId: null });
 }
