@@ -14,6 +14,11 @@ export function writeCacheFile(content: string | Uint8Array) {
   return file;
 }
 
+/** Returns what `printToFileAsync` resolves to. */
+export function createPrintResult(content: string) {
+  return { uri: writeCacheFile(content).uri, base64: Buffer.from(content).toString('base64') };
+}
+
 export function mockPickedFile(content: string | Uint8Array) {
   jest
     .mocked(getDocumentAsync)

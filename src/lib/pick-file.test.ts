@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
 import { pickFile } from './pick-file';
 import { mockPickedFile } from '../../test/test-files';
@@ -13,6 +14,13 @@ test('the picked file is read from its URI', async () => {
 test('its size counts bytes', async () => {
   mockPickedFile('Гердан');
   expect((await pickFile(['*/*'])).size).toBe(12);
+});
+
+test('only iOS copies the file before it is read', async () => {
+  mockPickedFile('{}');
+  await pickFile(['*/*']);
+  const expected = Platform.select({ ios: true, android: false });
+  expect(jest.mocked(getDocumentAsync).mock.lastCall[0].copyToCacheDirectory).toBe(expected);
 });
 
 test('cancelling resolves to null', async () => {

@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 
 export interface SharedFile {
   fileName: string;
-  mimeType: 'application/json' | 'image/png';
+  mimeType: 'application/json' | 'application/pdf' | 'image/png';
   content: string;
   encoding: 'utf8' | 'base64';
 }
@@ -35,8 +35,10 @@ export async function shareFile({ fileName, mimeType, content, encoding }: Share
 /** Printing cannot be interrupted: an aborted `signal` only keeps the share sheet from opening. */
 export async function sharePdf({ fileName, html, width, height }: PrintedFile, signal: AbortSignal): Promise<void> {
   // Without `textZoom`, Android scales the text by the system's font size.
-  const { uri } = await printToFileAsync({ html, width, height, textZoom: 100 });
-  const file = createExportFile(fileName);
-  await new File(uri).move(file);
-  if (!signal.aborted) await shareAsync(file.uri, { mimeType: 'application/pdf', dialogTitle: fileName });
+  const { uri, base64 } = await printToFileAsync({ html, width, height, textZoom: 100, base64: true });
+  if (base64 === undefined) throw new Error(`printToFileAsync returned no base64 for ${uri}`);
+  // Expo Go on Android prints outside the project's sandbox, where the file cannot be read and `exists` is false.
+  const printedFile = new File(uri);
+  if (printedFile.exists) printedFile.delete();
+  if (!signal.aborted) await shareFile({ fileName, mimeType: 'application/pdf', content: base64, encoding: 'base64' });
 }

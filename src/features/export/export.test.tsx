@@ -11,7 +11,7 @@ import { decodeImage } from '@/rendering/photo/draw-photo';
 import { saveBranding } from './api';
 import { useExportSettings } from './store';
 import { advanceTime, createTestApp, pressControl } from '../../../test/test-app';
-import { createImageBytes, getSharedFile, writeCacheFile } from '../../../test/test-files';
+import { createImageBytes, createPrintResult, getSharedFile } from '../../../test/test-files';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -32,7 +32,7 @@ const MISSING_KEY = '00000000-0000-4000-8000-00000000000a';
 beforeEach(() => {
   jest.mocked(shareAsync).mockReset();
   jest.mocked(printToFileAsync).mockReset();
-  jest.mocked(printToFileAsync).mockImplementation(async ({ html }) => ({ uri: writeCacheFile(html).uri }));
+  jest.mocked(printToFileAsync).mockImplementation(async ({ html }) => createPrintResult(html));
   // The cover's picture is the slow part of a PDF, so only its own test draws it.
   useExportSettings.setState({ ...useExportSettings.getInitialState(), hasCover: false });
 });
@@ -131,7 +131,7 @@ describe('long work', () => {
     await pressControl('Export PDF');
     await waitFor(() => expect(printToFileAsync).toHaveBeenCalled());
     await pressControl('Cancel');
-    finishPrinting({ uri: writeCacheFile('%PDF').uri });
+    finishPrinting(createPrintResult('%PDF'));
     await advanceTime(0);
     expect(shareAsync).not.toHaveBeenCalled();
   });
