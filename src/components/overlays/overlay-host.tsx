@@ -5,9 +5,13 @@ import { OverlayPanel } from './overlay-panel';
 import { useOverlayStore } from './overlay-store';
 import { ToastHost } from './toast';
 
-/** Removes a covered layer from screen readers and, in a browser, from the tab order. */
+/**
+ * Removes a covered layer from screen readers, from a browser's tab order and from hit testing.
+ * On Android, Gesture Handler passes touches through any view without a background, such as a backdrop without a scrim.
+ */
 function getCoveredProps(isCovered: boolean): ViewProps & { inert?: boolean } {
-  return { 'aria-hidden': isCovered, ...(Platform.OS === 'web' && { inert: isCovered }) };
+  if (Platform.OS === 'web') return { 'aria-hidden': isCovered, inert: isCovered };
+  return { 'aria-hidden': isCovered, pointerEvents: isCovered ? 'none' : 'auto' };
 }
 
 /**

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -32,9 +32,8 @@ export function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
-export function ToastHost(): ReactNode {
+function CurrentToast({ marginBottom }: { marginBottom: number }): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
 
   useEffect(() => {
@@ -46,7 +45,7 @@ export function ToastHost(): ReactNode {
   if (!toast) return null;
   const { message, action } = toast;
   return (
-    <View style={[styles.frame, !action && styles.passive, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}>
+    <View style={[styles.frame, !action && styles.passive, { marginBottom }]}>
       <Animated.View entering={FadeIn.duration(DURATION_MS.medium)} style={styles.toast}>
         <Text role="status" color="textInverse" numberOfLines={3} style={styles.message}>
           {message}
@@ -70,11 +69,26 @@ export function ToastHost(): ReactNode {
   );
 }
 
+/** It stays mounted without a toast, because `KeyboardAvoidingView` misses a keyboard that opened before it mounted. */
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const clearance = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE;
+  return (
+    <KeyboardAvoidingView
+      testID="toast-host"
+      behavior="padding"
+      keyboardVerticalOffset={SPACING.gutter - clearance}
+      style={styles.host}
+    >
+      <CurrentToast marginBottom={clearance} />
+    </KeyboardAvoidingView>
+  );
+}
+
 const useStyles = createStyles(({ colors }) => ({
+  host: { position: 'absolute', inset: 0, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   frame: {
-    position: 'absolute',
-    left: SPACING.gutter,
-    right: SPACING.gutter,
+    marginHorizontal: SPACING.gutter,
     flexDirection: 'row',
     justifyContent: 'center',
     pointerEvents: 'box-none',
