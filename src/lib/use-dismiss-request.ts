@@ -3,10 +3,10 @@ import { BackHandler, Platform } from 'react-native';
 
 import { useKeyPress } from './use-key-press';
 
-/** While `isEnabled`, Android's back button and the Escape key call `onDismiss` instead of navigating. */
-export function useDismissRequest(onDismiss: () => void, isEnabled: boolean): void {
+/** While `isEnabled`, Android's back button calls `onPress` instead of navigating. The last one enabled has priority. */
+export function useBackButton(onPress: () => void, isEnabled: boolean): void {
   const handleBackPress = useEffectEvent(() => {
-    onDismiss();
+    onPress();
     return true;
   });
 
@@ -15,7 +15,11 @@ export function useDismissRequest(onDismiss: () => void, isEnabled: boolean): vo
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
   }, [isEnabled]);
+}
 
+/** While `isEnabled`, Android's back button and the Escape key call `onDismiss` instead of navigating. */
+export function useDismissRequest(onDismiss: () => void, isEnabled: boolean): void {
+  useBackButton(onDismiss, isEnabled);
   useKeyPress(({ key }) => {
     if (key === 'escape') onDismiss();
     return key === 'escape';

@@ -15,6 +15,14 @@ test('a signed-in app opens offline', async () => {
   expect(await screen.findByRole('heading', { name: 'Patterns' })).toBeOnTheScreen();
 });
 
+test('the signed-in screens cannot be swiped away as a group', async () => {
+  const app = await createTestApp();
+  await app.renderRoute('/');
+  await screen.findByRole('heading', { name: 'Patterns' });
+  const [rootScreen] = screen.UNSAFE_getAllByType('RNSScreen');
+  expect(rootScreen.props.gestureEnabled).toBe(false);
+});
+
 test('an unknown link leads back to Patterns', async () => {
   const app = await createTestApp();
   await app.renderRoute('/no-such-page');

@@ -8,6 +8,7 @@ import type { StoredRecord } from '@/data/records/read-records';
 import type { Pattern } from '@/domain/pattern/types';
 import { navigateBack } from '@/lib/navigation';
 import { SIZE, SPACING } from '@/lib/theme';
+import { useBackButton } from '@/lib/use-dismiss-request';
 
 import { EditorNotice } from './editor-notice';
 import { EditorPanel } from './editor-panel';
@@ -18,7 +19,7 @@ import { useEditorViewport } from '../canvas/use-editor-viewport';
 import type { Autosave } from '../session/autosave';
 import { useEditorSession } from '../session/use-editor-session';
 import { confirmLeavingPanel, useOpenPanel } from '../use-open-panel';
-import { useShortcuts } from '../use-shortcuts';
+import { useIsEditorActive, useShortcuts } from '../use-shortcuts';
 
 const PHONE_BARS_HEIGHT = 2 * (SIZE.floatingBar + SPACING.small) + SPACING.gap;
 
@@ -40,6 +41,9 @@ export function EditorScreen({ record }: { record: StoredRecord<Pattern> }): Rea
   const { editor, autosave } = useEditorSession(record);
   const { isWide, isShort } = useWindowClass();
   const isTablet = isWide && !isShort;
+  const closeEditor = (): void => confirmLeavingPanel(editor, () => void leaveAfterSaving(autosave, navigateBack));
+  // This precedes `useOpenPanel`, so that the back button closes a panel or a selection first.
+  useBackButton(closeEditor, useIsEditorActive());
   const [panelId, setPanelId] = useOpenPanel(editor);
   const [coveredHeight, setCoveredHeight] = useState(isTablet ? SPACING.card : PHONE_BARS_HEIGHT);
   const controller = useEditorViewport(editor, panelId, coveredHeight);
@@ -54,7 +58,7 @@ export function EditorScreen({ record }: { record: StoredRecord<Pattern> }): Rea
         context={context}
         notice={<EditorNotice record={record} autosave={autosave} />}
         panel={panelId && <EditorPanel panelId={panelId} context={context} onClose={() => setPanelId(null)} />}
-        onBack={() => confirmLeavingPanel(editor, () => void leaveAfterSaving(autosave, navigateBack))}
+        onBack={closeEditor}
         onOpenScreen={(screen) =>
           void leaveAfterSaving(autosave, () => router.navigate(`/pattern/${record.id}/${screen}`))
         }

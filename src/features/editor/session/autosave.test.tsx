@@ -6,6 +6,7 @@ import { dragTool, getRows } from '@/domain/testing/editor-driver';
 import { parseRows } from '@/domain/testing/pattern-rows';
 
 import { AUTOSAVE_DELAY_MS, createAutosave, RETRY_DELAY_MS } from './autosave';
+import { pressBackButton, testOnAndroid } from '../../../../test/back-button';
 import { advanceTime, pressControl } from '../../../../test/test-app';
 import { openTestEditor } from '../../../../test/test-editor';
 
@@ -51,6 +52,28 @@ test('a failed save is shown', async () => {
   failWrites(editor);
   await advanceTime(AUTOSAVE_DELAY_MS);
   expect(screen.getByRole('alert')).toHaveTextContent(/aren’t saved yet/);
+});
+
+testOnAndroid('the back button warns about a failed save', async () => {
+  const editor = await openEditorWithStroke();
+  failWrites(editor);
+  await pressBackButton();
+  expect(await screen.findByRole('heading', { name: 'Your latest beads aren’t saved' })).toBeOnTheScreen();
+});
+
+testOnAndroid('the back button saves and leaves', async () => {
+  await openEditorWithStroke();
+  await pressBackButton();
+  expect(await screen.findByRole('heading', { name: 'Patterns' })).toBeOnTheScreen();
+});
+
+testOnAndroid('the back button stays in the editor while there is a selection to drop', async () => {
+  const editor = await openEditorWithStroke();
+  await pressControl('Select', 'radio');
+  await editor.touchCells([0, 0], [0, 1]);
+  await pressBackButton();
+  await advanceTime(AUTOSAVE_DELAY_MS);
+  expect(screen.getByRole('img', { name: /^Chart/ })).toBeOnTheScreen();
 });
 
 test('a failed save is retried', async () => {

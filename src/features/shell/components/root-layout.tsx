@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -60,7 +60,10 @@ export function RootLayout(): ReactNode {
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
             <SyncProvider>
               <OverlayHost>
-                <ThemedStack />
+                <ThemedStack>
+                  {/* Opened from a share, this group lies above it, where an iOS back swipe would interrupt drawing. */}
+                  <Stack.Screen name="(signed-in)" options={{ gestureEnabled: false }} />
+                </ThemedStack>
               </OverlayHost>
             </SyncProvider>
           </DatabaseProvider>

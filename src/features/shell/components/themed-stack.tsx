@@ -3,7 +3,11 @@ import type { ReactNode } from 'react';
 
 import { useTheme } from '@/components/use-theme';
 
-export function ThemedStack(): ReactNode {
+export function ThemedStack({ children }: { children?: ReactNode }): ReactNode {
   const { colors } = useTheme();
-  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />;
+  return (
+    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
+      {children}
+    </Stack>
+  );
 }
