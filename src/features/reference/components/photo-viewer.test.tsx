@@ -1,18 +1,22 @@
 import { act, render } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
-import { Image } from 'react-native';
+import { Dimensions, Image } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { useOverlayStore } from '@/components/overlays/overlay-store';
 
 import { PhotoViewer } from './photo-viewer';
 
 jest.mock('expo-file-system', () => ({ File: jest.fn(), Paths: { cache: 'file:///cache' } }));
 
+const PORTRAIT_SCREEN = Dimensions.get('screen');
 const PHOTO = { bytes: Uint8Array.of(1, 2, 3), width: 4, height: 3 };
 const file = { uri: 'file:///cache/reference.jpg', exists: true, write: jest.fn(), delete: jest.fn() };
 
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  Dimensions.set({ window: PORTRAIT_SCREEN });
   jest.mocked(File).mockImplementation(() => file);
   jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation((_uri, _headers, onSuccess) => onSuccess(4, 3));
 });
@@ -45,4 +49,10 @@ test('the viewer closes if the file cannot be written', async () => {
   });
   await renderViewer(onClose);
   expect(onClose).toHaveBeenCalled();
+});
+
+test('a rotated window shows the photo in a sheet', async () => {
+  Dimensions.set({ window: { ...PORTRAIT_SCREEN, width: PORTRAIT_SCREEN.height, height: PORTRAIT_SCREEN.width } });
+  await renderViewer();
+  expect(useOverlayStore.getState().overlays).toMatchObject([{ title: 'Reference photo' }]);
 });
