@@ -9,8 +9,12 @@ import { Text } from './text';
 export function LabeledValue({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <View style={styles.container}>
-      <Text variant="label">{label}</Text>
-      <Text variant="subheading">{value}</Text>
+      <Text variant="label" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+      <Text variant="subheading" maxFontSizeMultiplier={1.3}>
+        {value}
+      </Text>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type ColorToken, SIZE, SPACING } from '@/lib/theme';
 
@@ -8,6 +8,9 @@ import { Card, Divider } from './card';
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
+
+/** At the default text size. */
+const MIN_LABEL_WIDTH = 56;
 
 export interface ListRowProps extends Pick<TouchableProps, 'label' | 'role' | 'isSelected' | 'isDisabled'> {
   detail?: string;
@@ -37,11 +40,14 @@ export function ListRow({
   onPress,
   ...props
 }: ListRowProps): ReactNode {
+  // Yoga stretches a segmented control that outgrows its `minWidth` over the whole row, so it moves below the label.
+  const { fontScale } = useWindowDimensions();
+  const canWrap = fontScale > 1 && !onPress;
   const content = (
     <>
       {icon && <Icon icon={icon} color={color} />}
       {leading}
-      <View style={styles.labels}>
+      <View style={[styles.labels, canWrap && { minWidth: MIN_LABEL_WIDTH * fontScale }]}>
         <Text weight="medium" color={color}>
           {label}
         </Text>
@@ -65,7 +71,7 @@ export function ListRow({
       {onPress && !props.role && <Icon icon={ChevronRight} size={SIZE.iconSmall} color="textMuted" />}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={[styles.row, canWrap && styles.wrapping]}>{content}</View>;
   return (
     <Touchable {...props} label={value ? `${label}: ${value}` : label} onPress={onPress} style={styles.row}>
       {content}
@@ -92,6 +98,7 @@ export function ListCard({ children }: { children: ReactNode }): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.tiny, paddingHorizontal: SPACING.gutter },
   row: { minHeight: SIZE.row, flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, paddingVertical: 6 },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACING.tiny },
   labels: { flex: 1 },
   value: { maxWidth: '55%' },
 });

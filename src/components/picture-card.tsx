@@ -61,6 +61,7 @@ export function PictureCard({
             <Text
               variant="subheading"
               numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
               style={[onOpenMenu && styles.titleBesideMenu, title.length > LONG_TITLE_LENGTH && styles.longTitle]}
             >
               {title}

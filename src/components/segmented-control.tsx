@@ -44,7 +44,12 @@ export function SegmentedControl<Value>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text weight="medium" color={isSelected ? 'text' : 'textMuted'} align="center">
+              <Text
+                weight="medium"
+                color={isSelected ? 'text' : 'textMuted'}
+                align="center"
+                maxFontSizeMultiplier={1.3}
+              >
                 {option.label}
               </Text>
             </View>

@@ -43,5 +43,6 @@ export function DictationBar({ dictation }: { dictation: Dictation }): ReactNode
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.small },
-  pace: { flexGrow: 1 },
+  // Without a basis, Yoga measures the control at the row's full width and wraps it.
+  pace: { flexGrow: 1, flexBasis: 220 },
 });
