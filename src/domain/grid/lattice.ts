@@ -64,7 +64,7 @@ export function hasDiagonalNeighbor(
   rowStep: number,
   columnStep: number,
 ): boolean {
-  if (lattice.offsetLines === 'none' || Math.max(row, row + rowStep) >= lattice.fringeStartRow) return false;
+  if (lattice.offsetLines === 'none' || (rowStep > 0 ? row + 1 : row) >= lattice.fringeStartRow) return false;
   if (lattice.offsetLines === 'rows') return columnStep === (row & 1 ? 1 : -1);
   return rowStep === (column & 1 ? 1 : -1);
 }

@@ -2,7 +2,7 @@ import { type GridLayout, isInsideOutline } from '../../grid/grid-layout';
 import { getCellIndex, hasDiagonalNeighbor } from '../../grid/lattice';
 import type { Cell } from '../../pattern/types';
 
-/** Columns of `row` that touch a filled span in the row `row - rowStep`. */
+/** Columns of `row` that touch filled cells of the row `row - rowStep`. */
 interface ScanRange {
   row: number;
   rowStep: number;
@@ -32,13 +32,14 @@ export function fillRegion(layout: GridLayout, cells: Uint16Array, start: Cell, 
     const { row, rowStep, startColumn, endColumn } = range;
     if (row < 0 || row >= height) continue;
     const rowStart = row * width;
+    const rowEnd = rowStart + width;
+    let forward: ScanRange | undefined;
     for (let column = startColumn < 0 ? 0 : startColumn; column <= endColumn && column < width; column += 1) {
       if (outline[rowStart + column] === 0 || cells[rowStart + column] !== targetIndex) continue;
       let index = rowStart + column - 1;
       for (; index >= rowStart && outline[index] === 1 && cells[index] === targetIndex; index -= 1)
         cells[index] = colorIndex;
       const left = index + 1 - rowStart;
-      const rowEnd = rowStart + width;
       for (
         index = rowStart + column;
         index < rowEnd && outline[index] === 1 && cells[index] === targetIndex;
@@ -47,8 +48,15 @@ export function fillRegion(layout: GridLayout, cells: Uint16Array, start: Cell, 
         cells[index] = colorIndex;
       column = index - 1 - rowStart;
 
-      ranges.push(getAdjacentRange(layout, row, left, column, rowStep));
-      // The previous row is filled between the ends of `range`, so only what lies at or past them needs a scan.
+      const adjacent = getAdjacentRange(layout, row, left, column, rowStep);
+      // Each node of a netting row is a span, and their ranges join into one.
+      if (forward !== undefined && adjacent.startColumn <= forward.endColumn + 1) {
+        forward.endColumn = adjacent.endColumn;
+      } else {
+        forward = adjacent;
+        ranges.push(forward);
+      }
+      // The previous row is done between the ends of `range`, so only what lies at or past them needs a scan.
       if (left > startColumn + 1 && column < endColumn - 1) continue;
       const backward = getAdjacentRange(layout, row, left, column, -rowStep);
       if (backward.startColumn <= startColumn) ranges.push({ ...backward, endColumn: startColumn });
