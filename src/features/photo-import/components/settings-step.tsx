@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
-import { showAlert } from '@/components/overlays/dialog';
+import { showWriteFailure } from '@/components/overlays/dialog';
 import { ScreenFooter } from '@/components/screen/screen-footer';
 import { ScreenScroll } from '@/components/screen/screen-scroll';
 import { SwitchRow } from '@/components/switch-row';
@@ -57,8 +57,7 @@ export function SettingsStep({
       return addPhotoPattern(database, pattern, { photo, crop, settings });
     },
     onSuccess: (patternId) => patternId !== null && onCreated(patternId),
-    onError: () =>
-      showAlert('The pattern wasn’t saved', 'This device may be out of space. Free some up, then try again.'),
+    onError: () => showWriteFailure('The pattern wasn’t saved'),
   });
 
   function changeOptions(change: Partial<ConversionOptions>): void {

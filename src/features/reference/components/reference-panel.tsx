@@ -9,7 +9,7 @@ import { Button } from '@/components/button';
 import { CanvasPanel } from '@/components/canvas-panel';
 import { IconButton } from '@/components/icon-button';
 import { Notice } from '@/components/notice';
-import { showAlert } from '@/components/overlays/dialog';
+import { showWriteFailure } from '@/components/overlays/dialog';
 import { openMenu } from '@/components/overlays/menu';
 import { showToast } from '@/components/overlays/toast';
 import {
@@ -52,7 +52,7 @@ export function ReferencePanel({ editor, controller, onClose }: ReferencePanelPr
       editor.applyEdit((pattern) => setReferenceImage(pattern, savedKey));
       controller.fitContent();
     } catch {
-      showAlert('The photo wasn’t saved', 'This device may be out of space. Free some up, then try again.');
+      showWriteFailure('The photo wasn’t saved');
     }
   }
 
