@@ -1,8 +1,11 @@
 import { AlphaType, ColorType, type SkImage } from '@shopify/react-native-skia';
 
 import type { EncodedImageType } from './encode-image';
+import { createCheckpoint } from '../piece/render-queue';
 
 const LOSSY_QUALITY = 0.92;
+const COPY_ROW_COUNT = 128;
+const PIXEL_FORMAT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
 
 function readBase64(blob: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
@@ -19,17 +22,16 @@ function readBase64(blob: Blob): Promise<string> {
  */
 export async function encodeImage(image: SkImage, mimeType: EncodedImageType): Promise<string> {
   const [width, height] = [image.width(), image.height()];
-  const pixels = image.readPixels(0, 0, {
-    width,
-    height,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
-  });
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d', { willReadFrequently: true });
-  if (!pixels || !context) throw new Error(`Cannot copy an image of ${width} × ${height} pixels`);
-  const imageData = context.createImageData(width, height);
-  imageData.data.set(pixels);
-  context.putImageData(imageData, 0, 0);
+  const checkpoint = createCheckpoint({});
+  for (let y = 0; y < height; y += COPY_ROW_COUNT) {
+    const band = new ImageData(width, Math.min(COPY_ROW_COUNT, height - y));
+    const pixels = image.readPixels(0, y, { ...PIXEL_FORMAT, width, height: band.height });
+    if (!pixels || !context) throw new Error(`Cannot copy an image of ${width} × ${height} pixels`);
+    band.data.set(pixels);
+    context.putImageData(band, 0, y);
+    await checkpoint(y / height);
+  }
   return readBase64(await canvas.convertToBlob({ type: mimeType, quality: LOSSY_QUALITY }));
 }

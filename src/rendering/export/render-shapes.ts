@@ -16,6 +16,7 @@ import { createBeadStamp, drawPathData } from './bead-stamp';
 import { drawGlyphRun, drawText } from './draw-text';
 import { type ExportFonts, loadExportFonts } from './export-fonts';
 import { drawWithPaint } from '../canvas/canvas-layer';
+import { drawInBands } from '../canvas/draw-in-bands';
 import { renderImageAsync } from '../canvas/render-image';
 import { drawPhoto } from '../photo/draw-photo';
 import type { Checkpoint } from '../piece/render-queue';
@@ -38,6 +39,10 @@ interface DrawContext extends RenderOptions {
   drawnBeadCount: number;
 }
 
+function runCheckpoint({ checkpoint, drawnBeadCount, beadCount }: DrawContext): Promise<void> {
+  return checkpoint(drawnBeadCount / Math.max(beadCount, 1));
+}
+
 function drawRect(canvas: SkCanvas, { x, y, width, height, radius = 0, fill, stroke, strokeWidth }: RectShape): void {
   const rect = { rect: { x, y, width, height }, rx: radius, ry: radius };
   if (fill) drawWithPaint({ color: fill }, (paint) => canvas.drawRRect(rect, paint));
@@ -56,8 +61,7 @@ async function drawBeads(context: DrawContext, { style, centers }: BeadsShape): 
       const top = centers[index + 1] * pixelRatio - halfHeight;
       canvas.drawImageOptions(stamp, left, top, FilterMode.Linear, MipmapMode.None);
       context.drawnBeadCount += 1;
-      if (index % (2 * BEADS_PER_CHECKPOINT) === 0)
-        await context.checkpoint(context.drawnBeadCount / context.beadCount);
+      if (index % (2 * BEADS_PER_CHECKPOINT) === 0) await runCheckpoint(context);
     }
   } finally {
     canvas.restore();
@@ -80,7 +84,12 @@ async function drawShape(context: DrawContext, shape: Shape): Promise<void> {
     case 'image': {
       const image = images[shape.name];
       if (!image) throw new Error(`images.${shape.name} is missing`);
-      return drawPhoto(canvas, image, shape, {});
+      return drawInBands(
+        canvas,
+        shape,
+        () => runCheckpoint(context),
+        () => drawPhoto(canvas, image, shape, {}),
+      );
     }
     case 'text':
       return drawText(canvas, fonts[shape.style.font].skiaFont, shape);

@@ -1,4 +1,4 @@
-import { BlendMode, ClipOp, FilterMode, MipmapMode, type SkImage, type SkSurface } from '@shopify/react-native-skia';
+import { BlendMode, FilterMode, MipmapMode, type SkImage, type SkSurface } from '@shopify/react-native-skia';
 
 import type { Pattern } from '@/domain/pattern/types';
 import { layoutPiece } from '@/domain/piece/layout-piece';
@@ -8,11 +8,9 @@ import { drawScene } from './piece-region';
 import { addShadowMargin, renderShadow } from './piece-shadow';
 import { type Checkpoint, createCheckpoint, type RenderControl } from './render-queue';
 import { drawWithPaint } from '../canvas/canvas-layer';
+import { drawInBands } from '../canvas/draw-in-bands';
 import { renderImageAsync } from '../canvas/render-image';
 import { encodeImage } from '../export/encode-image';
-
-/** The piece and its shadow are blended in bands of this many pixel rows, with a chance to yield after each. */
-const BAND_HEIGHT = 16;
 
 interface PieceImageOptions extends RenderControl {
   /** In pixels. */
@@ -31,16 +29,16 @@ async function drawBehindContent(surface: SkSurface, image: SkImage, checkpoint:
   const canvas = surface.getCanvas();
   const source = { x: 0, y: 0, width: image.width(), height: image.height() };
   const target = { x: 0, y: 0, width: surface.width(), height: surface.height() };
-  for (let y = 0; y < target.height; y += BAND_HEIGHT) {
-    await checkpoint(1);
-    canvas.save();
-    canvas.clipRect({ ...target, y, height: BAND_HEIGHT }, ClipOp.Intersect, false);
-    drawWithPaint({}, (paint) => {
-      paint.setBlendMode(BlendMode.DstOver);
-      canvas.drawImageRectOptions(image, source, target, FilterMode.Linear, MipmapMode.None, paint);
-    });
-    canvas.restore();
-  }
+  await drawInBands(
+    canvas,
+    target,
+    () => checkpoint(1),
+    () =>
+      drawWithPaint({}, (paint) => {
+        paint.setBlendMode(BlendMode.DstOver);
+        canvas.drawImageRectOptions(image, source, target, FilterMode.Linear, MipmapMode.None, paint);
+      }),
+  );
 }
 
 /** Draws the finished piece with its shadow, centered and as large as fits. The caller disposes the image. */
