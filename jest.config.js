@@ -11,7 +11,7 @@ const sharedConfig = {
 /** Runs the phone's code, with real Skia and SQLite. */
 function createPhoneProject(platform) {
   const caller = { name: 'metro', bundler: 'metro', platform };
-  const transformer = ['babel-jest', { presets: ['babel-preset-expo'], caller }];
+  const transformer = ['babel-jest', { caller }];
   return {
     ...sharedConfig,
     displayName: platform,
@@ -42,7 +42,11 @@ module.exports = {
       transform: {
         '\\.ts$': [
           'babel-jest',
-          { presets: ['@babel/preset-typescript'], plugins: ['@babel/plugin-transform-modules-commonjs'] },
+          {
+            configFile: false,
+            presets: ['@babel/preset-typescript'],
+            plugins: ['@babel/plugin-transform-modules-commonjs'],
+          },
         ],
       },
       setupFilesAfterEnv: ['<rootDir>/test/setup-seed.ts'],
