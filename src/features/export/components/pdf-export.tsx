@@ -28,7 +28,8 @@ export function PdfExport({ pattern }: { pattern: Pattern }): ReactNode {
   const brandingQuery = useBranding();
   const branding = isPaidPlan(plan) ? brandingQuery.data : undefined;
   const { data: logoFile, isPending: isLogoPending } = useMediaFile(branding?.logoKey ?? null);
-  const isLoading = brandingQuery.isPending || isLogoPending;
+  // Just after a save, the query still holds the previous branding.
+  const isLoading = brandingQuery.isFetching || isLogoPending;
 
   const chart = useMemo(() => buildChart(pattern), [pattern]);
   const logo = useMemo(() => (logoFile ? parsePhoto(logoFile.bytes) : null), [logoFile]);
