@@ -5,6 +5,7 @@ jest.mock('expo-sqlite/kv-store', () => {
   const values = new Map();
   return {
     Storage: {
+      getAllKeysSync: () => [...values.keys()],
       getItemSync: (key) => values.get(key) ?? null,
       setItemSync: (key, value) => values.set(key, value),
       removeItemSync: (key) => values.delete(key),

@@ -1,4 +1,4 @@
-import { plainStorage, secureStorage } from './device-storage';
+import { plainStorage, removeUserValues, secureStorage } from './device-storage';
 
 describe.each([
   ['plainStorage', plainStorage],
@@ -19,4 +19,11 @@ describe.each([
 test('a secure value stays out of plain storage', () => {
   secureStorage.setItem('session', 'token');
   expect(plainStorage.getItem('session')).toBeNull();
+});
+
+test('removing the values of one account keeps those of another', () => {
+  const keys = ['picot.recovery.first-user', 'picot.recovery.second-user'];
+  for (const key of keys) plainStorage.setItem(key, 'beads');
+  removeUserValues('first-user');
+  expect(keys.map(plainStorage.getItem)).toEqual([null, 'beads']);
 });

@@ -20,3 +20,10 @@ export const secureStorage: StateStorage = {
 
 /** Calls `listener` when another instance of the app writes `key`. A phone runs only one instance. */
 export const addExternalChangeListener: (key: string, listener: () => void) => void = () => undefined;
+
+/** Removes the plain values of one account, whose keys all contain `userId`. */
+export function removeUserValues(userId: string): void {
+  for (const key of Storage.getAllKeysSync()) {
+    if (key.includes(userId)) Storage.removeItemSync(key);
+  }
+}

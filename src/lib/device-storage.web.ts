@@ -10,3 +10,9 @@ export function addExternalChangeListener(key: string, listener: () => void): vo
     if (event.key === key) listener();
   });
 }
+
+export function removeUserValues(userId: string): void {
+  for (const key of Object.keys(localStorage)) {
+    if (key.includes(userId)) localStorage.removeItem(key);
+  }
+}

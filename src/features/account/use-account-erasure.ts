@@ -4,7 +4,7 @@ import { showAlert } from '@/components/overlays/dialog';
 import type { Database } from '@/data/database/database';
 import { createUserDatabase, type UserDatabase } from '@/data/database/user-database';
 import { eraseUserData } from '@/data/sync/user-data';
-import { deleteRecoveryCopy } from '@/features/editor';
+import { removeUserValues } from '@/lib/device-storage';
 import { useServices } from '@/services/services';
 import { useSessionStore } from '@/stores/session';
 
@@ -13,7 +13,7 @@ const DELETION_TITLE = 'Your account was deleted';
 async function eraseAccount(database: UserDatabase): Promise<void> {
   try {
     await eraseUserData(database);
-    deleteRecoveryCopy(database);
+    removeUserValues(database.userId);
     showAlert(DELETION_TITLE, 'Its patterns, palettes and photos were erased from this device too.');
   } catch {
     showAlert(DELETION_TITLE, 'Picot couldn’t erase its copy on this device. Clear the app’s data to remove it.');

@@ -1,3 +1,3 @@
 export { EditorScreen } from './components/editor-screen';
 export { useOpenEditor } from './session/editor-session';
-export { deleteRecoveryCopy, useRecoveryCopy } from './session/recovery-copy';
+export { useRecoveryCopy } from './session/recovery-copy';
