@@ -27,7 +27,7 @@ const DIRECTION_OPTIONS = [
   { value: 'horizontal', label: 'Across' },
 ] as const;
 const EXTENT_OPTIONS = [
-  { value: true, label: 'To the edges' },
+  { value: true, label: 'To edges' },
   { value: false, label: 'Copies' },
 ] as const;
 
@@ -144,6 +144,6 @@ export function RepeatPanel({ editor, controller, selection, onClose }: RepeatPa
 }
 
 const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
-  choice: { flexGrow: 1 },
+  choices: { flexDirection: 'row', gap: SPACING.small },
+  choice: { flexGrow: 1, flexShrink: 1 },
 });
