@@ -31,7 +31,7 @@ async def websocket(app, second_app, change_listener):
     server = uvicorn.Server(uvicorn.Config(second_app, log_config=None))
     with (
         socket.create_server((LOOPBACK_HOST, 0)) as listener,
-        change_listener.subscribe(uuid4()) as connected,
+        change_listener.subscribe_to_user(uuid4()) as connected,
     ):
         server_task = asyncio.create_task(server.serve([listener]))
         # The listener notifies every subscriber once it has connected.
@@ -71,7 +71,7 @@ async def test_push_on_another_worker_is_announced(user, premium_websocket):
 
 
 async def test_push_is_not_announced_to_other_users(user, other_user, premium_websocket, change_listener):
-    with change_listener.subscribe(other_user.user_id) as other_user_event:
+    with change_listener.subscribe_to_user(other_user.user_id) as other_user_event:
         await user.create_pattern()
         await premium_websocket.receive_json()
 

@@ -65,7 +65,7 @@ async def authorize_token(context: AppContext, token: str) -> Caller:
 
 async def send_notifications(websocket: WebSocket, context: AppContext, token: str) -> None:
     caller = await authorize_token(context, token)
-    with context.change_listener.subscribe(caller.user_id) as changed:
+    with context.change_listener.subscribe_to_user(caller.user_id) as changed:
         await websocket.send_json({"type": "ready"})
         while True:
             await wait_for_event(changed, REAUTHORIZATION_INTERVAL_SECONDS)

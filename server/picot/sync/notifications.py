@@ -32,7 +32,7 @@ class ChangeListener:
         self._events_by_user_id: dict[str, set[asyncio.Event]] = {}
 
     @contextmanager
-    def subscribe(self, user_id: UUID) -> Iterator[asyncio.Event]:
+    def subscribe_to_user(self, user_id: UUID) -> Iterator[asyncio.Event]:
         event = asyncio.Event()
         events = self._events_by_user_id.setdefault(str(user_id), set())
         events.add(event)

@@ -18,7 +18,7 @@ change_adapter: TypeAdapter[Change] = TypeAdapter(Change)
 
 
 async def apply_changes(session: AsyncSession, user_id: UUID, raw_changes: Sequence[object]) -> PushResult:
-    writer = await RecordWriter.begin(session, user_id, len(raw_changes))
+    writer = await RecordWriter.begin_push(session, user_id, len(raw_changes))
     accepted: list[AcceptedChange] = []
     refusal = None
     for raw_change in raw_changes:

@@ -94,7 +94,7 @@ class RecordWriter:
     purged_sequence: int
 
     @classmethod
-    async def begin(cls, session: AsyncSession, user_id: UUID, change_count: int) -> Self:
+    async def begin_push(cls, session: AsyncSession, user_id: UUID, change_count: int) -> Self:
         """Locks the user's row until `session` commits. Unused sequence numbers leave harmless gaps."""
         connection = await session.connection()
         parameters = {"user_id": user_id, "change_count": change_count}
