@@ -5,7 +5,6 @@ import { createPattern } from '@/domain/pattern/create-pattern';
 import { parseRows } from '@/domain/testing/pattern-rows';
 
 import { enterText } from '../../../test/enter-text';
-import { pressPatternsButton } from '../../../test/press-patterns-button';
 import { createTestApp, pressControl } from '../../../test/test-app';
 import { SHARE_CODE } from '../../../test/test-shares';
 
@@ -92,7 +91,7 @@ describe('on a full Free plan', () => {
   });
 
   test('New shows the upgrade prompt', async () => {
-    await pressPatternsButton('New');
+    await pressControl('New');
     expect(await screen.findByText(/The Free plan holds 5 patterns/)).toBeOnTheScreen();
   });
 

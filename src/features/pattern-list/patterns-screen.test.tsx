@@ -6,7 +6,6 @@ import { createPattern } from '@/domain/pattern/create-pattern';
 import { createDesignPattern } from '@/domain/presets/designs';
 
 import { enterText } from '../../../test/enter-text';
-import { pressPatternsButton } from '../../../test/press-patterns-button';
 import { advanceTime, createTestApp, pressControl } from '../../../test/test-app';
 
 const CUFF = createPattern({ name: 'Cuff', pieceType: 'bracelet', width: 2, height: 2 });
@@ -121,7 +120,7 @@ test('a failed read can be retried', async () => {
   await app.renderRoute('/');
   await screen.findByText('Your patterns didn’t load');
   await app.connection.executeScript('ALTER TABLE unreadable_records RENAME TO records');
-  await pressPatternsButton('Try again');
+  await pressControl('Try again');
   expect(await screen.findByRole('button', { name: /^Cuff, / })).toBeOnTheScreen();
 });
 

@@ -86,9 +86,7 @@ test('a pattern deleted here and edited elsewhere can be kept from the notice on
   const app = await createConflictApp();
   await deleteRecord(app.database, 'pattern', app.id);
   await app.renderRoute('/');
-  // The system tab bar of iOS mounts every tab, and Patterns is the first.
-  const [reviewButton] = await screen.findAllByRole('button', { name: 'Review' });
-  await act(async () => fireEvent.press(reviewButton));
+  await pressControl('Review');
   await pressControl('Keep theirs');
   expect(await screen.findByRole('button', { name: 'Cuff, Free-form, synced' })).toBeOnTheScreen();
 });
