@@ -26,7 +26,8 @@ function findCellRuns(before: Uint16Array, after: Uint16Array): number[] | null 
     if (runs.length > cellCount * MAX_RUN_VALUES_PER_CELL) return null;
     const difference = before[index] ^ after[index];
     const startIndex = index;
-    while (index + 1 < cellCount && (before[index + 1] ^ after[index + 1]) === difference) index += 1;
+    while (index < cellCount && (before[index] ^ after[index]) === difference) index += 1;
+    index -= 1;
     runs.push(startIndex, index, difference);
   }
   return runs;

@@ -57,16 +57,16 @@ export function visitSelectedCells(
   visitCell: (index: number, x: number, y: number) => void,
 ): void {
   const { left, top, right, bottom } = selection;
-  const { startRow, endRow, startColumn, endColumn } = getSelectionRange(layout, selection);
+  const { startRow, endRow } = getSelectionRange(layout, selection);
   const { outline, width } = layout;
   const oddColumnShift = getColumnShift(layout, 1);
   for (let row = startRow; row <= endRow; row += 1) {
     const rowShift = getRowShift(layout, row);
-    for (let column = startColumn; column <= endColumn; column += 1) {
+    const endColumn = Math.min((right - rowShift) >> 1, width - 1);
+    for (let column = Math.max((left - rowShift + 1) >> 1, 0); column <= endColumn; column += 1) {
       const index = row * width + column;
-      const x = 2 * column + rowShift;
       const y = 2 * row + (column & oddColumnShift);
-      if (outline[index] === 1 && x >= left && x <= right && y >= top && y <= bottom) visitCell(index, x, y);
+      if (outline[index] === 1 && y >= top && y <= bottom) visitCell(index, 2 * column + rowShift, y);
     }
   }
 }
