@@ -15,6 +15,7 @@ from tests.support import build_branding_change, get_refusal
         ({"stitch": "crochet"}, "stitch"),
         ({"cells": "not base64"}, "cells"),
         ({"cells": encode_cells([1, 1, 1])}, "cells"),
+        ({"width": 1, "height": 1, "cells": encode_cells([256])}, "cells"),
         ({"colors": [build_color(0)]}, "colors.0.index"),
         ({"colors": [build_color(hex="red")]}, "colors.0.hex"),
         ({"colors": [build_color(symbol="AB")]}, "colors.0.symbol"),

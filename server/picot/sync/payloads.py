@@ -110,13 +110,16 @@ class PatternPayload(ApiModel):
 
     @field_validator("cells")
     @classmethod
-    def check_cell_count(cls, cells: str, info: ValidationInfo) -> str:
+    def check_cells(cls, cells: str, info: ValidationInfo) -> str:
         # `info.data` lacks a dimension that failed its own validation.
         if "width" in info.data and "height" in info.data:
             expected_length = info.data["width"] * info.data["height"] * BYTES_PER_CELL
-            actual_length = len(base64.b64decode(cells, validate=True))
-            if actual_length != expected_length:
-                raise ValueError(f"must decode to {expected_length} bytes, not {actual_length}")
+            cell_bytes = base64.b64decode(cells, validate=True)
+            if len(cell_bytes) != expected_length:
+                raise ValueError(f"must decode to {expected_length} bytes, not {len(cell_bytes)}")
+            high_bytes = cell_bytes[1::BYTES_PER_CELL]
+            if high_bytes.count(0) != len(high_bytes):
+                raise ValueError("must hold color indexes of at most 255")
         return cells
 
 
