@@ -1,3 +1,5 @@
+import { test as testWithoutErrorCheck } from '@playwright/test';
+
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
 
@@ -14,7 +16,8 @@ test('shell: first paint', async ({ page }) => {
   await captureScreen(page, 'first-paint');
 });
 
-test('shell: failed download', async ({ page }) => {
+// Besides rejecting, CanvasKit's loader reports a failed download as an uncaught error.
+testWithoutErrorCheck('shell: failed download', async ({ page }) => {
   await page.route('**/canvaskit*.wasm', (route) => route.abort());
   await page.goto('/');
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
