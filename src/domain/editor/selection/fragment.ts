@@ -1,5 +1,5 @@
 /** Beads lifted off the grid, in half-bead coordinates, and the positions at which they fit back on. */
-import { getSelectionRange, type Selection, visitSelectedCells } from './selection';
+import { getSelectionRange, listSelectedSpans, type Selection } from './selection';
 import type { GridLayout } from '../../grid/grid-layout';
 import { getColumnShift, getRowShift, type Lattice } from '../../grid/lattice';
 import { isMeshOpening } from '../../grid/outline';
@@ -57,15 +57,20 @@ export function extractFragment(
   const colorIndexes = new Uint16Array(cells.length);
   const remainingCells = cells.slice();
   let beadCount = 0;
-  visitSelectedCells(layout, bounds, (index, x, y) => {
-    const colorIndex = cells[index];
-    if (colorIndex === EMPTY_CELL) return;
-    xPositions[beadCount] = x;
-    yPositions[beadCount] = y;
-    colorIndexes[beadCount] = colorIndex;
-    remainingCells[index] = EMPTY_CELL;
-    beadCount += 1;
-  });
+  const oddColumnShift = getColumnShift(layout, 1);
+  for (const { row, startColumn, endColumn, columnStep } of listSelectedSpans(layout, bounds)) {
+    const rowStart = row * layout.width;
+    const rowShift = getRowShift(layout, row);
+    for (let column = startColumn; column <= endColumn; column += columnStep) {
+      const colorIndex = cells[rowStart + column];
+      if (colorIndex === EMPTY_CELL) continue;
+      xPositions[beadCount] = 2 * column + rowShift;
+      yPositions[beadCount] = 2 * row + (column & oddColumnShift);
+      colorIndexes[beadCount] = colorIndex;
+      remainingCells[rowStart + column] = EMPTY_CELL;
+      beadCount += 1;
+    }
+  }
   const fragment = {
     bounds,
     xPositions: xPositions.slice(0, beadCount),

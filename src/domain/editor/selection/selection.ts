@@ -50,23 +50,44 @@ export function getSelectionRect(geometry: GridGeometry, { left, top, right, bot
   };
 }
 
+/** Every `columnStep`th cell of `row`, from `startColumn` to at most `endColumn`. */
+interface SelectedSpan {
+  row: number;
+  startColumn: number;
+  endColumn: number;
+  columnStep: number;
+}
+
+/** Lists the selected cells of each row, including those outside the outline. */
+export function listSelectedSpans(lattice: Lattice, selection: Selection): SelectedSpan[] {
+  const { left, top, right, bottom } = selection;
+  const { startRow, endRow } = getSelectionRange(lattice, selection);
+  const spans: SelectedSpan[] = [];
+  for (let row = startRow; row <= endRow; row += 1) {
+    const rowShift = getRowShift(lattice, row);
+    const firstColumn = Math.max(Math.ceil((left - rowShift) / 2), 0);
+    const endColumn = Math.min(Math.floor((right - rowShift) / 2), lattice.width - 1);
+    // In peyote, the first and the last row can hold only every other column.
+    const columns = [firstColumn, firstColumn + 1].filter((column) => {
+      const y = 2 * row + getColumnShift(lattice, column);
+      return y >= top && y <= bottom;
+    });
+    if (columns.length > 0) spans.push({ row, startColumn: columns[0], endColumn, columnStep: 2 / columns.length });
+  }
+  return spans;
+}
+
 /** Calls `visitCell` in row-major order with the index and half-bead position of each selected cell in the outline. */
 export function visitSelectedCells(
   layout: GridLayout,
   selection: Selection,
   visitCell: (index: number, x: number, y: number) => void,
 ): void {
-  const { left, top, right, bottom } = selection;
-  const { startRow, endRow } = getSelectionRange(layout, selection);
-  const { outline, width } = layout;
-  const oddColumnShift = getColumnShift(layout, 1);
-  for (let row = startRow; row <= endRow; row += 1) {
-    const rowShift = getRowShift(layout, row);
-    const endColumn = Math.min((right - rowShift) >> 1, width - 1);
-    for (let column = Math.max((left - rowShift + 1) >> 1, 0); column <= endColumn; column += 1) {
-      const index = row * width + column;
-      const y = 2 * row + (column & oddColumnShift);
-      if (outline[index] === 1 && y >= top && y <= bottom) visitCell(index, 2 * column + rowShift, y);
+  for (const { row, startColumn, endColumn, columnStep } of listSelectedSpans(layout, selection)) {
+    for (let column = startColumn; column <= endColumn; column += columnStep) {
+      const index = row * layout.width + column;
+      if (layout.outline[index] === 0) continue;
+      visitCell(index, 2 * column + getRowShift(layout, row), 2 * row + getColumnShift(layout, column));
     }
   }
 }
