@@ -28,20 +28,34 @@ test.each([
   { edit: 'a done row deleted', rows: 'AC BC BB', current: 'Row 2', done: ['Row 1'] },
   { edit: 'the current row deleted', rows: 'AB AC BB', current: 'Row 3', done: ['Row 1', 'Row 2'] },
   { edit: 'a done row repainted', rows: 'CC AC BC BB', current: 'Row 3', done: ['Row 1', 'Row 2'] },
-  { edit: 'a painted column added', rows: 'ABA ACA BCA BBA', current: 'Row 3', done: ['Row 1', 'Row 2'] },
   { edit: 'the motif repeated', rows: 'AB AC BC BB AB AC BC BB', current: 'Row 3', done: ['Row 1', 'Row 2'] },
 ])('the marks stay on their beads with $edit', ({ rows, current, done }) => {
   const pattern = parseRows(['AB', 'AC', 'BC', 'BB'], { stitch: 'square' });
   expect(alignToEdit(pattern, 'Row 3', parseRows(rows.split(' '), { stitch: 'square' }))).toEqual({ current, done });
 });
 
-test('lengthening both straps of a gerdan keeps the place in the second', () => {
+test.each([
+  { edit: 'a painted column added', rows: 'ABA ACA BCA BBA' },
+  { edit: 'a column deleted and rows added on top', rows: '. . A A B B' },
+  { edit: 'the rows reversed', rows: 'BB BC AC AB' },
+])('only the current row is kept after every row has changed, with $edit', ({ rows }) => {
+  const pattern = parseRows(['AB', 'AC', 'BC', 'BB']);
+  expect(alignToEdit(pattern, 'Row 3', parseRows(rows.split(' ')))).toEqual({ current: 'Row 3', done: [] });
+});
+
+test('a row added on top of peyote is not done', () => {
+  const pattern = parseRows(['AABB', 'ABCA', 'CBAC'], { stitch: 'peyote' });
+  const tallerPattern = LINE_OPERATIONS.row.insert(pattern, { index: 0, count: 1 });
+  expect(alignToEdit(pattern, 'Row 5', tallerPattern).done).toEqual(['Row 5', 'Row 6']);
+});
+
+test('lengthening both straps of a gerdan keeps the current step in the second', () => {
   const gerdan = createDesignPattern('river-gerdan');
   const longerGerdan = LINE_OPERATIONS.row.insert(gerdan, { index: 0, count: 10 });
   expect(alignToEdit(gerdan, 'Strap 2, row 5', longerGerdan).current).toBe('Strap 2, row 15');
 });
 
-test('adding body rows keeps the place in the fringe', () => {
+test('adding body rows keeps the current step in the fringe', () => {
   const bag = createDesignPattern('amulet-bag');
   const tallerBag = LINE_OPERATIONS.row.insert(bag, { index: 4, count: 2 });
   expect(alignToEdit(bag, 'Fringe 3', tallerBag).current).toBe('Fringe 3');

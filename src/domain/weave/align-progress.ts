@@ -16,17 +16,27 @@ export function hashStep({ runs, direction }: WeaveStep): number {
   return hash;
 }
 
-/** Converts the indexes of `progress` to those of the steps with `stepHashes`. Without both lists, they stay. */
+/** A row without a match keeps its distance from the last matched row, but never passes the next one. */
+function findCurrentRow(newRows: (number | null)[], oldRow: number, stepCount: number): number {
+  let expectedRow = 0;
+  for (const newRow of newRows.slice(0, oldRow)) expectedRow = (newRow ?? expectedRow) + 1;
+  const nextRow = newRows.slice(oldRow).find((row) => row !== null) ?? stepCount - 1;
+  return newRows[oldRow] ?? Math.min(expectedRow, nextRow);
+}
+
+/**
+ * Converts the indexes of `progress` to those of the steps with `stepHashes`. Without both lists, they stay.
+ * A done row without a match loses its mark, so that no step is done that was not woven.
+ */
 export function alignProgress(progress: WeaveProgress, stepHashes: number[] | undefined): WeaveProgress {
   if (!stepHashes?.length) return progress;
   if (!progress.stepHashes?.length) return { ...progress, stepHashes };
   const newRows = alignSequences(progress.stepHashes, stepHashes);
   // An unchanged `doneRows` keeps its identity, on which the chart memoizes.
   if (newRows.every((newRow, oldRow) => newRow === oldRow)) return { ...progress, stepHashes };
-  const currentRow = newRows.slice(progress.currentRow).find((row) => row !== null) ?? stepHashes.length - 1;
   const hasMoved = newRows[progress.currentRow] !== progress.currentRow;
   return {
-    currentRow,
+    currentRow: findCurrentRow(newRows, progress.currentRow, stepHashes.length),
     doneRows: progress.doneRows.flatMap((row) => newRows[row] ?? []),
     // A row that has moved may now run in the other direction.
     runIndex: hasMoved ? 0 : progress.runIndex,
