@@ -9,6 +9,11 @@ import { type NodePath, parseSync, transformFileSync, traverse, type types } fro
 
 const SOURCE_DIRECTORY = path.resolve('src');
 const WORKLET_SOURCE = /'worklet'|react-native-(reanimated|gesture-handler|worklets)/;
+/** The other packages export no worklets. */
+const WORKLET_PACKAGE = /react-native-(skia|reanimated|gesture-handler|worklets)$/;
+/** These run their function arguments on the UI thread. */
+const WORKLET_CONSUMER =
+  /^(useAnimated(Style|Reaction|ScrollHandler)|useDerivedValue|useFrameCallback|scheduleOnUI|on(Begin|Start|Update|End|Finalize|Touches\w+))$/;
 const BABEL_OPTIONS = { babelrc: false, configFile: false } as const;
 const METRO_CALLER = {
   name: 'metro',
@@ -50,7 +55,7 @@ function isPlainFunction(file: string, node: NodePath<types.Node | null | undefi
   }
   if (node?.isImportSpecifier() && node.parent.type === 'ImportDeclaration') {
     const importedFile = resolveImport(file, node.parent.source.value);
-    if (!importedFile) return false;
+    if (!importedFile) return !WORKLET_PACKAGE.test(node.parent.source.value);
     return isPlainFunction(
       importedFile,
       compileFile(importedFile)?.scope.getBinding(String(node.get('imported')))?.path,
@@ -94,6 +99,18 @@ for (const file of sourceFiles.filter((candidate) => WORKLET_SOURCE.test(readFil
       for (const [name, { kind }] of Object.entries(factory.scope.bindings)) {
         const problem = kind === 'param' && findCaptureProblem(file, factory, name);
         if (problem) problems.push(`${path.relative('.', file)}: in ${workletName}, ${name} ${problem}`);
+      }
+    },
+    CallExpression(call) {
+      const callee = call.get('callee');
+      const name = String(callee.isMemberExpression() ? callee.get('property') : callee);
+      if (WORKLET_CONSUMER.test(name) && call.get('arguments').some((argument) => isPlainFunction(file, argument))) {
+        problems.push(`${path.relative('.', file)}: an argument of ${name} is not a worklet`);
+      }
+    },
+    ObjectProperty(property) {
+      if (property.get('key').isIdentifier({ name: 'drawLayer' }) && isPlainFunction(file, property.get('value'))) {
+        problems.push(`${path.relative('.', file)}: drawLayer is not a worklet`);
       }
     },
   });
