@@ -1,11 +1,15 @@
 import {
+  alignReference,
   beginReferenceDrag,
   buildFadedOpacities,
   getCoverTransform,
+  getGridBounds,
   getReferenceRect,
   setReferenceImage,
 } from './reference';
 import { createEditor } from '../editor/create-editor';
+import { buildGridLayout } from '../grid/grid-layout';
+import { getCellCenter } from '../grid/positions';
 import { createPattern, DEFAULT_REFERENCE_TRANSFORM } from '../pattern/create-pattern';
 import type { Pattern } from '../pattern/types';
 import { pressCells } from '../testing/editor-driver';
@@ -32,6 +36,30 @@ test('by default the photo fits inside the grid', () => {
 test('the cover transform fills the grid', () => {
   const transform = getCoverTransform(BOUNDS, PHOTO_SIZE);
   expect(getReferenceRect(BOUNDS, PHOTO_SIZE, transform)).toEqual({ x: -50, y: 0, width: 200, height: 100 });
+});
+
+describe('after a resize, a bead lies on the same part of the photo', () => {
+  const fields = { referenceImageKey: 'photo', referenceTransform: { x: 0.1, y: -0.2, scale: 1.5 } };
+  const pattern = createPattern({ ...fields, stitch: 'brick', width: 10, height: 10 });
+
+  /** Returns fractions of the photo's size. */
+  function locateInPhoto(source: Pattern, row: number, column: number) {
+    const layout = buildGridLayout(source);
+    const rect = getReferenceRect(getGridBounds(layout), PHOTO_SIZE, source.referenceTransform);
+    const { x, y } = getCellCenter(layout, row, column);
+    return [(x - rect.x) / rect.width, (y - rect.y) / rect.height];
+  }
+
+  test.each([
+    ['lines added at the start', { width: 13, height: 14 }, { row: 4, column: 3 }],
+    ['lines deleted at the start', { width: 7, height: 6 }, { row: -4, column: -3 }],
+    ['a grid that becomes wider than the photo', { width: 60 }, { row: 0, column: 0 }],
+    ['a new fringe', { height: 30, fringeStartRow: 10 }, { row: 0, column: 0 }],
+  ])('with %s', (_, size, startChange) => {
+    const aligned = alignReference(pattern, { ...pattern, ...size }, startChange, PHOTO_SIZE);
+    const expected = locateInPhoto(pattern, 5, 5).map((fraction) => expect.closeTo(fraction, 6));
+    expect(locateInPhoto(aligned, 5 + startChange.row, 5 + startChange.column)).toEqual(expected);
+  });
 });
 
 test('the photo follows a drag', () => {

@@ -1,10 +1,10 @@
 /** Where the reference photo lies under the grid, and the edits that change it. */
 import { getContainScale, getCoverScale, type ImageSize } from './image';
 import type { Editor, ToolGesture } from '../editor/types';
-import type { GridGeometry } from '../grid/grid-layout';
+import { buildGridLayout, type GridGeometry } from '../grid/grid-layout';
 import { getRowTop, type GridPoint, type GridRect } from '../grid/positions';
 import { DEFAULT_REFERENCE_TRANSFORM } from '../pattern/create-pattern';
-import { EMPTY_CELL, type Pattern, type ReferenceTransform } from '../pattern/types';
+import { type Cell, EMPTY_CELL, type Pattern, type ReferenceTransform } from '../pattern/types';
 
 export const DEFAULT_REFERENCE_OPACITY = 0.5;
 
@@ -37,6 +37,26 @@ export function getReferenceRect(bounds: ImageSize, photoSize: ImageSize, transf
 /** Centers the photo at the smallest scale that covers the grid. */
 export function getCoverTransform(bounds: ImageSize, photoSize: ImageSize): ReferenceTransform {
   return { x: 0, y: 0, scale: getCoverScale(photoSize, bounds) / getContainScale(photoSize, bounds) };
+}
+
+/**
+ * Keeps the photo at its size and under the same beads after lines were added to `pattern` or deleted from it.
+ * `startChange` counts the lines added at the top and the left edge, and is negative for deleted ones.
+ * Without `photoSize`, the photo is taken to have the proportions of the grid.
+ */
+export function alignReference(pattern: Pattern, resized: Pattern, startChange: Cell, photoSize?: ImageSize): Pattern {
+  if (pattern.referenceImageKey === null || resized === pattern) return resized;
+  const [layout, resizedLayout] = [buildGridLayout(pattern), buildGridLayout(resized)];
+  const [bounds, resizedBounds] = [getGridBounds(layout), getGridBounds(resizedLayout)];
+  const rect = getReferenceRect(bounds, photoSize ?? bounds, pattern.referenceTransform);
+  const shiftX = startChange.column * layout.columnPitch;
+  const shiftY = startChange.row > 0 ? getRowTop(resizedLayout, startChange.row) : -getRowTop(layout, -startChange.row);
+  const referenceTransform = {
+    x: (rect.x + rect.width / 2 + shiftX) / resizedBounds.width - 0.5,
+    y: (rect.y + rect.height / 2 + shiftY) / resizedBounds.height - 0.5,
+    scale: 1 / getContainScale(rect, resizedBounds),
+  };
+  return { ...resized, referenceTransform };
 }
 
 /** Returns an opacity for each cell at which the photo shows through its bead. */

@@ -35,10 +35,16 @@ function moveEdge(pattern: Pattern, axis: Axis, edge: 'start' | 'end', change: n
   return LINE_OPERATIONS[axis][change > 0 ? 'insert' : 'delete'](pattern, { index, count: Math.abs(change) });
 }
 
-function resizeAxis(pattern: Pattern, axis: Axis, resize: AxisResize): Pattern {
+/** Returns the number of lines that `resize` adds at each edge. It is negative for deleted lines. */
+export function getEdgeChanges(pattern: Pattern, axis: Axis, resize: AxisResize): { start: number; end: number } {
   const change = snapLineCount(pattern, axis, resize) - getLineCount(pattern, axis);
-  const startChange = { start: change, both: change / 2, end: 0 }[resize.edge];
-  return moveEdge(moveEdge(pattern, axis, 'end', change - startChange), axis, 'start', startChange);
+  const start = { start: change, both: change / 2, end: 0 }[resize.edge];
+  return { start, end: change - start };
+}
+
+function resizeAxis(pattern: Pattern, axis: Axis, resize: AxisResize): Pattern {
+  const { start, end } = getEdgeChanges(pattern, axis, resize);
+  return moveEdge(moveEdge(pattern, axis, 'end', end), axis, 'start', start);
 }
 
 export function resizePattern(pattern: Pattern, resize: Resize): Pattern {

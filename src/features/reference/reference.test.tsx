@@ -4,6 +4,7 @@ import { findMedia } from '@/data/media';
 import { createPattern, DEFAULT_REFERENCE_TRANSFORM } from '@/domain/pattern/create-pattern';
 import { pickPhoto } from '@/lib/pick-photo';
 
+import { enterText } from '../../../test/enter-text';
 import { pressControl } from '../../../test/test-app';
 import { openTestEditor } from '../../../test/test-editor';
 import { createStripedPhoto } from '../../../test/test-photos';
@@ -104,6 +105,15 @@ test('after Done a drag draws again', async () => {
   await pressControl('Done');
   await touchCells([4, 3], [4, 4]);
   expect((await readAutosavedRows()).join('')).toContain('A');
+});
+
+test('the photo follows its beads when columns are added at the left', async () => {
+  const { readAutosavedPattern } = await openPanelWithPhoto();
+  for (const name of [/pattern menu/, 'Shape and size', 'Resize']) await pressControl(name);
+  await pressControl('Left', 'radio');
+  await enterText('Width', '16');
+  await pressControl('Apply');
+  expect((await readAutosavedPattern()).referenceTransform.x).toBeCloseTo(0.25);
 });
 
 test('a photo that has not synced yet is explained', async () => {

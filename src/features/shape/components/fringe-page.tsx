@@ -15,6 +15,7 @@ import {
   suggestFringe,
 } from '@/domain/shape/fringe';
 import { formatCount } from '@/domain/text';
+import { useAlignedReference } from '@/features/reference';
 import { useLengthUnit } from '@/stores/preferences';
 
 import { EditPage, type PageProps } from './edit-page';
@@ -44,7 +45,8 @@ export function FringePage(props: PageProps): ReactNode {
     const currentFringe = readFringe(pattern);
     return { ...(currentFringe ?? suggestFringe(pattern)), isEnabled: currentFringe !== null };
   });
-  const result = useMemo(() => setFringe(pattern, fringe.isEnabled ? fringe : null), [pattern, fringe]);
+  const resized = useMemo(() => setFringe(pattern, fringe.isEnabled ? fringe : null), [pattern, fringe]);
+  const result = useAlignedReference(pattern, resized);
   const maxDepth = fringe.length - 1;
   usePublishCanvasState({});
   useReveal(editor, controller, { alignY: 1 });

@@ -12,6 +12,7 @@ import {
   snapLineEdit,
 } from '@/domain/shape/edit-lines';
 import { type Axis, getGroupSize, getLineCount } from '@/domain/shape/lines';
+import { useAlignedReference } from '@/features/reference';
 
 import { EditPage, type PageProps } from './edit-page';
 import { FieldRow, Hint, StepperField } from './fields';
@@ -46,8 +47,10 @@ export function LinesPage({ axis, ...props }: PageProps & { axis: Axis }): React
     count: 1,
   }));
   const edit = snapLineEdit(pattern, requestedEdit);
-  const result = useMemo(() => editLines(pattern, requestedEdit), [pattern, requestedEdit]);
   const isDeleting = edit.action === 'delete';
+  const resized = useMemo(() => editLines(pattern, requestedEdit), [pattern, requestedEdit]);
+  const startChange = edit.index === 0 ? { [axis]: isDeleting ? -edit.count : edit.count } : {};
+  const result = useAlignedReference(pattern, resized, startChange);
   const maxCount = getMaxLineCount(pattern, edit);
   const [tappedIndex, setTappedIndex] = useState<number | null>(null);
   usePublishCanvasState({

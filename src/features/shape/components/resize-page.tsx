@@ -10,6 +10,7 @@ import { MAX_GRID_SIZE } from '@/domain/pattern/types';
 import { type Axis, getGroupSize, getLineCount, getPeriod } from '@/domain/shape/lines';
 import {
   type AxisResize,
+  getEdgeChanges,
   getResizeStep,
   type Resize,
   type ResizeEdge,
@@ -17,6 +18,7 @@ import {
   snapLineCount,
 } from '@/domain/shape/resize';
 import { formatCount } from '@/domain/text';
+import { useAlignedReference } from '@/features/reference';
 import { useLengthUnit } from '@/stores/preferences';
 
 import { EditPage, type PageProps } from './edit-page';
@@ -48,7 +50,11 @@ export function ResizePage(props: PageProps): ReactNode {
     column: { lineCount: pattern.width, edge: pattern.sections.length > 0 ? 'both' : 'end' },
     row: { lineCount: pattern.height, edge: 'end' },
   }));
-  const result = useMemo(() => resizePattern(pattern, resize), [pattern, resize]);
+  const resized = useMemo(() => resizePattern(pattern, resize), [pattern, resize]);
+  const result = useAlignedReference(pattern, resized, {
+    row: getEdgeChanges(pattern, 'row', resize.row).start,
+    column: getEdgeChanges(pattern, 'column', resize.column).start,
+  });
   usePublishCanvasState({});
   useReveal(editor, controller, {
     alignX: EDGE_ALIGNMENTS[resize.column.edge],
