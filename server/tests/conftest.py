@@ -7,7 +7,9 @@ from picot.accounts.models import UserRow
 from picot.app import create_app
 from picot.database import Base
 from picot.settings import Settings
-from tests.support import EMAIL, SECRET_KEY, WEB_APP_ORIGIN, ApiClient, RecordingMailer
+from tests.api_client import ApiClient
+from tests.constants import EMAIL, SECRET_KEY, WEB_APP_ORIGIN
+from tests.recording_mailer import RecordingMailer
 
 
 @pytest.fixture(scope="session")
@@ -80,7 +82,7 @@ def sign_in(app, mailer):
     async def sign_in(email=EMAIL):
         client = ApiClient(app)
         await client.request_code(email)
-        client.authenticate((await client.verify_code(mailer.get_last_code(), email)).json())
+        client.set_session((await client.verify_code(mailer.get_last_code(), email)).json())
         return client
 
     return sign_in

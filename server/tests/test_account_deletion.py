@@ -1,7 +1,7 @@
 from sqlalchemy import func, select
 
 from picot.database import Base
-from tests.support import get_error
+from tests.api_client import get_error
 
 
 async def test_deletion_ends_every_session(user, sign_in):
@@ -16,6 +16,11 @@ async def test_deletion_ends_shares_at_once(user, other_user, invite):
     await user.delete("/account")
 
     assert get_error(await other_user.look_up_share(invite["code"])) == (404, "share_unavailable")
+
+
+async def test_deletion_removes_shares_from_libraries(user, other_user, invite):
+    await user.delete("/account")
+
     assert await other_user.get_json("/library") == []
 
 

@@ -7,7 +7,8 @@ from dev.billing import FakeReceiptVerifier
 from dev.processes import LOOPBACK_HOST, find_free_port
 from picot.app import create_app
 from picot.openapi import OUTPUT_PATH, render_document
-from tests.support import EMAIL, WEB_APP_ORIGIN, ApiClient, get_error
+from tests.api_client import ApiClient, get_error
+from tests.constants import EMAIL, WEB_APP_ORIGIN
 
 
 @pytest.fixture

@@ -6,7 +6,8 @@ from sqlalchemy import select
 
 from picot.auth.codes import RESEND_INTERVAL
 from picot.auth.models import SignInCodeRow
-from tests.support import EMAIL, get_error
+from tests.api_client import get_error
+from tests.constants import EMAIL
 
 WRONG_CODE = "0"
 

@@ -6,17 +6,9 @@ import pytest
 
 from dev.factories import generate_id
 from picot.app import create_unconfigured_app
-from tests.support import (
-    PASSWORD,
-    build_branding_change,
-    build_deletion,
-    build_edit,
-    build_progress_change,
-    build_share_request,
-    encode_image,
-    get_error,
-    get_refusal,
-)
+from tests.api_client import get_error, get_refusal
+from tests.builders import build_branding_change, build_deletion, build_edit, build_progress_change, build_share_request, encode_image
+from tests.constants import PASSWORD
 
 ROUTE_BY_OPERATION = {
     operation["operationId"]: (method, path)

@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.support import get_error
+from tests.api_client import get_error
 
 
 async def submit_receipt(client, receipt):

@@ -1,18 +1,24 @@
 from picot.shares.lookup import load_shared_pattern
-from tests.support import build_edit, get_error
+from tests.api_client import get_error
+from tests.builders import build_edit
 
 
 async def list_share_ids(client):
     return [entry["shareId"] for entry in await client.get_json("/library")]
 
 
-async def test_entry_has_the_code_and_current_version_but_no_content(user, other_user, pattern_id, share):
+async def test_entry_has_the_code_and_current_version(user, other_user, pattern_id, share):
     await other_user.save_share(share)
     await user.apply_changes(build_edit(pattern_id, 1, name="Edited"))
 
     [entry] = await other_user.get_json("/library")
 
     assert (entry["code"], entry["version"], entry["patternName"]) == (share["code"], 2, "Edited")
+
+
+async def test_entry_has_no_pattern_content(other_user, invite):
+    [entry] = await other_user.get_json("/library")
+
     assert "pattern" not in entry
 
 

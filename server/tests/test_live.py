@@ -97,7 +97,7 @@ async def test_binary_first_message_is_refused(websocket):
     assert await receive_close_code(websocket) == 4401
 
 
-async def test_silent_connection_is_closed(zero_token_timeout, websocket):
+async def test_connection_without_a_token_times_out(zero_token_timeout, websocket):
     assert await receive_close_code(websocket) == 4401
 
 

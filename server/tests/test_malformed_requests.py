@@ -10,16 +10,9 @@ from hypothesis import strategies as st
 
 from dev.factories import build_change, generate_id
 from picot.body_limit import MAX_REQUEST_BYTES, MEGABYTE
-from tests.support import (
-    EMAIL,
-    PASSWORD,
-    build_branding_change,
-    build_palette_change,
-    build_pendant_pattern,
-    build_progress_change,
-    build_share_request,
-    get_error,
-)
+from tests.api_client import get_error
+from tests.builders import build_branding_change, build_palette_change, build_pendant_pattern, build_progress_change, build_share_request
+from tests.constants import EMAIL, PASSWORD
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 BODY_BY_ROUTE = {
@@ -123,12 +116,12 @@ async def test_arbitrary_value_in_a_change_causes_no_server_error(pro_user, data
 
 
 @pytest.mark.parametrize("route", BODY_BY_ROUTE)
-async def test_endless_body_is_refused(user, route):
-    async def stream_forever():
+async def test_unbounded_body_is_refused(user, route):
+    async def stream_unbounded_body():
         while True:
             yield b" " * MEGABYTE
 
-    assert get_error(await send_content(user, route, stream_forever())) == (413, "payload_too_large")
+    assert get_error(await send_content(user, route, stream_unbounded_body())) == (413, "payload_too_large")
 
 
 async def test_declared_oversized_body_is_refused_unread(user):

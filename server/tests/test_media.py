@@ -4,7 +4,8 @@ import pytest
 
 from dev.factories import generate_id
 from picot.body_limit import MEGABYTE
-from tests.support import encode_image, get_error
+from tests.api_client import get_error
+from tests.builders import encode_image
 
 KEY = generate_id()
 

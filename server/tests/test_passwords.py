@@ -4,7 +4,8 @@ from sqlalchemy import select
 from picot.accounts.models import UserRow
 from picot.auth.models import AuthSessionRow
 from picot.auth.passwords import RECOVERY_WINDOW
-from tests.support import EMAIL, PASSWORD, ApiClient, get_error
+from tests.api_client import ApiClient, get_error
+from tests.constants import EMAIL, PASSWORD
 
 NEW_PASSWORD = "a different password"
 
@@ -14,7 +15,7 @@ async def password_session(app, user):
     """A second session of `user`, opened by password."""
     await user.set_password()
     client = ApiClient(app)
-    client.authenticate((await client.sign_in_with_password()).json())
+    client.set_session((await client.sign_in_with_password()).json())
     return client
 
 

@@ -3,7 +3,8 @@ from datetime import UTC, datetime
 import pytest
 
 from dev.factories import build_change, build_pattern, generate_id
-from tests.support import build_branding_change, build_deletion, build_edit, build_palette_change, get_refusal
+from tests.api_client import get_refusal
+from tests.builders import build_branding_change, build_deletion, build_edit, build_palette_change
 
 
 async def get_exceeded_limit(client, change):

@@ -6,7 +6,9 @@ import pytest
 from dev.processes import LOOPBACK_HOST, create_http_client, spawn_server
 from picot.__main__ import main
 from tests.smtp_server import SENDER, run_smtp_server
-from tests.support import EMAIL, SECRET_KEY, WEB_APP_ORIGIN, extract_code, get_error
+from tests.api_client import get_error
+from tests.constants import EMAIL, SECRET_KEY, WEB_APP_ORIGIN
+from tests.recording_mailer import extract_code
 
 
 @pytest.fixture(scope="module")

@@ -10,20 +10,21 @@ from picot.clock import get_current_time
 from picot.purge import ADVISORY_LOCK_KEY, run_purge
 from picot.rate_limits.models import RateLimitRow
 from picot.sync.models import AcceptedChangeRow
-from tests.support import build_branding_change, build_deletion, build_edit, get_refusal
+from tests.api_client import get_refusal
+from tests.builders import build_branding_change, build_deletion, build_edit
 
 
 @pytest.fixture
-def purge_after(context):
+def run_purge_after(context):
     """Runs the job as if `days` had passed since the start of the test."""
     return lambda days: run_purge(context, get_current_time() + timedelta(days=days))
 
 
 @pytest.fixture
-def purge_pattern(user, purge_after):
+def purge_pattern(user, run_purge_after):
     async def purge_pattern(pattern_id):
         await user.apply_changes({**build_deletion(pattern_id, 0), "force": True})
-        await purge_after(days=30)
+        await run_purge_after(days=30)
 
     return purge_pattern
 
@@ -42,12 +43,12 @@ async def paged_pattern_ids(user, monkeypatch):
 
 @pytest.mark.parametrize(("days", "expected_record_count"), [(29, 2), (30, 1)])
 async def test_only_deletions_are_purged_after_30_days(
-    user, pattern_id, purge_after, days, expected_record_count
+    user, pattern_id, run_purge_after, days, expected_record_count
 ):
     await user.create_pattern()
     await user.apply_changes(build_deletion(pattern_id, 1))
 
-    await purge_after(days)
+    await run_purge_after(days)
 
     assert len(await user.pull_records()) == expected_record_count
 
@@ -60,10 +61,10 @@ async def test_cursor_older_than_the_purge_triggers_a_full_pull(user, pattern_id
     assert (await user.pull_page(cursor))["isFullPull"]
 
 
-async def test_cursor_that_includes_the_deletion_stays_valid(user, pattern_id, purge_after):
+async def test_cursor_that_includes_the_deletion_stays_valid(user, pattern_id, run_purge_after):
     await user.apply_changes(build_deletion(pattern_id, 1))
     cursor = await user.get_cursor()
-    await purge_after(days=30)
+    await run_purge_after(days=30)
     await user.create_pattern()
 
     assert not (await user.pull_page(cursor))["isFullPull"]
@@ -101,56 +102,57 @@ async def test_force_recreates_a_purged_pattern_above_its_old_versions(user, pat
     assert await user.apply_changes({**build_edit(pattern_id, 1), "force": True, "reviewedVersion": 2}) == [3]
 
 
-async def test_retry_is_recognized_months_later(user, pattern_id, purge_after):
+async def test_retry_is_recognized_months_later(user, pattern_id, run_purge_after):
     change = build_edit(pattern_id, 1)
     await user.apply_changes(change)
 
-    await purge_after(days=100)
+    await run_purge_after(days=100)
 
     assert await user.apply_changes(change) == [2]
 
 
 @pytest.mark.parametrize(("days", "expected_file_count"), [(29, 1), (30, 0)])
 async def test_unreferenced_media_is_purged_after_30_days(
-    user, purge_after, count_files, days, expected_file_count
+    user, run_purge_after, count_files, days, expected_file_count
 ):
     await user.create_media()
-    await purge_after(days=0)
+    await run_purge_after(days=0)
 
-    await purge_after(days)
+    await run_purge_after(days)
 
     assert count_files() == expected_file_count
 
 
-async def test_referenced_media_is_kept(pro_user, purge_after, count_files):
+async def test_referenced_media_is_kept(pro_user, run_purge_after, count_files):
     photo_key, logo_key = await pro_user.create_media(), await pro_user.create_media()
-    await purge_after(days=0)
+    await run_purge_after(days=0)
     await pro_user.create_pattern(referenceImageKey=photo_key)
     await pro_user.apply_changes(build_branding_change(pro_user.user_id, logoKey=logo_key))
 
-    await purge_after(days=60)
+    await run_purge_after(days=60)
 
     assert count_files() == 2
 
 
-async def test_media_of_a_deleted_account_is_purged_by_the_next_run(user, purge_after, count_files):
+async def test_media_of_a_deleted_account_is_purged_by_the_next_run(user, run_purge_after, count_files):
     await user.create_pattern(referenceImageKey=await user.create_media())
     await user.delete("/account")
 
-    await purge_after(days=0)
+    await run_purge_after(days=0)
 
     assert count_files() == 0
 
 
 @pytest.mark.parametrize("model", [SignInCodeRow, AuthSessionRow, RateLimitRow, AcceptedChangeRow])
-async def test_row_is_purged_only_once_expired(user, pattern_id, purge_after, execute_sql, model):
+@pytest.mark.parametrize(("days", "is_kept"), [(0, True), (366, False)])
+async def test_row_is_purged_only_once_expired(
+    user, pattern_id, run_purge_after, execute_sql, model, days, is_kept
+):
     await user.request_code()
 
-    await purge_after(days=0)
-    assert (await execute_sql(select(model))).all() != []
+    await run_purge_after(days)
 
-    await purge_after(days=366)
-    assert (await execute_sql(select(model))).all() == []
+    assert bool((await execute_sql(select(model))).all()) is is_kept
 
 
 async def test_purge_is_skipped_while_another_worker_runs_it(user, pattern_id, context, purge_pattern):

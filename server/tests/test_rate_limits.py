@@ -5,7 +5,8 @@ import pytest
 from dev.factories import generate_id
 from picot.rate_limits.models import RateLimitRow
 from picot.rate_limits.policy import SHORT_WINDOW
-from tests.support import ApiClient, build_share_request, encode_image, get_error
+from tests.api_client import ApiClient, get_error
+from tests.builders import build_share_request, encode_image
 
 UNKNOWN_CODE = "22222222"
 
@@ -95,6 +96,9 @@ async def test_successful_lookups_are_not_counted(anonymous, share, settings):
 
 async def test_exhausted_lookup_limit_refuses_valid_codes(other_user, share, exhausted_lookup_limit):
     assert (await other_user.look_up_share(share["code"])).status_code == 429
+
+
+async def test_exhausted_lookup_limit_also_applies_to_saving(other_user, share, exhausted_lookup_limit):
     assert (await other_user.save_share(share)).status_code == 429
 
 

@@ -2,7 +2,8 @@ import jwt
 from pydantic import SecretStr
 
 from picot.auth.sessions import JWT_ALGORITHM, load_signing_key
-from tests.support import SECRET_KEY, get_error
+from tests.api_client import get_error
+from tests.constants import SECRET_KEY
 
 
 def reissue_token(client, secret_key, **claim_overrides):

@@ -1,5 +1,5 @@
 from picot.settings import Settings
-from tests.support import WEB_APP_ORIGIN
+from tests.constants import WEB_APP_ORIGIN
 
 
 def test_cors_origins_are_comma_separated(settings, monkeypatch):

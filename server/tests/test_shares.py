@@ -1,7 +1,9 @@
 import pytest
 
 from dev.factories import build_pattern, generate_id
-from tests.support import WEB_APP_ORIGIN, build_deletion, build_edit, build_share_request, get_error
+from tests.api_client import get_error
+from tests.builders import build_deletion, build_edit, build_share_request
+from tests.constants import WEB_APP_ORIGIN
 
 UNAVAILABLE = {"reason": "share_unavailable", "message": "This share is no longer available."}
 

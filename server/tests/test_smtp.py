@@ -8,7 +8,7 @@ from dev.processes import LOOPBACK_HOST, find_free_port
 from picot.mail import MailDeliveryError, MailMessage, SmtpMailer
 from picot.settings import SmtpSettings
 from tests.smtp_server import SENDER, run_smtp_server
-from tests.support import EMAIL
+from tests.constants import EMAIL
 
 MESSAGE = MailMessage(to=EMAIL, subject="Subject", text="Гердан <b>📿</b>")
 

@@ -2,14 +2,15 @@ import pytest
 
 from dev.factories import build_change
 from picot.sync.pull import MAX_PAGE_BYTES, MAX_PAGE_RECORD_COUNT
-from tests.support import build_edit, build_progress_change, get_error
+from tests.api_client import get_error
+from tests.builders import build_edit, build_progress_change
 
 
 async def test_first_pull_is_a_full_pull(user, pattern_id):
     assert (await user.get_json("/sync"))["isFullPull"]
 
 
-async def test_pull_without_news_is_empty_and_keeps_the_cursor(user, pattern_id):
+async def test_pull_without_changes_is_empty_and_keeps_the_cursor(user, pattern_id):
     cursor = await user.get_cursor()
 
     assert await user.pull_page(cursor) == {

@@ -1,7 +1,8 @@
 import pytest
 
 from dev.factories import build_change, build_color, build_pattern, encode_cells
-from tests.support import build_branding_change, get_refusal
+from tests.api_client import get_refusal
+from tests.builders import build_branding_change
 
 
 @pytest.mark.parametrize(
