@@ -1,6 +1,9 @@
+from datetime import timedelta
+
 import jwt
 from pydantic import SecretStr
 
+from picot.auth.models import AuthSessionRow
 from picot.auth.sessions import JWT_ALGORITHM, load_signing_key
 from tests.api_client import get_error
 from tests.constants import SECRET_KEY
@@ -27,10 +30,25 @@ async def test_sign_out_is_idempotent(user):
     assert (await user.post("/auth/signout")).status_code == 204
 
 
-async def test_expired_token_is_refused(user):
-    reissue_token(user, SECRET_KEY, exp=1)
+async def test_session_expires_after_180_idle_days(user, backdate_column):
+    await backdate_column(AuthSessionRow.expires_at, timedelta(days=180))
 
     assert get_error(await user.get("/account")) == (401, "unauthorized")
+
+
+async def test_request_extends_its_session(user, backdate_column):
+    await backdate_column(AuthSessionRow.expires_at, timedelta(days=179))
+    await user.get("/sync")
+
+    await backdate_column(AuthSessionRow.expires_at, timedelta(days=179))
+
+    assert (await user.get("/account")).status_code == 200
+
+
+async def test_expiry_claim_of_a_release_1_0_token_does_not_end_its_session(user):
+    reissue_token(user, SECRET_KEY, exp=1)
+
+    assert (await user.get("/account")).status_code == 200
 
 
 async def test_token_signed_with_another_key_is_refused(user):

@@ -4,7 +4,7 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from picot.accounts.service import AccountDeletedError
-from picot.auth.sessions import Caller, find_caller, is_account_deleted
+from picot.auth.sessions import Caller, authenticate_token, is_account_deleted
 from picot.context import Context
 from picot.errors import ApiError, ErrorReason
 
@@ -12,7 +12,7 @@ BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPB
 
 
 async def get_optional_caller(credentials: BearerCredentials, context: Context) -> Caller | None:
-    return await find_caller(context, credentials.credentials) if credentials else None
+    return await authenticate_token(context, credentials.credentials) if credentials else None
 
 
 OptionalCaller = Annotated[Caller | None, Depends(get_optional_caller)]

@@ -1,4 +1,4 @@
-"""Session tokens. A token is a JWT that names a session row, so deleting the row ends the session."""
+"""Session tokens. A token is a JWT that names a session row, and is valid while that row is unexpired."""
 
 from dataclasses import dataclass
 from datetime import timedelta
@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import bindparam, delete, exists, select
+from sqlalchemy import bindparam, delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from picot.accounts.models import UserRow
@@ -19,12 +19,15 @@ from picot.clock import get_current_time
 from picot.context import AppContext
 from picot.settings import Settings
 
-SESSION_LIFETIME = timedelta(days=180)
+SESSION_IDLE_TIMEOUT = timedelta(days=180)
+# A request extends its session at most this often, so that most requests write nothing.
+SESSION_EXTENSION_INTERVAL = timedelta(days=1)
 JWT_ALGORITHM = "HS256"
 
 SELECT_SESSION_USER = (
     select(UserRow.id, UserRow.email, UserRow.plan, UserRow.plan_expires_at, UserRow.sync_sequence)
     .join(AuthSessionRow)
+    .add_columns(AuthSessionRow.expires_at)
     .where(AuthSessionRow.id == bindparam("session_id"))
 )
 
@@ -49,11 +52,10 @@ async def start_session(
     session: AsyncSession, settings: Settings, user: UserRow, method: SignInMethod
 ) -> SignInResult:
     session_id = uuid4()
-    expires_at = get_current_time() + SESSION_LIFETIME
+    expires_at = get_current_time() + SESSION_IDLE_TIMEOUT
     session.add(AuthSessionRow(id=session_id, user_id=user.id, method=method, expires_at=expires_at))
     await session.commit()
-    claims = {"sid": str(session_id), "exp": expires_at}
-    token = jwt.encode(claims, load_signing_key(settings.secret_key), JWT_ALGORITHM)
+    token = jwt.encode({"sid": str(session_id)}, load_signing_key(settings.secret_key), JWT_ALGORITHM)
     return SignInResult(token=token, user=serialize_user(user))
 
 
@@ -63,9 +65,12 @@ async def end_session(session: AsyncSession, session_id: UUID) -> None:
 
 
 def decode_session_id(settings: Settings, token: str) -> UUID | None:
-    """Returns None if `token` is invalid or expired."""
+    """Returns None if `token` is invalid."""
     try:
-        claims = jwt.decode(token, load_signing_key(settings.secret_key), [JWT_ALGORITHM])
+        # Tokens issued by release 1.0 have an `exp` claim, which must not end an extended session.
+        claims = jwt.decode(
+            token, load_signing_key(settings.secret_key), [JWT_ALGORITHM], {"verify_exp": False}
+        )
     except jwt.InvalidTokenError:
         return None
     return UUID(claims["sid"])
@@ -79,14 +84,20 @@ async def is_account_deleted(context: AppContext, token: str) -> bool:
         return bool(await connection.scalar(statement))
 
 
-async def find_caller(context: AppContext, token: str) -> Caller | None:
-    """Returns None if `token` is invalid or expired, or its session has ended."""
+async def authenticate_token(context: AppContext, token: str) -> Caller | None:
+    """Extends the session of `token`. Returns None if `token` is invalid, or its session has ended."""
     session_id = decode_session_id(context.settings, token)
     if session_id is None:
         return None
+    now = get_current_time()
     async with context.autocommit_engine.connect() as connection:
-        user = (await connection.execute(SELECT_SESSION_USER, {"session_id": session_id})).one_or_none()
-    if user is None:
-        return None
-    plan = get_effective_plan(user.plan, user.plan_expires_at)
-    return Caller(session_id, user.id, user.email, plan, user.sync_sequence)
+        row = (await connection.execute(SELECT_SESSION_USER, {"session_id": session_id})).one_or_none()
+        if row is None or row.expires_at <= now:
+            return None
+        extended_expiry = now + SESSION_IDLE_TIMEOUT
+        if extended_expiry - row.expires_at >= SESSION_EXTENSION_INTERVAL:
+            await connection.execute(
+                update(AuthSessionRow).filter_by(id=session_id).values(expires_at=extended_expiry)
+            )
+    plan = get_effective_plan(row.plan, row.plan_expires_at)
+    return Caller(session_id, row.id, row.email, plan, row.sync_sequence)

@@ -6,7 +6,7 @@ from contextlib import suppress
 from fastapi import WebSocket, WebSocketDisconnect, WebSocketException
 from pydantic import ValidationError
 
-from picot.auth.sessions import Caller, find_caller
+from picot.auth.sessions import Caller, authenticate_token
 from picot.billing.plans import Plan
 from picot.concurrency import cancel_tasks, wait_for_event
 from picot.context import AppContext
@@ -55,7 +55,7 @@ async def wait_for_disconnect(websocket: WebSocket) -> None:
 
 
 async def authorize_token(context: AppContext, token: str) -> Caller:
-    caller = await find_caller(context, token)
+    caller = await authenticate_token(context, token)
     if caller is None:
         raise WebSocketException(CLOSE_UNAUTHORIZED, ErrorReason.UNAUTHORIZED)
     if caller.plan is not Plan.PREMIUM:
