@@ -27,6 +27,7 @@ class ErrorReason(StrEnum):
     TOO_MANY_ATTEMPTS = auto()
     PURCHASES_UNAVAILABLE = auto()
     SERVICE_DOWN = auto()
+    QUOTA_EXCEEDED = auto()
 
 
 # 401 is reserved for a missing or ended session, because the app answers it with the sign-in screen.
@@ -49,6 +50,7 @@ STATUS_BY_REASON = {
     ErrorReason.TOO_MANY_ATTEMPTS: 429,
     ErrorReason.PURCHASES_UNAVAILABLE: 501,
     ErrorReason.SERVICE_DOWN: 503,
+    ErrorReason.QUOTA_EXCEEDED: 507,
 }
 
 MAX_VALIDATION_MESSAGE_LENGTH = 300

@@ -40,6 +40,7 @@ class Settings(DatabaseSettings):
     share_lookup_failures_per_ip: PositiveInt = 30
     invites_per_user: PositiveInt = 50
     uploads_per_user: PositiveInt = 500
+    media_megabytes_per_user: PositiveInt = 5000
 
     @field_validator("secret_key")
     @classmethod

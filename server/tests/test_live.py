@@ -70,6 +70,12 @@ async def test_push_on_another_worker_is_announced(user, premium_websocket):
     assert await premium_websocket.receive_json() == {"type": "changed"}
 
 
+async def test_upload_is_announced(user, premium_websocket):
+    await user.create_media()
+
+    assert await premium_websocket.receive_json() == {"type": "changed"}
+
+
 async def test_push_is_not_announced_to_other_users(user, other_user, premium_websocket, change_listener):
     with change_listener.subscribe_to_user(other_user.user_id) as other_user_event:
         await user.create_pattern()

@@ -3,7 +3,7 @@ import asyncio
 from alembic import command
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
-from sqlalchemy import inspect
+from sqlalchemy import inspect, text
 
 from dev.database import build_alembic_config, create_temporary_database
 from picot.database import Base, open_standalone_session
@@ -32,3 +32,20 @@ def test_downgrade_removes_every_table():
         )
 
     assert table_names == ["alembic_version"]
+
+
+def test_media_stored_at_revision_0002_is_kept():
+    def execute_scalar(database_url, sql):
+        return asyncio.run(inspect_database(database_url, lambda connection: connection.scalar(text(sql))))
+
+    with create_temporary_database("picot_test") as database_url:
+        command.downgrade(build_alembic_config(database_url), "0002")
+        key = execute_scalar(
+            database_url,
+            "INSERT INTO media (file_id, key, content_type) "
+            "VALUES (gen_random_uuid(), gen_random_uuid(), 'image/png') RETURNING key",
+        )
+
+        command.upgrade(build_alembic_config(database_url), "head")
+
+        assert execute_scalar(database_url, "SELECT key FROM media") == key

@@ -16,5 +16,6 @@ class MediaRow(Base):
     owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     key: Mapped[UUID]
     content_type: Mapped[str]
+    byte_count: Mapped[int] = mapped_column(server_default="0")
     # When the purge job first found that no record refers to `key`.
     orphaned_at: Mapped[datetime | None]

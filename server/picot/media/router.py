@@ -36,7 +36,7 @@ async def upload_media(
     receive = limit_body_size(request.scope, request.receive, MAX_BYTES_BY_PURPOSE[purpose])
     content = await Request(request.scope, receive).body()
     await record_attempt(session, rate_limits.get_upload_limit(caller.user_id))
-    await store_media(session, context.storage, caller.user_id, key, content)
+    await store_media(session, context, caller.user_id, key, content)
 
 
 @router.get("/media/{key}", response_class=FileResponse, responses={200: {"content": IMAGE_CONTENT}})
