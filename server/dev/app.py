@@ -1,3 +1,5 @@
+import logging
+
 from fastapi import FastAPI
 
 from dev.billing import FakeReceiptVerifier
@@ -9,7 +11,8 @@ from picot.request_log import configure_logging
 
 
 def create_dev_app() -> FastAPI:
-    configure_logging()
+    # Lines for successful requests would scroll the sign-in codes out of the terminal.
+    configure_logging(logging.WARNING)
     settings = DevSettings()
     app = create_app(settings, ConsoleMailer(settings), FakeReceiptVerifier())
     app.include_router(router)

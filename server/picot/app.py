@@ -25,6 +25,7 @@ from picot.request_log import RequestLogMiddleware
 from picot.settings import Settings
 from picot.shares.router import router as shares_router
 from picot.sync.router import router as sync_router
+from picot.unhandled_errors import UnhandledErrorMiddleware
 
 ROUTERS = (
     sync_router,
@@ -75,6 +76,7 @@ def create_app(settings: Settings, mailer: Mailer, receipt_verifier: ReceiptVeri
     register_error_handlers(app)
     # The middleware added last is the outermost.
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(UnhandledErrorMiddleware)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(
         CORSMiddleware,

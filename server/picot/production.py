@@ -1,5 +1,7 @@
 """The production entry: SMTP mail and no store billing."""
 
+import logging
+
 from fastapi import FastAPI
 
 from picot.app import create_app
@@ -14,6 +16,6 @@ class ProductionSettings(SmtpSettings, Settings):
 
 
 def create_production_app() -> FastAPI:
-    configure_logging()
+    configure_logging(logging.INFO)
     settings = ProductionSettings()
     return create_app(settings, SmtpMailer(settings), UnavailableReceiptVerifier())
