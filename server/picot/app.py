@@ -3,9 +3,11 @@
 import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from zlib import Z_BEST_SPEED
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
 
 from picot.accounts.router import router as accounts_router
 from picot.auth.router import router as auth_router
@@ -78,6 +80,8 @@ def create_app(settings: Settings, mailer: Mailer, receipt_verifier: ReceiptVeri
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(UnhandledErrorMiddleware)
     app.add_middleware(RequestLogMiddleware)
+    # Uncompressed, a 1 MB pull page exceeds the app's 15 s timeout on a connection below 0.5 Mbit/s.
+    app.add_middleware(GZipMiddleware, compresslevel=Z_BEST_SPEED)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.allowed_origins,

@@ -48,6 +48,10 @@ async def test_page_holds_at_most_one_megabyte(pro_user):
     assert [len(page["records"]) for page in await pro_user.pull_pages()] == [4, 1]
 
 
+async def test_page_is_compressed(user, pattern_id):
+    assert (await user.get("/sync")).headers["Content-Encoding"] == "gzip"
+
+
 async def test_oversized_record_has_its_own_page(user, pattern_id):
     await user.apply_changes(build_progress_change(pattern_id, doneRows=list(range(200_000))), build_change())
 
