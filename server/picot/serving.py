@@ -21,6 +21,8 @@ def run_server(factory_path: str, host: str, port: int, worker_count: int) -> No
         host=host,
         port=port,
         workers=worker_count,
+        # Otherwise browsers and iOS keep responses on disk, where an account deletion does not reach them.
+        headers=[("Cache-Control", "no-store")],
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         # Uvicorn's access and info lines hold URLs and client addresses.
         access_log=False,

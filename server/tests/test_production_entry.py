@@ -81,6 +81,10 @@ def test_dev_routes_do_not_exist(production_client):
     assert production_client.post("/dev/users", json={"email": EMAIL, "plan": "pro"}).status_code == 404
 
 
+def test_responses_may_not_be_cached(production_client, user):
+    assert production_client.get("/sync", headers=user.headers).headers["Cache-Control"] == "no-store"
+
+
 def test_process_output_holds_no_share_code_or_client_address(production_client, log_path):
     production_client.get("/shares/code/ABCD2345")
 

@@ -47,5 +47,5 @@ async def download_media(
     return FileResponse(
         context.storage.get_path(media.file_id),
         media_type=media.content_type,
-        headers={"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"},
+        headers={"X-Content-Type-Options": "nosniff"},
     )
