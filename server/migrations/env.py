@@ -7,7 +7,7 @@ from alembic import context
 from sqlalchemy.orm import Session
 
 from picot.database import Base, open_standalone_session
-from picot.settings import DatabaseSettings
+from picot.settings import DatabaseSettings, exit_on_invalid_settings
 
 # Importing the application registers every feature's tables on `Base.metadata`.
 import_module("picot.app")
@@ -24,4 +24,5 @@ async def migrate_database() -> None:
         await session.run_sync(run_migrations)
 
 
-asyncio.run(migrate_database())
+with exit_on_invalid_settings():
+    asyncio.run(migrate_database())

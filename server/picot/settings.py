@@ -9,7 +9,7 @@ from typing import Annotated, Literal
 from urllib.parse import urlsplit
 
 from pydantic import Field, HttpUrl, PositiveInt, SecretStr, ValidationError, field_validator
-from pydantic_settings import BaseSettings, NoDecode
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 from picot.schemas import normalize_email
 
@@ -20,7 +20,13 @@ MIN_SECRET_DISTINCT_CHARACTERS = 10
 DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://")]
 
 
-class DatabaseSettings(BaseSettings):
+class EnvironmentSettings(BaseSettings):
+    """An empty variable counts as unset."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
+
+class DatabaseSettings(EnvironmentSettings):
     database_url: DatabaseUrl
 
 
@@ -63,7 +69,7 @@ class Settings(DatabaseSettings):
         return [f"{url.scheme}://{url.netloc}" for url in urls]
 
 
-class SmtpSettings(BaseSettings):
+class SmtpSettings(EnvironmentSettings):
     smtp_host: str
     smtp_port: int = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
