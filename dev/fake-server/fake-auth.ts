@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 import type { ApiSchemas } from '@/data/api/api-error';
 import { PLANS } from '@/domain/plans/limits';
 
-import { createErrorResponse, type FakeRoute } from './fake-route';
+import { createEmptyResponse, createErrorResponse, type FakeRoute } from './fake-route';
 import { type FakeUsers, getBearerToken } from './fake-users';
 
 const CODE_LENGTH = 8;
@@ -71,7 +71,7 @@ export class FakeAuth {
       handleRequest: async (request) => {
         if (this.forcedFailure) return createFailureResponse(this.forcedFailure);
         const body = await computeBody(request);
-        return body === undefined ? new Response(null, { status: 204 }) : Response.json(body);
+        return body === undefined ? createEmptyResponse() : Response.json(body);
       },
     };
   }

@@ -1,4 +1,4 @@
-import { createErrorResponse, type FakeRoute } from './fake-route';
+import { createEmptyResponse, createErrorResponse, type FakeRoute } from './fake-route';
 import type { FakeUsers } from './fake-users';
 
 const MEDIA_PATH = /^\/media\/([^/]+)$/;
@@ -10,6 +10,8 @@ export class FakeMedia {
 
   /** While true, every request fails with `service_down`. */
   isDown = false;
+  /** While true, every upload fails with `quota_exceeded`. */
+  isQuotaExhausted = false;
 
   readonly routes: FakeRoute[] = [
     { method: 'PUT', path: MEDIA_PATH, handleRequest: (request, [key]) => this.storeFile(request, key) },
@@ -28,8 +30,9 @@ export class FakeMedia {
     const bytes = await request.arrayBuffer();
     const maxBytes = (new URL(request.url).searchParams.get('purpose') === 'logo' ? 2 : 10) * MEGABYTE;
     if (bytes.byteLength > maxBytes) return createErrorResponse(413, { reason: 'payload_too_large' });
+    if (this.isQuotaExhausted) return createErrorResponse(507, { reason: 'quota_exceeded' });
     this.filesByKey.set(key, { ownerId, contentType: request.headers.get('Content-Type') ?? '', bytes });
-    return new Response(null, { status: 204 });
+    return createEmptyResponse();
   }
 
   private sendFile(request: Request, key: string): Response {

@@ -11,3 +11,7 @@ export interface FakeRoute {
 export function createErrorResponse(status: number, body: Omit<ApiSchemas['ErrorBody'], 'message'>): Response {
   return Response.json({ message: body.reason, ...body }, { status });
 }
+
+export function createEmptyResponse(): Response {
+  return new Response(null, { status: 204 });
+}

@@ -1,6 +1,6 @@
 import type { ApiSchemas } from '@/data/api/api-error';
 
-import { createErrorResponse, type FakeRoute } from './fake-route';
+import { createEmptyResponse, createErrorResponse, type FakeRoute } from './fake-route';
 import type { FakeSync } from './fake-sync';
 import type { FakeUsers } from './fake-users';
 
@@ -15,10 +15,6 @@ interface StoredShare extends ShareRequest {
 }
 
 const WEB_APP_URL = 'https://picot.test';
-
-function createEmptyResponse(): Response {
-  return new Response(null, { status: 204 });
-}
 
 /** Holds shares and the Library. */
 export class FakeShares {

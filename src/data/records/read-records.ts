@@ -4,7 +4,8 @@ import { decodeDocument, type DocumentColumns, type Documents, type Entity } fro
 import { METADATA_COLUMNS, PATTERN_SUMMARY_COLUMNS } from './record-sql';
 import type { UserDatabase } from '../database/user-database';
 
-export type SyncState = 'synced' | 'pending' | 'conflict';
+/** `awaitingMedia`: the record is synced, but the file that it refers to has not been downloaded. */
+export type SyncState = 'synced' | 'awaitingMedia' | 'pending' | 'conflict';
 
 export interface RecordMetadata {
   id: string;

@@ -14,11 +14,14 @@ export const HAS_SNAPSHOT = `EXISTS (SELECT 1 FROM server_snapshots WHERE ${SAME
 
 export const HAS_PENDING_CHANGE = `EXISTS (SELECT 1 FROM pending_changes WHERE ${SAME_RECORD})`;
 
+export const IS_MEDIA_MISSING = `media_key IS NOT NULL AND NOT EXISTS (SELECT 1 FROM media WHERE ${SAME_MEDIA})`;
+
 export const SYNC_STATE = `
   CASE
     WHEN ${HAS_SNAPSHOT} THEN 'conflict'
     WHEN ${HAS_PENDING_CHANGE} THEN 'pending'
     WHEN EXISTS (SELECT 1 FROM media WHERE ${SAME_MEDIA} AND upload_state != 'uploaded') THEN 'pending'
+    WHEN ${IS_MEDIA_MISSING} THEN 'awaitingMedia'
     ELSE 'synced'
   END`;
 

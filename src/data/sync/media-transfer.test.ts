@@ -1,5 +1,5 @@
 import { readSyncSummary } from './sync-summary';
-import { createSyncedDevices, syncInOrder, type TestDevice } from '../../../test/sync/test-device';
+import { createSyncedDevices, DAY_MS, syncInOrder, type TestDevice } from '../../../test/sync/test-device';
 import { findMedia, saveMedia } from '../media';
 import { saveRecord } from '../records/write-records';
 
@@ -85,9 +85,62 @@ describe('after a failed upload', () => {
     expect(tablet.engine.activity.getState().failureCount).toBe(0);
   });
 
+  test('the other device marks the pattern as awaiting its photo', async () => {
+    const { tablet } = await failUpload();
+    expect((await tablet.findPattern('cuff')).syncState).toBe('awaitingMedia');
+  });
+
+  test('the other device counts a missing file, not an unsynced change', async () => {
+    const { tablet } = await failUpload();
+    expect(await readSyncSummary(tablet.database)).toMatchObject({ missingMediaCount: 1, unsyncedRecords: [] });
+  });
+
   test('the other device downloads the photo once it is there', async () => {
     const { phone, tablet, key } = await failUpload();
     await syncInOrder(phone, tablet);
     expect(await findMedia(tablet.database, key)).toEqual(PHOTO);
+  });
+});
+
+describe('a photo over the quota', () => {
+  async function exceedQuota() {
+    const devices = await createSyncedDevices();
+    const key = await attachPhoto(devices.phone);
+    devices.server.media.isQuotaExhausted = true;
+    await devices.phone.runSync();
+    return { ...devices, key };
+  }
+
+  test('is reported on its record', async () => {
+    const { phone } = await exceedQuota();
+    expect((await readSyncSummary(phone.database)).unsyncedRecords).toMatchObject([{ blocker: 'mediaQuota' }]);
+  });
+
+  test('does not fail the sync', async () => {
+    const { phone } = await exceedQuota();
+    expect(phone.engine.activity.getState().failureCount).toBe(0);
+  });
+
+  test('is not sent again by a periodic sync', async () => {
+    const { phone } = await exceedQuota();
+    const { methods } = phone.recordRequests();
+    await phone.runSync();
+    expect(methods).toEqual(['GET']);
+  });
+
+  test('is uploaded once there is space', async () => {
+    const { phone, server } = await exceedQuota();
+    server.media.isQuotaExhausted = false;
+    await phone.engine.syncNow();
+    expect((await phone.findPattern('cuff')).syncState).toBe('synced');
+  });
+
+  test('is not purged after its pattern has dropped it, since another device may keep it', async () => {
+    const { phone, key } = await exceedQuota();
+    await phone.savePattern('cuff', { referenceImageKey: null });
+    await phone.runSync();
+    phone.clockOffsetMs = 30 * DAY_MS;
+    await phone.runSync();
+    expect(await findMedia(phone.database, key)).toEqual(PHOTO);
   });
 });

@@ -1,9 +1,18 @@
 import { DEFAULT_PALETTE } from '@/domain/color/default-palette';
 import { parseRows } from '@/domain/testing/pattern-rows';
 
-import { createSyncedDevices, DAY_MS, syncInOrder } from '../../../test/sync/test-device';
+import { readSyncSummary } from './sync-summary';
+import { createSyncedDevices, createTestDevice, DAY_MS, syncInOrder, type TestDevice } from '../../../test/sync/test-device';
 import { findRecord, listPatternSummaries } from '../records/read-records';
 import { deleteRecord, restoreRecord, saveRecord } from '../records/write-records';
+
+function dropSecondPullRequest(device: TestDevice) {
+  const { transport } = device;
+  device.interceptRequest('GET', (request) => {
+    device.interceptRequest('GET', () => Promise.reject(new TypeError('Request dropped')));
+    return transport(request);
+  });
+}
 
 test.each([
   ['pattern', parseRows(['AB', '.C'])],
@@ -65,6 +74,17 @@ test('a pull reads every page', async () => {
   expect(await listPatternSummaries(tablet.database)).toHaveLength(6);
 });
 
+test('an interrupted first pull does not count as a sync', async () => {
+  const account = await createSyncedDevices();
+  await account.phone.savePattern('collar');
+  await account.phone.runSync();
+  account.server.sync.pageSize = 1;
+  const newDevice = await createTestDevice(account);
+  dropSecondPullRequest(newDevice);
+  await newDevice.runSync();
+  expect((await readSyncSummary(newDevice.database)).lastPulledAt).toBeNull();
+});
+
 describe('a cursor older than the purge', () => {
   async function purgePatternOnServer() {
     const devices = await createSyncedDevices();
@@ -96,10 +116,7 @@ describe('a cursor older than the purge', () => {
   test('resumes its full pull after a restart', async () => {
     const { phone, server } = await purgePatternOnServer();
     server.sync.pageSize = 1;
-    phone.interceptRequest('GET', (request) => {
-      phone.interceptRequest('GET', () => Promise.reject(new TypeError('Request dropped')));
-      return server.sendRequest(request);
-    });
+    dropSecondPullRequest(phone);
     await phone.runSync();
     await phone.createEngine().requestSync();
     expect((await listPatternSummaries(phone.database)).map(({ id }) => id).sort()).toEqual(['bag', 'collar']);

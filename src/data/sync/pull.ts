@@ -25,13 +25,18 @@ async function applyPage(database: UserDatabase, page: ApiSchemas['PullPage']): 
     for (const record of page.records) {
       await reconcileRecord(database, connection, [userId, record.entity, record.entityId], decodeRemoteRecord(record));
     }
+    // `pulled_at` stays empty until the last page of the first pull.
     await connection.executeStatement(
-      `INSERT INTO sync_state (user_id, cursor, pulled_at) VALUES (?, ?, ?)
-       ON CONFLICT DO UPDATE SET cursor = excluded.cursor, pulled_at = excluded.pulled_at`,
-      [userId, page.cursor, database.getTimestamp()],
+      `INSERT INTO sync_state (user_id, cursor, pulled_at) VALUES (?, ?, '')
+       ON CONFLICT DO UPDATE SET cursor = excluded.cursor`,
+      [userId, page.cursor],
     );
     if (page.hasMore) return page.records;
 
+    await connection.executeStatement('UPDATE sync_state SET pulled_at = ? WHERE user_id = ?', [
+      database.getTimestamp(),
+      userId,
+    ]);
     const purgedRecords = await connection.selectRows<{ entity: Entity; entityId: string }>(
       'SELECT entity, entity_id AS entityId FROM records WHERE user_id = ? AND is_unlisted',
       [userId],

@@ -21,7 +21,8 @@ async function purgeOrphanedMedia(connection: SqlConnection, userId: string, now
   );
   await connection.executeStatement(
     `UPDATE media SET orphaned_at = ?
-     WHERE user_id = ? AND orphaned_at IS NULL AND upload_state != 'queued' AND (${isReferenced}) IS NOT TRUE`,
+     WHERE user_id = ? AND orphaned_at IS NULL AND upload_state NOT IN ('queued', 'overQuota')
+       AND (${isReferenced}) IS NOT TRUE`,
     [now, userId],
   );
   await connection.executeStatement(

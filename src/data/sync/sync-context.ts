@@ -7,7 +7,7 @@ export interface SyncContext {
   api: ApiClient;
   /** Tells whether `api` still sends the token of `database.userId`. */
   isSessionActive: () => boolean;
-  /** The ids of refused changes, which are skipped until the set is cleared. */
+  /** The ids of refused changes and the keys of files over the quota, which are skipped until the set is cleared. */
   refusedIds: Set<string>;
 }
 
@@ -28,4 +28,15 @@ export async function callApi<Result>(
 
 export function emitSyncChanges(database: UserDatabase, changes: readonly ChangeEvent[]): void {
   for (const { entity, entityId } of changes) database.emitChange({ entity, entityId, isFromSync: true });
+}
+
+/** Reports the records that refer to the file `key`, because their sync state depends on its transfer. */
+export async function emitReferringRecords(database: UserDatabase, key: string): Promise<void> {
+  const records = await database.runTransaction((connection) =>
+    connection.selectRows<ChangeEvent>(
+      'SELECT entity, entity_id AS entityId FROM records WHERE user_id = ? AND media_key = ?',
+      [database.userId, key],
+    ),
+  );
+  emitSyncChanges(database, records);
 }

@@ -2,12 +2,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getBackoffDelay } from './backoff';
-import { downloadMedia, uploadMedia } from './media-transfer';
+import { downloadMedia } from './download-media';
 import { pullChanges } from './pull';
 import { purgeExpiredData } from './purge';
 import { pushChanges } from './push';
 import { createSerialTask } from './serial-task';
 import type { SyncContext } from './sync-context';
+import { uploadMedia } from './upload-media';
 
 export const PULL_INTERVAL_MS = 30_000;
 

@@ -7,7 +7,7 @@ const USER_TABLES = ['records', 'pending_changes', 'server_snapshots', 'sync_sta
 export async function countUnsyncedChanges(database: UserDatabase): Promise<number> {
   const [{ changeCount }] = await database.runTransaction((connection) =>
     connection.selectRows<{ changeCount: number }>(
-      `SELECT count(*) AS changeCount FROM records WHERE user_id = ? AND ${SYNC_STATE} != 'synced'`,
+      `SELECT count(*) AS changeCount FROM records WHERE user_id = ? AND ${SYNC_STATE} IN ('pending', 'conflict')`,
       [database.userId],
     ),
   );

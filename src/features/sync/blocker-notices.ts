@@ -28,6 +28,11 @@ function describeCause(record: UnsyncedRecord): BlockerDescription | null {
       return { predicate: 'couldn’t be synced and is saved on this device only. Updating Picot may help' };
     case 'invalidMedia':
       return { predicate: 'has a picture that can’t be synced. Choose it again, or remove it' };
+    case 'mediaQuota':
+      return {
+        predicate:
+          'has a picture that is on this device only, because your account’s picture storage is full. Pictures that you remove free their space after 30 days',
+      };
     default:
       return {
         predicate: 'goes beyond the Free plan, so it’s saved on this device only',

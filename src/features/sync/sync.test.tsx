@@ -1,6 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { saveMedia } from '@/data/media';
+import { PULL_INTERVAL_MS } from '@/data/sync/sync-engine';
 import { createPattern } from '@/domain/pattern/create-pattern';
 import { endSession, startSession, useSessionStore } from '@/stores/session';
 import { registerSaveHandler } from '@/stores/unsaved-work';
@@ -18,7 +22,7 @@ async function setAppState(state: string) {
 }
 
 /** Another device adds a pattern after this one has synced. */
-async function renderBehindServer(plan = 'pro') {
+async function renderWithUnpulledPattern(plan = 'pro') {
   const app = await createTestApp({ plan });
   await app.renderRoute('/');
   await screen.findByText('No patterns yet');
@@ -38,26 +42,26 @@ beforeEach(() => AppState.addEventListener.mockClear());
 
 describe('the app pulls', () => {
   test('when it returns to the foreground', async () => {
-    await renderBehindServer();
+    await renderWithUnpulledPattern();
     await setAppState('background');
     await setAppState('active');
     expect(await findCard('synced')).toBeOnTheScreen();
   });
 
   test('when it reconnects', async () => {
-    const app = await renderBehindServer();
+    const app = await renderWithUnpulledPattern();
     app.setOnline(false);
     app.setOnline(true);
     expect(await findCard('synced')).toBeOnTheScreen();
   });
 
   test('at once on Premium', async () => {
-    await renderBehindServer('premium');
+    await renderWithUnpulledPattern('premium');
     expect(await findCard('synced')).toBeOnTheScreen();
   });
 
   test('only after 30 s on another plan', async () => {
-    await renderBehindServer();
+    await renderWithUnpulledPattern();
     await advanceTime(20_000);
     expect(screen.getByText('No patterns yet')).toBeOnTheScreen();
     await advanceTime(10_000);
@@ -66,9 +70,9 @@ describe('the app pulls', () => {
 });
 
 test('a sync picks up a plan that changed elsewhere', async () => {
-  const app = await renderBehindServer();
+  const app = await renderWithUnpulledPattern();
   app.server.users.usersByEmail.get(app.user.email).plan = 'free';
-  await advanceTime(30_000);
+  await advanceTime(PULL_INTERVAL_MS);
   expect(useSessionStore.getState().session.user.plan).toBe('free');
 });
 
@@ -90,13 +94,51 @@ describe('a pattern that the plan refuses', () => {
   test('syncs by itself after an upgrade', async () => {
     const app = await renderRefusedPattern();
     app.server.users.usersByEmail.get(app.user.email).plan = 'pro';
-    await advanceTime(30_000);
+    await advanceTime(PULL_INTERVAL_MS);
     expect(await findCard('synced')).toBeOnTheScreen();
   });
 });
 
+describe('a pattern whose photo another device has not uploaded', () => {
+  async function renderWithoutPhoto(url: string) {
+    const app = await createTestApp();
+    const referenceImageKey = randomUUID();
+    app.server.sync.saveRecord(app.user.id, 'pattern', 'cuff', { ...CUFF, referenceImageKey });
+    await app.renderRoute(url);
+    return { ...app, referenceImageKey };
+  }
+
+  test('says that it awaits the photo', async () => {
+    await renderWithoutPhoto('/');
+    expect(await findCard('awaiting photo')).toBeOnTheScreen();
+  });
+
+  test('is reported in Account', async () => {
+    await renderWithoutPhoto('/account');
+    expect(await screen.findByText('Waiting for 1 picture from another device')).toBeOnTheScreen();
+  });
+
+  test('is synced by the pull after the upload', async () => {
+    const { server, user, referenceImageKey } = await renderWithoutPhoto('/');
+    await findCard('awaiting photo');
+    const file = { ownerId: user.id, contentType: 'image/jpeg', bytes: new ArrayBuffer(1) };
+    server.media.filesByKey.set(referenceImageKey, file);
+    await advanceTime(PULL_INTERVAL_MS);
+    expect(await findCard('synced')).toBeOnTheScreen();
+  });
+});
+
+test('a notice explains a photo that is over the quota', async () => {
+  const app = await createTestApp();
+  const photo = { purpose: 'reference', contentType: 'image/jpeg', bytes: Uint8Array.of(1) };
+  await app.seedPattern({ ...CUFF, referenceImageKey: await saveMedia(app.database, photo) });
+  app.server.media.isQuotaExhausted = true;
+  await app.renderRoute('/');
+  expect(await screen.findAllByText(/picture storage is full/)).not.toHaveLength(0);
+});
+
 test('offline, a notice says that work is saved on the device', async () => {
-  const app = await renderBehindServer();
+  const app = await renderWithUnpulledPattern();
   app.setOnline(false);
   expect(await screen.findAllByText(/You’re offline. Your work is saved on this device/)).not.toHaveLength(0);
 });

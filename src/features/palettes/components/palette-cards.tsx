@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
 import { PictureCard } from '@/components/picture-card';
 import type { StoredRecord } from '@/data/records/read-records';
 import type { BuiltInPalette, Palette } from '@/domain/color/types';
 import { formatCount } from '@/domain/text';
-import { SyncBadge } from '@/features/sync';
+import { RecordCard } from '@/features/sync';
 import { useDatabase } from '@/services/database-context';
 import { usePlan } from '@/stores/session';
 
@@ -19,19 +18,16 @@ export function UserPaletteCard({ record }: { record: StoredRecord<Palette> }): 
   const database = useDatabase();
   const plan = usePlan();
   const { id, document, syncState } = record;
-  const detail = formatCount(document.colors.length, 'color');
   return (
-    <PictureCard
+    <RecordCard
       title={document.name}
-      detail={detail}
-      label={`${document.name}, ${detail}, ${syncState}`}
-      status={syncState === 'synced' ? { label: 'Synced', icon: Check, color: 'success' } : undefined}
-      badge={<SyncBadge syncState={syncState} />}
+      detail={formatCount(document.colors.length, 'color')}
+      syncState={syncState}
       onPress={() => router.navigate(syncState === 'conflict' ? `/palette/${id}/conflict` : `/palette/${id}`)}
       onOpenMenu={() => openPaletteMenu(database, plan, record)}
     >
       <PaletteSample colors={document.colors} size={SAMPLE_SIZE} />
-    </PictureCard>
+    </RecordCard>
   );
 }
 

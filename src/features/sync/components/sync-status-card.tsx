@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
@@ -30,6 +31,10 @@ function describeStatus(
   if (hasFailed) return { label: `Can’t sync${waitingSuffix}`, icon: CloudAlert, color: 'warning' };
   if (changeCount > 0) return { label: waitingLabel, icon: CloudUpload, color: 'warning' };
   if (!summary?.lastPulledAt) return { label: 'Syncing…', icon: CloudUpload, color: 'textMuted' };
+  if (summary.missingMediaCount > 0) {
+    const label = `Waiting for ${formatCount(summary.missingMediaCount, 'picture')} from another device`;
+    return { label, icon: CloudDownload, color: 'info' };
+  }
   return { label: 'Everything is synced', icon: CloudCheck, color: 'success' };
 }
 
