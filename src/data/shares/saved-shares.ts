@@ -42,6 +42,11 @@ export function getSavedShareScope(code: string): ChangeEvent {
   return { entity: 'cache', entityId: KEY_PREFIX + code };
 }
 
+/** The cache key of the share's picture, which is erased with the share. */
+export function getShareThumbnailKey(code: string): string {
+  return `thumbnail:${KEY_PREFIX}${code}`;
+}
+
 export async function findSavedShare(database: UserDatabase, code: string): Promise<SharedPattern | null> {
   const share = await readCacheEntry(database, KEY_PREFIX + code, shareSchema);
   return share && decodeShare(share);
@@ -74,4 +79,5 @@ export async function writeSavedShare(
 export async function eraseSavedShare(database: UserDatabase, code: string): Promise<void> {
   await deleteCacheEntry(database, KEY_PREFIX + code);
   database.emitChange(SAVED_SHARES_SCOPE);
+  await deleteCacheEntry(database, getShareThumbnailKey(code));
 }

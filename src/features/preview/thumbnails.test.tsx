@@ -1,10 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { PULL_INTERVAL_MS } from '@/data/sync/sync-engine';
 import { parseRows } from '@/domain/testing/pattern-rows';
 import { renderPieceUri } from '@/rendering/piece/render-piece';
 
 import { advanceTime, createTestApp, pressControl } from '../../../test/test-app';
+import { seedShare, SHARED_PATTERN } from '../../../test/test-shares';
 
 jest.mock('@/rendering/piece/render-piece');
 const renderUri = jest.mocked(renderPieceUri);
@@ -62,4 +64,37 @@ test('a thumbnail that cannot be stored is still shown', async () => {
   jest.spyOn(app.connection, 'executeStatement').mockRejectedValue(new Error('database or disk is full'));
   await app.renderRoute('/');
   expect(await screen.findByTestId('thumbnail-image')).toBeOnTheScreen();
+});
+
+describe('the thumbnail of a received share', () => {
+  async function openLibrary() {
+    const app = await createTestApp();
+    const share = seedShare(app.server, { recipientEmail: app.user.email });
+    await app.renderRoute('/library');
+    await waitForThumbnail(SHARED_PATTERN.name);
+    return { app, share };
+  }
+
+  test('is read from the device after a restart', async () => {
+    const { app } = await openLibrary();
+    screen.unmount();
+    await app.renderRoute('/library');
+    await waitForThumbnail(SHARED_PATTERN.name);
+    expect(renderUri.mock.calls.filter(([pattern]) => pattern.name === SHARED_PATTERN.name)).toHaveLength(1);
+  });
+
+  test('follows the owner’s edit', async () => {
+    const { app, share } = await openLibrary();
+    app.server.sync.saveRecord(share.owner.id, 'pattern', share.patternId, { ...SHARED_PATTERN, name: 'Edited' });
+    await advanceTime(PULL_INTERVAL_MS);
+    await waitForThumbnail('Edited');
+  });
+
+  test('is erased when the share is revoked', async () => {
+    const { app, share } = await openLibrary();
+    app.server.shares.revokeShare(share.id);
+    await advanceTime(PULL_INTERVAL_MS);
+    await screen.findByText('Nothing shared with you yet');
+    expect(await app.connection.selectRows("SELECT key FROM cache_entries WHERE key GLOB 'thumbnail*'", [])).toEqual([]);
+  });
 });

@@ -6,4 +6,4 @@ export { SharedWeaveScreen } from './components/shared-weave-screen';
 export { describeFailure } from './failure-messages';
 export { returnToShare } from './navigation';
 export { isPatternShared, type Share, useOwnShares, useRevokeShares } from './own-shares';
-export { useLibraryRefresh, useRemoveFromLibrary, useSavedShare, useSavedShares } from './received-shares';
+export { useLibraryRefresh, useRemoveFromLibrary, useSavedShares } from './received-shares';

@@ -4,7 +4,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CardGrid, CardGridSkeleton } from '@/components/card-grid';
 import { requestConfirmation } from '@/components/overlays/dialog';
@@ -12,15 +12,8 @@ import { openMenu } from '@/components/overlays/menu';
 import { PictureCard } from '@/components/picture-card';
 import type { SavedShareSummary } from '@/data/shares/saved-shares';
 import { PIECE_TYPE_LABELS } from '@/domain/pattern/labels';
-import {
-  openCodeEntry,
-  useLibraryRefresh,
-  useRemoveFromLibrary,
-  useSavedShare,
-  useSavedShares,
-} from '@/features/sharing';
-import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
-import { PiecePicture } from '@/rendering/piece/piece-picture';
+import { PatternThumbnail } from '@/features/preview';
+import { openCodeEntry, useLibraryRefresh, useRemoveFromLibrary, useSavedShares } from '@/features/sharing';
 import { useIsOnline } from '@/services/services';
 
 import { groupByPattern } from '../group-shares';
@@ -28,9 +21,8 @@ import { EmptyLibrary, LibraryError } from './library-placeholder';
 
 /** `shares` are all the shares of one pattern. */
 function ReceivedShareCard({ shares }: { shares: SavedShareSummary[] }): ReactNode {
-  const { code, name, pieceType, senderEmail } = shares.find((share) => share.senderEmail !== null) ?? shares[0];
-  const pattern = useSavedShare(code).data?.pattern;
-  const backgroundColor = usePieceBackdrop(pieceType);
+  const summary = shares.find((share) => share.senderEmail !== null) ?? shares[0];
+  const { code, name, pieceType, senderEmail } = summary;
   const { mutate: removeShares } = useRemoveFromLibrary();
 
   async function confirmRemoval(): Promise<void> {
@@ -60,10 +52,7 @@ function ReceivedShareCard({ shares }: { shares: SavedShareSummary[] }): ReactNo
         ])
       }
     >
-      <View style={[styles.fill, { backgroundColor }]}>
-        {/* The key keeps a recycled cell from showing the pattern that it held before. */}
-        {pattern && <PiecePicture key={code} pattern={pattern} style={styles.fill} />}
-      </View>
+      <PatternThumbnail summary={summary} style={StyleSheet.absoluteFill} />
     </PictureCard>
   );
 }
@@ -94,7 +83,3 @@ export function ReceivedShareGrid(): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});

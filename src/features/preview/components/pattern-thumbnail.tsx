@@ -5,20 +5,22 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@/components/icon';
 import type { PatternSummary } from '@/data/records/read-records';
+import type { SavedShareSummary } from '@/data/shares/saved-shares';
 import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
 import { RenderSpinner } from '@/rendering/piece/render-spinner';
 
-import { useThumbnail } from '../thumbnails';
+import { getThumbnailSource, useThumbnail } from '../thumbnails';
 
 interface PatternThumbnailProps {
-  summary: PatternSummary;
+  summary: PatternSummary | SavedShareSummary;
   /** Gives the thumbnail its size. */
   style?: StyleProp<ViewStyle>;
 }
 
 /** The finished piece on its backdrop. It is decorative: the card around it carries the label. */
 export function PatternThumbnail({ summary, style }: PatternThumbnailProps): ReactNode {
-  const { data: uri, isError, isLoading } = useThumbnail(summary);
+  const source = getThumbnailSource(summary);
+  const { data: uri, isError, isLoading } = useThumbnail(source);
   const backgroundColor = usePieceBackdrop(summary.pieceType);
   return (
     <View style={[styles.container, { backgroundColor }, style]}>
@@ -29,7 +31,7 @@ export function PatternThumbnail({ summary, style }: PatternThumbnailProps): Rea
           testID="thumbnail-image"
           accessibilityLabel=""
           source={{ uri }}
-          recyclingKey={summary.id}
+          recyclingKey={source.cacheKey}
           contentFit="contain"
           // The straps of a necklace run off the top edge.
           contentPosition={summary.pieceType === 'necklace' ? 'top' : 'center'}
