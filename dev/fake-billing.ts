@@ -1,7 +1,11 @@
 import type { Plan } from '@/domain/plans/limits';
-import type { Billing, BillingResult, PaidPlan } from '@/services/billing';
+import type { Billing, BillingResult, PaidPlan, PlanPrices } from '@/services/billing';
 
 const SUBSCRIPTION_DURATION_MS = 30 * 24 * 60 * 60 * 1000;
+const PRICES: PlanPrices = {
+  pro: { formattedAmount: '$2.99', period: 'month' },
+  premium: { formattedAmount: '$4.99', period: 'month' },
+};
 
 /** Keeps the purchase in memory. Only the dev server accepts its receipts. */
 export class FakeBilling implements Billing {
@@ -11,6 +15,10 @@ export class FakeBilling implements Billing {
 
   async getPlan(): Promise<Plan> {
     return this.plan;
+  }
+
+  async getPrices(): Promise<PlanPrices> {
+    return this.forcedStatus === 'unavailable' ? {} : PRICES;
   }
 
   async subscribe(plan: PaidPlan): Promise<BillingResult> {

@@ -20,6 +20,18 @@ test('the comparison reads out each feature for every plan', async () => {
   expect(await screen.findByLabelText('Patterns. Free: 5. Pro: unlimited. Premium: unlimited')).toBeOnTheScreen();
 });
 
+test('a plan shows the store’s price', async () => {
+  await renderPlans();
+  expect(await screen.findByRole('radio', { name: 'Pro, $2.99 a month' })).toHaveTextContent(/\$2\.99 a month/);
+});
+
+test('without store billing, a plan shows no price', async () => {
+  const app = await createTestApp({ plan: 'free' });
+  app.billing.forcedStatus = 'unavailable';
+  await app.renderRoute('/plans');
+  expect(await screen.findByRole('radio', { name: 'Pro' })).not.toHaveTextContent(/a month/);
+});
+
 test('the current plan cannot be bought again', async () => {
   await renderPlans('premium');
   expect(await screen.findByRole('button', { name: 'Your current plan' })).toBeDisabled();
@@ -31,7 +43,7 @@ describe('Subscribe', () => {
     ['Premium', 'premium'],
   ])('activates %s', async (label, plan) => {
     await renderPlans();
-    await pressControl(label, 'radio');
+    await pressControl(new RegExp(`^${label}`), 'radio');
     await pressControl(`Subscribe to ${label}`);
     await screen.findByText(`You’re on Picot ${label}. Happy beading!`);
     expect(getPlan()).toBe(plan);

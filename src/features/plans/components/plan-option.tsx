@@ -9,20 +9,28 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { createStyles } from '@/components/use-theme';
 import { SPACING } from '@/lib/theme';
-import type { PaidPlan } from '@/services/billing';
+import type { PaidPlan, PlanPrice } from '@/services/billing';
 
-import { PLAN_LABELS, PLAN_SUMMARIES } from '../plan-labels';
+import { PLAN_LABELS } from '../plan-labels';
+
+const PLAN_SUMMARIES: Record<PaidPlan, string> = {
+  pro: 'No limits, no ads, and your name on PDFs.',
+  premium: 'All of Pro, priority sync and unmarked shares.',
+};
 
 interface PlanOptionProps {
   plan: PaidPlan;
+  price: PlanPrice | undefined;
   isSelected: boolean;
   onSelect: () => void;
 }
 
-export function PlanOption({ plan, isSelected, onSelect }: PlanOptionProps): ReactNode {
+export function PlanOption({ plan, price, isSelected, onSelect }: PlanOptionProps): ReactNode {
   const styles = useStyles();
+  const priceLabel = price && `${price.formattedAmount} a ${price.period}`;
+  const label = priceLabel ? `${PLAN_LABELS[plan]}, ${priceLabel}` : PLAN_LABELS[plan];
   return (
-    <Touchable role="radio" label={PLAN_LABELS[plan]} isSelected={isSelected} onPress={onSelect} style={styles.fill}>
+    <Touchable role="radio" label={label} isSelected={isSelected} onPress={onSelect} style={styles.fill}>
       <Card style={[styles.card, isSelected && styles.selected]}>
         <View style={styles.header}>
           <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.fill}>
@@ -30,6 +38,7 @@ export function PlanOption({ plan, isSelected, onSelect }: PlanOptionProps): Rea
           </Text>
           <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'accentText' : 'borderStrong'} />
         </View>
+        {priceLabel && <Text weight="semibold">{priceLabel}</Text>}
         <Text variant="caption" color="textMuted">
           {PLAN_SUMMARIES[plan]}
         </Text>

@@ -14,7 +14,7 @@ import type { PaidPlan } from '@/services/billing';
 import { useIsOnline } from '@/services/services';
 import { usePlan } from '@/stores/session';
 
-import { usePurchase } from '../api';
+import { usePlanPrices, usePurchase } from '../api';
 import { PLAN_LABELS } from '../plan-labels';
 import type { PurchaseRequest } from '../purchases';
 import { DesignShowcase } from './design-showcase';
@@ -28,6 +28,7 @@ export function PlansScreen(): ReactNode {
   const currentPlan = usePlan();
   const isOnline = useIsOnline();
   const { isWide, isShort } = useWindowClass();
+  const prices = usePlanPrices();
   const purchase = usePurchase();
   const [selectedPlan, setSelectedPlan] = useState<PaidPlan>(currentPlan === 'free' ? 'pro' : 'premium');
   const isCurrentPlanSelected = selectedPlan === currentPlan;
@@ -52,6 +53,7 @@ export function PlansScreen(): ReactNode {
             <PlanOption
               key={plan}
               plan={plan}
+              price={prices[plan]}
               isSelected={plan === selectedPlan}
               onSelect={() => setSelectedPlan(plan)}
             />
