@@ -1,9 +1,9 @@
 import { ApiError } from '@/data/api/api-error';
 import { INVALID_EMAIL_MESSAGE } from '@/domain/email';
-import { formatCount } from '@/domain/text';
+import { describeRequestFailure } from '@/services/describe-request-failure';
 
 /** Returns the user-facing text for a failed sign-in or account request. */
-export function describeFailure(error: Error): string {
+export function describeAuthFailure(error: Error): string {
   if (!(error instanceof ApiError)) return 'Picot couldn’t save that on this device. Try again.';
   const { reason, field, retryAfterSeconds } = error.body;
   if (field === 'email') return INVALID_EMAIL_MESSAGE;
@@ -17,11 +17,9 @@ export function describeFailure(error: Error): string {
     case 'reauthentication_required':
       return 'It’s been a while since your code. Enter your current password, or get a new code.';
     case 'too_many_attempts':
-      // Without a delay, the failures have voided the code.
-      return retryAfterSeconds
-        ? `Too many tries. Try again in ${formatCount(Math.ceil(retryAfterSeconds / 60), 'minute')}.`
-        : 'Too many tries with this code. Ask for a new one.';
+      // Without a delay, the failed attempts have invalidated the code.
+      return retryAfterSeconds ? describeRequestFailure(error) : 'Too many tries with this code. Ask for a new one.';
     default:
-      return 'Picot’s service isn’t answering right now. Try again in a few minutes.';
+      return describeRequestFailure(error);
   }
 }

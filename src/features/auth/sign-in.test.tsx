@@ -51,6 +51,7 @@ describe('by code', () => {
   test.each([
     [{ reason: 'invalid_request', field: 'email' }, /doesn’t look like an e-mail address/],
     [{ reason: 'too_many_attempts', retryAfterSeconds: 610 }, 'Too many tries. Try again in 11 minutes.'],
+    [{ reason: 'too_many_attempts', retryAfterSeconds: 86_000 }, 'Too many tries. Try again in 24 hours.'],
     [{ reason: 'service_down' }, /service isn’t answering/],
   ])('a code request that fails with %j shows its reason', async (failure, message) => {
     const app = await renderSignIn();

@@ -14,7 +14,7 @@ import { useDatabase, useDatabaseQuery } from '@/services/database-context';
 import { useServices } from '@/services/services';
 import { saveUnsavedWork } from '@/stores/unsaved-work';
 
-import { describeFailure } from './failure-messages';
+import { describeShareFailure } from './failure-messages';
 
 const CACHE_KEY = 'ownShares';
 const MAX_CODE_RETRY_COUNT = 3;
@@ -93,7 +93,7 @@ export function useRevokeShares(): UseMutationResult<void, Error, Share[]> {
     mutationFn: async (shares) => {
       for (const { id } of shares) await unwrapResponse(api.DELETE('/shares/{id}', { params: { path: { id } } }));
     },
-    onError: (error) => showAlert('The share is still active', describeFailure(error, connectivity.isOnline())),
+    onError: (error) => showAlert('The share is still active', describeShareFailure(error, connectivity.isOnline())),
     onSettled: () => queryClient.invalidateQueries({ queryKey }),
   });
 }

@@ -41,7 +41,7 @@ import {
 import { useServices } from '@/services/services';
 import { isUserSignedIn, useUser } from '@/stores/session';
 
-import { describeFailure } from './failure-messages';
+import { describeShareFailure } from './failure-messages';
 
 export type OpenedShare = SharedPattern & { isInLibrary: boolean };
 
@@ -103,7 +103,7 @@ export function useRemoveFromLibrary(): UseMutationResult<void, Error, SavedShar
     mutationFn: async (shares) => {
       for (const share of shares) await removeFromLibrary(context, share);
     },
-    onError: (error) => showAlert('The pattern wasn’t removed', describeFailure(error, connectivity.isOnline())),
+    onError: (error) => showAlert('The pattern wasn’t removed', describeShareFailure(error, connectivity.isOnline())),
   });
 }
 

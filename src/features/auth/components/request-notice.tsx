@@ -5,7 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { Notice } from '@/components/notice';
 import { useIsOnline } from '@/services/services';
 
-import { describeFailure } from '../failure-messages';
+import { describeAuthFailure } from '../failure-messages';
 
 interface RequestNoticeProps {
   /** Completes the sentence "Connect to the internet to …". */
@@ -19,9 +19,9 @@ export function RequestNotice({ purpose, error }: RequestNoticeProps): ReactNode
 
   // The alert role is announced in a browser only.
   useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(describeFailure(error));
+    if (error) AccessibilityInfo.announceForAccessibility(describeAuthFailure(error));
   }, [error]);
 
   if (!isOnline) return <Notice icon={WifiOff} message={`You’re offline. Connect to the internet to ${purpose}.`} />;
-  return error && <Notice tone="danger" message={describeFailure(error)} />;
+  return error && <Notice tone="danger" message={describeAuthFailure(error)} />;
 }

@@ -5,7 +5,7 @@ import { Card } from '@/components/card';
 import { useRefreshControl } from '@/components/card-grid';
 import { EmptyState } from '@/components/empty-state';
 import { ScreenScroll } from '@/components/screen/screen-scroll';
-import { describeFailure } from '@/features/sharing';
+import { describeShareFailure } from '@/features/sharing';
 import { useSyncNow } from '@/features/sync';
 import { RADIUS, SPACING } from '@/lib/theme';
 import { DesignPicture } from '@/rendering/piece/design-picture';
@@ -39,7 +39,7 @@ export function EmptyLibrary({ designIds, ...props }: EmptyLibraryProps): ReactN
 }
 
 export function LibraryError({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
-  const message = describeFailure(error, useIsOnline());
+  const message = describeShareFailure(error, useIsOnline());
   return (
     <ScreenScroll isInTab>
       <EmptyState

@@ -14,7 +14,7 @@ import { emailSchema } from '@/domain/email';
 import { SPACING } from '@/lib/theme';
 import { useIsOnline } from '@/services/services';
 
-import { describeFailure } from '../failure-messages';
+import { describeShareFailure } from '../failure-messages';
 import { type Share, useCreateShare } from '../own-shares';
 
 /** `shares` are the active shares of the pattern. */
@@ -54,7 +54,7 @@ export function InviteForm({ patternId, shares }: { patternId: string; shares: S
         returnKeyType="send"
         onSubmitEditing={submitForm}
       />
-      {error && isOnline && <Notice tone="danger" message={describeFailure(error, isOnline)} />}
+      {error && isOnline && <Notice tone="danger" message={describeShareFailure(error, isOnline)} />}
       <Button icon={Send} label="Send invite" isBusy={isPending} isDisabled={!isOnline} onPress={submitForm} />
     </Card>
   );

@@ -12,7 +12,7 @@ import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
 import { PiecePicture } from '@/rendering/piece/piece-picture';
 import { useIsOnline } from '@/services/services';
 
-import { describeFailure } from '../failure-messages';
+import { describeShareFailure } from '../failure-messages';
 import { useCreateShare } from '../own-shares';
 import { SHARE_KINDS } from '../share-kinds';
 
@@ -39,7 +39,7 @@ export function NewShareCard({ patternId, pattern, kind }: NewShareCardProps): R
         <Text color="textMuted" align="center">
           Anyone with the {kind} can view, weave and duplicate this pattern, but not change it.
         </Text>
-        {error && isOnline && <Notice tone="danger" message={describeFailure(error, isOnline)} />}
+        {error && isOnline && <Notice tone="danger" message={describeShareFailure(error, isOnline)} />}
         <Button
           icon={SHARE_KINDS[kind].icon}
           label={`Create ${kind}`}

@@ -10,7 +10,7 @@ import { formatShareCode, normalizeShareCode, shareCodeSchema } from '@/domain/s
 import { useIsOnline } from '@/services/services';
 
 import { openCodeEntry } from './code-entry';
-import { describeFailure } from '../failure-messages';
+import { describeShareFailure } from '../failure-messages';
 import { type OpenedShare, useOpenedShare } from '../received-shares';
 
 /** Opens the share that the route's `code` parameter names, and renders the loading, unavailable and error states. */
@@ -28,7 +28,7 @@ export function ShareLoader({ children }: { children: (share: OpenedShare) => Re
         {opened.status === 'failed' ? (
           <EmptyState
             title="This pattern didn’t open"
-            message={describeFailure(opened.error, isOnline)}
+            message={describeShareFailure(opened.error, isOnline)}
             action={{ label: 'Try again', onPress: opened.retry }}
           />
         ) : (

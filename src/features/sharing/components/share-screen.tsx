@@ -20,7 +20,7 @@ import { InviteForm } from './invite-form';
 import { NewShareCard } from './new-share-card';
 import { ShareCard } from './share-card';
 import { ShareRow } from './share-row';
-import { describeFailure } from '../failure-messages';
+import { describeShareFailure } from '../failure-messages';
 import { type Share, useOwnShares } from '../own-shares';
 import { SHARE_KINDS } from '../share-kinds';
 
@@ -52,7 +52,7 @@ export function ShareScreen({ record }: { record: StoredRecord<Pattern> }): Reac
         {isOnline && error && (
           <Notice
             tone="danger"
-            message={describeFailure(error, isOnline)}
+            message={describeShareFailure(error, isOnline)}
             action={{ label: 'Try again', onPress: () => void refetch() }}
           />
         )}
