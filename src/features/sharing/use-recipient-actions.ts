@@ -10,7 +10,7 @@ import { useOptionalDatabase } from '@/services/database-context';
 import { useUser } from '@/stores/session';
 
 import { openSignIn } from './navigation';
-import { type OpenedShare, useReopenShare } from './received-shares';
+import { type OpenedShare, useReopenShare } from './opened-share';
 import { useDatabaseRequest } from './use-database-request';
 
 interface RecipientActions {

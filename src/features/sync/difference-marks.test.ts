@@ -5,7 +5,8 @@ import { createPattern } from '@/domain/pattern/create-pattern';
 import { parseRows } from '@/domain/testing/pattern-rows';
 import { convertToScreenPoint } from '@/rendering/viewport/viewport';
 
-import { buildDifferenceMarks, getDifferenceViewport } from './difference-marks';
+import { buildDifferenceMarks } from './difference-marks';
+import { getDifferenceViewport } from './difference-viewport';
 
 test('the narrower pattern marks only the differences on its own grid', () => {
   const narrowPattern = parseRows(['AA', 'AB']);

@@ -11,7 +11,7 @@ import { useIsOnline } from '@/services/services';
 
 import { openCodeEntry } from './code-entry';
 import { describeShareFailure } from '../failure-messages';
-import { type OpenedShare, useOpenedShare } from '../received-shares';
+import { type OpenedShare, useOpenedShare } from '../opened-share';
 
 /** Opens the share that the route's `code` parameter names, and renders the loading, unavailable and error states. */
 export function ShareLoader({ children }: { children: (share: OpenedShare) => ReactNode }): ReactNode {

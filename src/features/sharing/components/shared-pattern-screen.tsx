@@ -24,7 +24,7 @@ import { SIZE, SPACING } from '@/lib/theme';
 import { SharedChart } from './shared-chart';
 import { SharedPatternSummary } from './shared-pattern-summary';
 import { openInPhoneApp } from '../navigation';
-import type { OpenedShare } from '../received-shares';
+import type { OpenedShare } from '../opened-share';
 import { useRecipientActions } from '../use-recipient-actions';
 
 function BarAction({ icon, label, onPress }: { icon: IconComponent; label: string; onPress: () => void }): ReactNode {

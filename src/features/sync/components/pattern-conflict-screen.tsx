@@ -16,7 +16,8 @@ import { useViewport, type ViewportController } from '@/rendering/viewport/use-v
 import { fitViewport } from '@/rendering/viewport/viewport';
 
 import { describePatternDifferences } from '../describe-differences';
-import { buildDifferenceMarks, type DifferenceMarks, getDifferenceViewport, uniteRects } from '../difference-marks';
+import { buildDifferenceMarks, type DifferenceMarks } from '../difference-marks';
+import { getDifferenceViewport, uniteRects } from '../difference-viewport';
 import { ConflictLayout } from './conflict-layout';
 import { ConflictLoader } from './conflict-loader';
 import { VersionChart } from './version-chart';
