@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/empty-state';
+import { ReadErrorState } from '@/components/read-error-state';
 import { LoadingScreen } from '@/components/screen/loading-screen';
 import { Screen } from '@/components/screen/screen';
 import { ScreenHeader } from '@/components/screen/screen-header';
@@ -42,11 +43,7 @@ export function RecentlyDeletedScreen(): ReactNode {
           contentContainerStyle={{ paddingHorizontal: SPACING.gutter, paddingBottom }}
         />
       ) : isError ? (
-        <EmptyState
-          title="This list didn’t open"
-          message="Picot couldn’t read it from this device’s storage."
-          action={{ label: 'Try again', onPress: () => void refetch() }}
-        />
+        <ReadErrorState title="This list didn’t open" onRetry={refetch} />
       ) : (
         <EmptyState
           title="Nothing deleted"
