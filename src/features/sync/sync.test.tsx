@@ -55,6 +55,12 @@ describe('the app pulls', () => {
     expect(await findCard('synced')).toBeOnTheScreen();
   });
 
+  test('when “Sync now” is pressed in a wide window', async () => {
+    await renderWithUnpulledPattern();
+    await pressControl('Sync now');
+    expect(await findCard('synced')).toBeOnTheScreen();
+  });
+
   test('at once on Premium', async () => {
     await renderWithUnpulledPattern('premium');
     expect(await findCard('synced')).toBeOnTheScreen();

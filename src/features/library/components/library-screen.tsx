@@ -10,6 +10,7 @@ import { TabHeader } from '@/components/screen/screen-header';
 import { SegmentedControl, type SegmentOption } from '@/components/segmented-control';
 import { useWindowClass } from '@/components/use-window-class';
 import { openCodeEntry } from '@/features/sharing';
+import { SyncButton } from '@/features/sync';
 import { SPACING } from '@/lib/theme';
 import { useIsOnline } from '@/services/services';
 
@@ -31,6 +32,7 @@ export function LibraryScreen(): ReactNode {
   return (
     <Screen width="wide">
       <TabHeader title="Library">
+        {isWide && <SyncButton />}
         {isWide && segments}
         <Button isCompact icon={Hash} label="Enter code" onPress={openCodeEntry} />
       </TabHeader>

@@ -7,11 +7,13 @@ import { Button } from '@/components/button';
 import { CardGridSkeleton } from '@/components/card-grid';
 import { EmptyState } from '@/components/empty-state';
 import { IconButton } from '@/components/icon-button';
+import { ReadErrorState } from '@/components/read-error-state';
 import { Screen } from '@/components/screen/screen';
 import { TabHeader } from '@/components/screen/screen-header';
 import { ScreenScroll } from '@/components/screen/screen-scroll';
+import { useWindowClass } from '@/components/use-window-class';
 import { usePatternSummaries } from '@/features/patterns';
-import { SyncNotice, useIsFirstSyncRunning } from '@/features/sync';
+import { SyncButton, SyncNotice, useIsFirstSyncRunning } from '@/features/sync';
 import { SPACING } from '@/lib/theme';
 import { useDatabase } from '@/services/database-context';
 
@@ -27,11 +29,7 @@ function PatternsContent({ query, onClearQuery }: { query: string; onClearQuery:
   if (isError) {
     return (
       <ScreenScroll isInTab>
-        <EmptyState
-          title="Your patterns didn’t load"
-          message="Picot couldn’t read them from this device’s storage."
-          action={{ label: 'Try again', onPress: () => void refetch() }}
-        />
+        <ReadErrorState title="Your patterns didn’t load" onRetry={refetch} />
       </ScreenScroll>
     );
   }
@@ -53,6 +51,7 @@ function PatternsContent({ query, onClearQuery }: { query: string; onClearQuery:
 
 export function PatternsScreen(): ReactNode {
   const database = useDatabase();
+  const { isWide } = useWindowClass();
   const hasPatterns = Boolean(usePatternSummaries().data?.length);
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
@@ -61,6 +60,7 @@ export function PatternsScreen(): ReactNode {
     <Screen width="wide">
       {query === null ? (
         <TabHeader title="Patterns">
+          {isWide && <SyncButton />}
           {hasPatterns && <IconButton variant="raised" icon={Search} label="Search" onPress={() => setQuery('')} />}
           <Button isCompact icon={Plus} label="New" onPress={() => void openNewPattern(database)} />
         </TabHeader>

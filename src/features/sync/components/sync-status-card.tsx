@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
@@ -15,9 +14,10 @@ import { formatCount } from '@/domain/text';
 import type { ColorToken } from '@/lib/theme';
 import { useIsOnline } from '@/services/services';
 
-import { useSyncFailureCount, useSyncNow, useSyncSummary } from '../api';
+import { useSyncFailureCount, useSyncSummary } from '../api';
 import { listBlockerNotices } from '../blocker-notices';
 import { formatTimestamp } from '../format-time';
+import { SyncButton } from './sync-button';
 
 function describeStatus(
   summary: SyncSummary | undefined,
@@ -42,7 +42,6 @@ export function SyncStatusCard(): ReactNode {
   const summary = useSyncSummary();
   const isOnline = useIsOnline();
   const { label, icon, color } = describeStatus(summary, isOnline, useSyncFailureCount() > 0);
-  const { mutate: syncNow, isPending } = useMutation({ mutationFn: useSyncNow() });
   return (
     <ListCard>
       <ListRow
@@ -50,7 +49,7 @@ export function SyncStatusCard(): ReactNode {
         detail={summary?.lastPulledAt ? `Last sync ${formatTimestamp(summary.lastPulledAt)}` : 'Not synced yet'}
         leading={<Icon icon={icon} color={color} />}
       >
-        <Button variant="plain" label="Sync now" isBusy={isPending} isDisabled={!isOnline} onPress={() => syncNow()} />
+        <SyncButton />
       </ListRow>
       {listBlockerNotices(summary?.unsyncedRecords ?? []).map(({ key, message, action }) => (
         <ListRow key={key} label={message} leading={<Icon icon={CircleAlert} color="warning" />}>
