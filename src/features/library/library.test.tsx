@@ -1,15 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listSavedShares } from '@/data/shares/saved-shares';
+import { PULL_INTERVAL_MS } from '@/data/sync/sync-engine';
 
 import { advanceTime, createTestApp, pressControl } from '../../../test/test-app';
 import { seedShare, SHARE_CODE, SHARED_PATTERN } from '../../../test/test-shares';
 
 const CARD_NAME = 'Checks, Free-form';
-/** Longer than the interval between pulls. */
-const SYNC_TIMEOUT_MS = 35_000;
 
 async function openLibraryWithInvite() {
   const app = await createTestApp();
@@ -34,8 +33,8 @@ describe('Shared with me', () => {
     const app = await createTestApp();
     await app.renderRoute('/plans');
     seedShare(app.server, { recipientEmail: app.user.email });
-    await advanceTime(SYNC_TIMEOUT_MS);
-    expect(await listSavedShares(app.database)).toMatchObject([{ code: SHARE_CODE }]);
+    await advanceTime(PULL_INTERVAL_MS);
+    await waitFor(async () => expect(await listSavedShares(app.database)).toMatchObject([{ code: SHARE_CODE }]));
   });
 
   test('a saved share opens offline', async () => {
@@ -48,7 +47,7 @@ describe('Shared with me', () => {
   test('a saved share follows the owner’s edit', async () => {
     const { server, share } = await openLibraryWithInvite();
     server.sync.saveRecord(share.owner.id, 'pattern', share.patternId, { ...SHARED_PATTERN, name: 'Plaid' });
-    await advanceTime(SYNC_TIMEOUT_MS);
+    await advanceTime(PULL_INTERVAL_MS);
     expect(await screen.findByText('Plaid')).toBeOnTheScreen();
   });
 
@@ -65,7 +64,7 @@ describe('Shared with me', () => {
     await pressControl(CARD_NAME);
     await screen.findByRole('button', { name: 'Start weaving' });
     server.sync.deleteRecord(share.owner.id, 'pattern', share.patternId);
-    await advanceTime(SYNC_TIMEOUT_MS);
+    await advanceTime(PULL_INTERVAL_MS);
     expect(await screen.findByText('This share is no longer available.')).toBeOnTheScreen();
   });
 
@@ -77,11 +76,11 @@ describe('Shared with me', () => {
       code: 'ABCDEFGH',
       recipientEmail: user.email,
     });
-    await advanceTime(SYNC_TIMEOUT_MS);
+    await advanceTime(PULL_INTERVAL_MS);
     await pressControl('Actions for Checks');
     await pressControl('Remove from Library');
     await pressControl('Remove');
-    await advanceTime(SYNC_TIMEOUT_MS);
+    await advanceTime(PULL_INTERVAL_MS);
     expect(await screen.findByText('Nothing shared with you yet')).toBeOnTheScreen();
   });
 });

@@ -4,7 +4,7 @@ import { countRecords } from '@/data/records/read-records';
 import { deleteRecord, saveRecord } from '@/data/records/write-records';
 import { createPattern } from '@/domain/pattern/create-pattern';
 
-import { advanceTime, createTestApp, pressControl } from '../../../test/test-app';
+import { createTestApp, pressControl } from '../../../test/test-app';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const CUFF = createPattern({ name: 'Cuff', width: 2, height: 2 });
@@ -63,6 +63,6 @@ test('two simultaneous restores cannot exceed the Free limit', async () => {
   await app.renderRoute('/recently-deleted');
   const buttons = await screen.findAllByRole('button', { name: 'Restore Cuff' });
   await act(async () => buttons.forEach((button) => fireEvent.press(button)));
-  await advanceTime(0);
+  await screen.findByText('Room for more patterns');
   expect(await countRecords(app.database, 'pattern')).toBe(5);
 });

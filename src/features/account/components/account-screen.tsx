@@ -13,6 +13,7 @@ import { TabHeader } from '@/components/screen/screen-header';
 import { ScreenScroll } from '@/components/screen/screen-scroll';
 import { Text } from '@/components/text';
 import { useWindowClass } from '@/components/use-window-class';
+import { DELETION_RETENTION_DAYS } from '@/data/records/deleted-records';
 import { isPaidPlan } from '@/domain/plans/limits';
 import { ImportPatternRow } from '@/features/export';
 import { CurrentPlanCard } from '@/features/plans';
@@ -69,7 +70,7 @@ export function AccountScreen(): ReactNode {
               <ListRow
                 icon={ArchiveRestore}
                 label="Recently deleted"
-                detail="Kept for 30 days"
+                detail={`Kept for ${DELETION_RETENTION_DAYS} days`}
                 onPress={() => router.navigate('/recently-deleted')}
               />
             </ListCard>
