@@ -7,7 +7,14 @@ import pytest
 from dev.factories import generate_id
 from picot.app import create_unconfigured_app
 from tests.api_client import get_error, get_refusal
-from tests.builders import build_branding_change, build_deletion, build_edit, build_progress_change, build_share_request, encode_image
+from tests.builders import (
+    build_branding_change,
+    build_deletion,
+    build_edit,
+    build_progress_change,
+    build_share_request,
+    encode_image,
+)
 from tests.constants import PASSWORD
 
 ROUTE_BY_OPERATION = {

@@ -11,7 +11,13 @@ from hypothesis import strategies as st
 from dev.factories import build_change, generate_id
 from picot.body_limit import MAX_REQUEST_BYTES, MEGABYTE
 from tests.api_client import get_error
-from tests.builders import build_branding_change, build_palette_change, build_pendant_pattern, build_progress_change, build_share_request
+from tests.builders import (
+    build_branding_change,
+    build_palette_change,
+    build_pendant_pattern,
+    build_progress_change,
+    build_share_request,
+)
 from tests.constants import EMAIL, PASSWORD
 
 JSON_HEADERS = {"Content-Type": "application/json"}

@@ -5,10 +5,10 @@ import pytest
 
 from dev.processes import LOOPBACK_HOST, create_http_client, spawn_server
 from picot.__main__ import main
-from tests.smtp_server import SENDER, run_smtp_server
 from tests.api_client import get_error
 from tests.constants import EMAIL, SECRET_KEY, WEB_APP_ORIGIN
 from tests.recording_mailer import extract_code
+from tests.smtp_server import SENDER, run_smtp_server
 
 
 @pytest.fixture(scope="module")

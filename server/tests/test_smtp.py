@@ -7,8 +7,8 @@ from aiosmtpd.smtp import AuthResult
 from dev.processes import LOOPBACK_HOST, find_free_port
 from picot.mail import MailDeliveryError, MailMessage, SmtpMailer
 from picot.settings import SmtpSettings
-from tests.smtp_server import SENDER, run_smtp_server
 from tests.constants import EMAIL
+from tests.smtp_server import SENDER, run_smtp_server
 
 MESSAGE = MailMessage(to=EMAIL, subject="Subject", text="Гердан <b>📿</b>")
 

@@ -4,7 +4,14 @@ import pytest
 
 from dev.factories import build_change, build_pattern, encode_cells, generate_id
 from tests.api_client import get_refusal
-from tests.builders import build_branding_change, build_deletion, build_edit, build_palette_change, build_pendant_pattern, build_progress_change
+from tests.builders import (
+    build_branding_change,
+    build_deletion,
+    build_edit,
+    build_palette_change,
+    build_pendant_pattern,
+    build_progress_change,
+)
 
 
 async def test_each_accepted_change_increments_the_version(user):
