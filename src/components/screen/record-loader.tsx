@@ -38,7 +38,11 @@ export function RecordLoader<Data>({
         {query.isError ? (
           <ReadErrorState title={errorTitle} onRetry={query.refetch} />
         ) : (
-          <EmptyState title={missingTitle} message={missingMessage} action={{ label: 'Go back', onPress: navigateBack }} />
+          <EmptyState
+            title={missingTitle}
+            message={missingMessage}
+            action={{ label: 'Go back', onPress: navigateBack }}
+          />
         )}
       </ScreenScroll>
     </Screen>

@@ -2,7 +2,13 @@ import { DEFAULT_PALETTE } from '@/domain/color/default-palette';
 import { parseRows } from '@/domain/testing/pattern-rows';
 
 import { readSyncSummary } from './sync-summary';
-import { createSyncedDevices, createTestDevice, DAY_MS, syncInOrder, type TestDevice } from '../../../test/sync/test-device';
+import {
+  createSyncedDevices,
+  createTestDevice,
+  DAY_MS,
+  syncInOrder,
+  type TestDevice,
+} from '../../../test/sync/test-device';
 import { findRecord, listPatternSummaries } from '../records/read-records';
 import { deleteRecord, restoreRecord, saveRecord } from '../records/write-records';
 

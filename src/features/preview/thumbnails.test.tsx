@@ -95,6 +95,8 @@ describe('the thumbnail of a received share', () => {
     app.server.shares.revokeShare(share.id);
     await advanceTime(PULL_INTERVAL_MS);
     await screen.findByText('Nothing shared with you yet');
-    expect(await app.connection.selectRows("SELECT key FROM cache_entries WHERE key GLOB 'thumbnail*'", [])).toEqual([]);
+    expect(await app.connection.selectRows("SELECT key FROM cache_entries WHERE key GLOB 'thumbnail*'", [])).toEqual(
+      [],
+    );
   });
 });

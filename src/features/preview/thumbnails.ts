@@ -70,6 +70,7 @@ export function useThumbnail(source: ThumbnailSource): UseQueryResult<string> {
     staleTime: Infinity,
     gcTime: MEMORY_CACHE_MS,
     // A recycled list cell must not show the pattern that it held before.
-    placeholderData: (previousUri, previousQuery) => (previousQuery?.queryKey[1] === source.cacheKey ? previousUri : undefined),
+    placeholderData: (previousUri, previousQuery) =>
+      previousQuery?.queryKey[1] === source.cacheKey ? previousUri : undefined,
   });
 }

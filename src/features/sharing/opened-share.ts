@@ -5,7 +5,13 @@ import { use } from 'react';
 import type { ApiClient } from '@/data/api/api-client';
 import type { UserDatabase } from '@/data/database/user-database';
 import { addLibraryEntry, addToLibrary, fetchShare } from '@/data/shares/library';
-import { decodeShare, eraseSavedShare, findSavedShare, getSavedShareScope, type SharedPattern } from '@/data/shares/saved-shares';
+import {
+  decodeShare,
+  eraseSavedShare,
+  findSavedShare,
+  getSavedShareScope,
+  type SharedPattern,
+} from '@/data/shares/saved-shares';
 import { shareCodeSchema } from '@/domain/sharing/share-code';
 import { DatabaseContext, getDatabaseQueryKey, useOptionalDatabase } from '@/services/database-context';
 import { useServices } from '@/services/services';

@@ -1,5 +1,12 @@
 /** The shares that are saved under "Shared with me". */
-import { skipToken, useMutation, type UseMutationResult, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { showAlert } from '@/components/overlays/dialog';
 import type { ApiClient } from '@/data/api/api-client';

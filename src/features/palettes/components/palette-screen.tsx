@@ -11,7 +11,12 @@ import { PaletteEditor } from './palette-editor';
 function UserPaletteScreen({ id }: { id: string }): ReactNode {
   const query = useEditablePalette(id);
   return (
-    <RecordLoader query={query} screenTitle="Palette" errorTitle="This palette didn’t open" missingTitle="Palette not found">
+    <RecordLoader
+      query={query}
+      screenTitle="Palette"
+      errorTitle="This palette didn’t open"
+      missingTitle="Palette not found"
+    >
       {(editablePalette) => <PaletteEditor {...editablePalette} />}
     </RecordLoader>
   );

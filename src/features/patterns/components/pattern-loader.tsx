@@ -12,7 +12,12 @@ export function PatternLoader({ children }: { children: (record: StoredRecord<Pa
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = usePatternRecord(id);
   return (
-    <RecordLoader query={query} screenTitle="Pattern" errorTitle="This pattern didn’t open" missingTitle="Pattern not found">
+    <RecordLoader
+      query={query}
+      screenTitle="Pattern"
+      errorTitle="This pattern didn’t open"
+      missingTitle="Pattern not found"
+    >
       {children}
     </RecordLoader>
   );
