@@ -2,14 +2,14 @@ import { createPattern } from '@/domain/pattern/create-pattern';
 import { createPresetPattern, PRESET_DEFAULTS } from '@/domain/presets/presets';
 import { formatRows, parseRows } from '@/domain/testing/pattern-rows';
 
-import { createChartDriver, fetchPatterns, getChart, openEditor } from './support/editor';
+import { createChartDriver, getChart, openEditor, pollSavedPattern } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { performTouch, tapControl } from './support/touch';
 
 const BLANK = parseRows(['....', '....', '....']);
 
 function pollSavedRows(session) {
-  return expect.poll(async () => formatRows((await fetchPatterns(session))[0]));
+  return pollSavedPattern(session, formatRows);
 }
 
 test('acceptance 3: counts match a red outline filled with blue', async ({ page, signIn }) => {

@@ -3,17 +3,17 @@ import { readFileSync } from 'node:fs';
 import { createDesignPattern } from '@/domain/presets/designs';
 
 import {
-  chooseFile,
   downloadExport,
   exportPdf,
   fillBranding,
   listPdfImages,
   openExport,
   readPdfPages,
-  waitForPreview,
+  waitForExportPreview,
 } from './support/export';
 import { expect, test } from './support/fixtures';
 import { getPatternCards } from './support/patterns';
+import { chooseFile } from './support/touch';
 
 const STORED_LOGO_SIZE = '640x640';
 const earrings = createDesignPattern('plum-fringe');
@@ -23,7 +23,7 @@ test('acceptance 12: a Pro user’s logo and signature appear on every page of t
   await page.getByRole('button', { name: 'PDF branding' }).tap();
   await fillBranding(page);
   await page.getByRole('button', { name: 'Save', exact: true }).tap();
-  await waitForPreview(page);
+  await waitForExportPreview(page);
 
   const path = await exportPdf(page);
 

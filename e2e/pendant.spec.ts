@@ -1,10 +1,10 @@
 import { createPresetPattern, PRESET_DEFAULTS } from '@/domain/presets/presets';
 import { formatRows } from '@/domain/testing/pattern-rows';
 
-import { fetchPatterns, getChart, openEditor } from './support/editor';
+import { getChart, openEditor, pollSavedPattern } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { waitForStillChart } from './support/shape';
-import { dragFinger, performTouch, tapControl } from './support/touch';
+import { dragFinger, getElementPoint, performTouch, tapControl } from './support/touch';
 import { locatePendantBeads } from '../test/chart-points';
 
 const PENDANT = createPresetPattern(PRESET_DEFAULTS.pendant);
@@ -23,27 +23,18 @@ function getHandle(page, name) {
   return page.getByRole('button', { name: `${name} handle` });
 }
 
-async function getCenter(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
-function pollSavedPattern(session, selectValue) {
-  return expect.poll(async () => selectValue((await fetchPatterns(session))[0]));
-}
-
 test('a 56 pt handle drags onto an edge bead', async ({ page, signIn }) => {
   const session = await signIn();
   const getCellPoint = await openPendant(page, session);
   const handle = getHandle(page, 'Start');
   expect(Math.round((await handle.boundingBox()).width)).toBeGreaterThanOrEqual(56);
-  await dragFinger(page, await getCenter(handle), getCellPoint(4, 3));
+  await dragFinger(page, await getElementPoint(handle), getCellPoint(4, 3));
   await pollSavedPattern(session, (pattern) => pattern.pendantAnchors.start).toEqual({ row: 4, column: 3 });
 });
 
 test('a handle dragged off the body turns the loop into a dangle', async ({ page, signIn }) => {
   await openPendant(page, await signIn());
-  const { x, y } = await getCenter(getHandle(page, 'End'));
+  const { x, y } = await getElementPoint(getHandle(page, 'End'));
   await dragFinger(page, { x, y }, { x, y: y - 40 });
   await expect(page.getByRole('checkbox', { name: /^Dangle of 11 beads/ })).toBeVisible();
 });
@@ -57,10 +48,12 @@ test('a stroke across the anchor beads draws on the top row', async ({ page, sig
 
 test('a tap low on the whole pendant moves the view down', async ({ page, signIn }) => {
   await openPendant(page, await signIn());
-  const initialCenter = await getCenter(getHandle(page, 'Start'));
-  const { x, y } = await getCenter(page.getByRole('img', { name: /^Whole pendant/ }));
+  const initialCenter = await getElementPoint(getHandle(page, 'Start'));
+  const { x, y } = await getElementPoint(page.getByRole('img', { name: /^Whole pendant/ }));
   await performTouch(page, [[{ x, y: y + 60 }]]);
-  await expect.poll(async () => (await getCenter(getHandle(page, 'Start'))).y).toBeLessThan(initialCenter.y - 150);
+  await expect
+    .poll(async () => (await getElementPoint(getHandle(page, 'Start'))).y)
+    .toBeLessThan(initialCenter.y - 150);
 });
 
 test('Escape closes the bead settings', async ({ page, signIn }) => {
@@ -75,6 +68,6 @@ test('the menu stays at the bottom after a reload', async ({ page, signIn }) => 
   await openPendant(page, await signIn());
   await tapControl(page, 'Move the menu to the bottom');
   await page.reload();
-  const menuCenter = await getCenter(page.getByRole('toolbar', { name: 'Pendant menu' }));
+  const menuCenter = await getElementPoint(page.getByRole('toolbar', { name: 'Pendant menu' }));
   expect(menuCenter.y).toBeGreaterThan(page.viewportSize().height / 2);
 });

@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { createPattern } from '@/domain/pattern/create-pattern';
 
-import { installSession } from './support/accounts';
-import { createChartDriver, fetchPatterns, openEditor, skipEditorHint } from './support/editor';
+import { openDevice } from './support/devices';
+import { createChartDriver, fetchPatterns, openEditor } from './support/editor';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
 import { choosePhoto, COFFEE_PHOTO, createSidewaysPhoto } from './support/photos';
@@ -46,14 +46,10 @@ test('a reference photo appears under the grid on a second device', async ({ pag
   await addReference(page, await createSidewaysPhoto(page, 400, 300));
   await waitForUpload(session);
 
-  const secondContext = await browser.newContext();
-  await installSession(secondContext, session);
-  const secondPage = await secondContext.newPage();
-  await skipEditorHint(secondPage);
-  await secondPage.goto(`/pattern/${patternId}`);
+  const secondPage = await openDevice(browser, session, `/pattern/${patternId}`);
   const { getCellPoint } = await createChartDriver(secondPage, PATTERN);
   await expect.poll(() => readBrightness(secondPage, getCellPoint([4, 6]))).toBeLessThan(MAX_PHOTO_BRIGHTNESS);
-  await secondContext.close();
+  await secondPage.context().close();
 });
 
 test('a stored reference photo has no EXIF data', async ({ page, signIn }) => {

@@ -1,7 +1,7 @@
 import { parseRows } from '@/domain/testing/pattern-rows';
 import { formatShape } from '@/domain/testing/shape-rows';
 
-import { fetchPatterns, openEditor } from './support/editor';
+import { openEditor, pollSavedPattern } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { getClearCenter, openShapePanel, waitForStillChart } from './support/shape';
 import { dragFinger, performTouch, tapControl } from './support/touch';
@@ -29,5 +29,5 @@ test('a custom mask is painted by touch, corrected and applied', async ({ page, 
   await expect(page.getByText('Removes 2 beads')).toBeVisible();
   await tapControl(page, 'Apply');
 
-  await expect.poll(async () => formatShape((await fetchPatterns(session))[0])).toEqual(['AAAA C AAAA', ROW, ROW]);
+  await pollSavedPattern(session, formatShape).toEqual(['AAAA C AAAA', ROW, ROW]);
 });

@@ -2,11 +2,11 @@ import type { Browser, Page } from '@playwright/test';
 
 import { parseRows } from '@/domain/testing/pattern-rows';
 
-import { callApi, createAccount, createEmail, seedPattern } from './support/accounts';
+import { createAccount, createEmail, seedPattern } from './support/accounts';
 import { openDevice } from './support/devices';
 import { expect, test } from './support/fixtures';
 import { seedShare } from './support/shares';
-import { requestCode } from './support/sign-in';
+import { submitCode } from './support/sign-in';
 import { getVisibleText, tapControl } from './support/touch';
 
 const PATTERN = parseRows(['AABB', 'BBAA', 'AABB', 'BBAA'], { name: 'Checks' });
@@ -31,6 +31,15 @@ async function shareByCode(ownerPage: Page, recipientPage: Page) {
   await recipientPage.getByRole('textbox', { name: 'Code or link' }).fill(code.toLowerCase());
   await tapControl(recipientPage, 'Open pattern');
   await expect(recipientPage.getByRole('heading', { name: 'Checks' })).toBeVisible();
+}
+
+/** `page` holds the database, so the returned tab has none. */
+async function openShareInSecondTab(page: Page) {
+  await page.goto('/library');
+  await expect(getVisibleText(page, 'Nothing shared with you yet')).toBeVisible();
+  const secondPage = await page.context().newPage();
+  await secondPage.goto((await seedShare(PATTERN)).url);
+  return secondPage;
 }
 
 test('acceptance 10: a code opens the pattern read-only and lists it in the Library', async ({
@@ -69,11 +78,7 @@ test('a signed-out weaver signs in and returns to the same row', async ({ page }
   await tapControl(page, 'Start weaving');
   await tapControl(page, 'Row done');
   await tapControl(page, 'Sign in');
-
-  const email = createEmail();
-  await requestCode(page, email);
-  const [message] = await callApi('GET', `/dev/messages?email=${encodeURIComponent(email)}`);
-  await page.keyboard.type(message.text.match(/\d{8}/)[0]);
+  await submitCode(page, createEmail());
 
   await expect(getVisibleText(page, '25%')).toBeVisible();
   await expect(getVisibleText(page, 'Row 2')).toBeVisible();
@@ -83,13 +88,9 @@ test('a signed-out weaver signs in and returns to the same row', async ({ page }
   await expect(page.getByRole('button', { name: CARD_NAME })).toBeVisible();
 });
 
-test('progress made in a second tab reaches the first', async ({ page, context, signIn }) => {
+test('progress made in a second tab reaches the first', async ({ page, signIn }) => {
   await signIn();
-  await page.goto('/library');
-  await expect(getVisibleText(page, 'Nothing shared with you yet')).toBeVisible();
-
-  const secondPage = await context.newPage();
-  await secondPage.goto((await seedShare(PATTERN)).url);
+  const secondPage = await openShareInSecondTab(page);
   await tapControl(secondPage, 'Start weaving');
   await tapControl(secondPage, 'Row done');
   await expect(getVisibleText(secondPage, '25%')).toBeVisible();
@@ -101,13 +102,9 @@ test('progress made in a second tab reaches the first', async ({ page, context, 
   await expect(getVisibleText(page, '25%')).toBeVisible();
 });
 
-test('a second tab takes over to duplicate a shared pattern', async ({ page, context, signIn }) => {
+test('a second tab takes over to duplicate a shared pattern', async ({ page, signIn }) => {
   await signIn('free');
-  await page.goto('/library');
-  await expect(getVisibleText(page, 'Nothing shared with you yet')).toBeVisible();
-
-  const secondPage = await context.newPage();
-  await secondPage.goto((await seedShare(PATTERN)).url);
+  const secondPage = await openShareInSecondTab(page);
   await tapControl(secondPage, 'Duplicate');
   await tapControl(secondPage, 'Use Picot here');
   await tapControl(secondPage, 'Open');

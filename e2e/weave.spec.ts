@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { parseRows } from '@/domain/testing/pattern-rows';
 
-import { callApi, seedPattern } from './support/accounts';
+import { fetchPayloads, seedPattern } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { getVisibleText, tapControl } from './support/touch';
 
@@ -31,8 +31,8 @@ test('the keys move through rows and runs, and that progress reaches the server'
   await tapControl(page, 'Next row');
   for (const key of ['Space', 'ArrowRight', 'ArrowRight', 'ArrowLeft', 'ArrowDown']) await page.keyboard.press(key);
   await expect
-    .poll(async () => (await callApi('GET', '/sync?since=0', undefined, session)).records.at(-1).payload)
-    .toMatchObject({ currentRow: 3, doneRows: [1], runIndex: 1 });
+    .poll(() => fetchPayloads(session, 'weaveProgress'))
+    .toMatchObject([{ currentRow: 3, doneRows: [1], runIndex: 1 }]);
 });
 
 test('the dictation list reopens at the saved run of a long row', async ({ page, signIn }) => {

@@ -2,8 +2,9 @@ import { createDesignPattern } from '@/domain/presets/designs';
 
 import { createNoisePattern } from '../../benchmarks/noise-pattern';
 import { captureScreen } from '../support/capture-screen';
-import { chooseFile, fillBranding, openExport, waitForPreview } from '../support/export';
+import { fillBranding, openExport, waitForExportPreview } from '../support/export';
 import { expect, test } from '../support/fixtures';
+import { chooseFile } from '../support/touch';
 
 test('export: formats @main', async ({ page, signIn }) => {
   await openExport(page, await signIn(), createDesignPattern('plum-fringe'));
@@ -15,7 +16,7 @@ test('export: formats @main', async ({ page, signIn }) => {
   await captureScreen(page, 'export-enlarged');
   await page.getByRole('button', { name: 'Close' }).tap();
   await page.getByRole('radio', { name: 'PNG' }).tap();
-  await waitForPreview(page);
+  await waitForExportPreview(page);
   await captureScreen(page, 'export-png');
   await page.getByRole('radio', { name: 'JSON' }).tap();
   await captureScreen(page, 'export-json');
@@ -29,7 +30,7 @@ test('export: Free plan', async ({ page, signIn }) => {
   await page.getByRole('radio', { name: 'PNG' }).tap();
   await page.getByRole('radio', { name: 'Finished piece' }).tap();
   await page.getByRole('link', { name: /^Ad for/ }).scrollIntoViewIfNeeded();
-  await waitForPreview(page);
+  await waitForExportPreview(page);
   await captureScreen(page, 'export-png-free');
 });
 
@@ -43,7 +44,7 @@ test('export: long name in black and white', async ({ page, signIn }) => {
 test('export: progress', async ({ page, signIn }) => {
   await openExport(page, await signIn(), createNoisePattern({ name: 'Confetti', width: 300, height: 300 }));
   await page.getByRole('radio', { name: 'PNG' }).tap();
-  await waitForPreview(page);
+  await waitForExportPreview(page);
   await page.evaluate(() => {
     OffscreenCanvas.prototype.convertToBlob = () => new Promise(() => undefined);
   });

@@ -28,19 +28,30 @@ export function createAccount(plan: Plan, email = createEmail()): Promise<Sessio
   return callApi('POST', '/dev/users', { email, plan });
 }
 
-/** Stores the record on the server, from which the app pulls it. Returns its id. */
-export async function seedRecord(session: Session, entity: string, payload: unknown, entityId: string = randomUUID()) {
+/** Overwrites a record on the server. A null `payload` deletes it. */
+export function pushChange(session: Session, entity: string, entityId: string, payload: unknown) {
   const change = {
     id: randomUUID(),
     entity,
     entityId,
-    op: 'upsert',
+    op: payload ? 'upsert' : 'delete',
     payload,
     baseVersion: 0,
-    force: false,
+    force: true,
     queuedAt: new Date().toISOString(),
   };
-  await callApi('POST', '/sync/push', { changes: [change] }, session);
+  return callApi('POST', '/sync/push', { changes: [change] }, session);
+}
+
+/** Returns the payloads of the account's `entity` records, as the server holds them. */
+export async function fetchPayloads(session: Session, entity: string) {
+  const { records } = await callApi('GET', '/sync', undefined, session);
+  return records.filter((record) => record.entity === entity).map(({ payload }) => payload);
+}
+
+/** Stores the record on the server, from which the app pulls it. Returns its id. */
+export async function seedRecord(session: Session, entity: string, payload: unknown, entityId: string = randomUUID()) {
+  await pushChange(session, entity, entityId, payload);
   return entityId;
 }
 

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { type Browser, expect, type Page } from '@playwright/test';
 
 import { convertColumnsToPayload, type Documents, encodeDocument, type Entity } from '@/data/records/documents';
@@ -7,7 +5,7 @@ import type { Pattern } from '@/domain/pattern/types';
 import type { Position } from '@/domain/testing/editor-driver';
 import type { Session } from '@/stores/session';
 
-import { callApi, installSession } from './accounts';
+import { installSession, pushChange } from './accounts';
 import { createChartDriver, skipEditorHint } from './editor';
 import { getPatternCard } from './patterns';
 import { tapControl } from './touch';
@@ -29,17 +27,7 @@ export function pushRecord<E extends Entity>(
   entityId: string,
   document: Documents[E] | null,
 ) {
-  const change = {
-    id: randomUUID(),
-    entity,
-    entityId,
-    op: document ? 'upsert' : 'delete',
-    payload: document && convertColumnsToPayload(encodeDocument(document)),
-    baseVersion: 0,
-    force: true,
-    queuedAt: new Date().toISOString(),
-  };
-  return callApi('POST', '/sync/push', { changes: [change] }, session);
+  return pushChange(session, entity, entityId, document && convertColumnsToPayload(encodeDocument(document)));
 }
 
 /** Opens `pattern` from Patterns, draws one stroke with the first color, and goes back. */

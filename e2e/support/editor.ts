@@ -6,7 +6,7 @@ import type { Pattern } from '@/domain/pattern/types';
 import type { Position } from '@/domain/testing/editor-driver';
 import type { Session } from '@/stores/session';
 
-import { callApi, seedPattern } from './accounts';
+import { fetchPayloads, seedPattern } from './accounts';
 import { performTouch } from './touch';
 import { getInitialCellPoint } from '../../test/chart-points';
 
@@ -50,6 +50,10 @@ export async function openEditor(page: Page, session: Session, pattern: Pattern)
 
 /** Returns the account's patterns as the server holds them. Use it with `expect.poll`. */
 export async function fetchPatterns(session: Session): Promise<Pattern[]> {
-  const { records } = await callApi('GET', '/sync', undefined, session);
-  return records.filter(({ entity }) => entity === 'pattern').map(({ payload }) => decodePatternPayload(payload));
+  return (await fetchPayloads(session, 'pattern')).map(decodePatternPayload);
+}
+
+/** Polls the server for the value that `selectValue` reads from the account's only pattern. */
+export function pollSavedPattern(session: Session, selectValue: (pattern: Pattern) => unknown) {
+  return expect.poll(async () => selectValue((await fetchPatterns(session))[0]));
 }

@@ -6,23 +6,16 @@ import type { Pattern } from '@/domain/pattern/types';
 import type { Session } from '@/stores/session';
 
 import { seedPattern } from './accounts';
+import { chooseFile, tapControl } from './touch';
 
-type InputFile = Parameters<Page['setInputFiles']>[1];
-
-export async function waitForPreview(page: Page) {
+export async function waitForExportPreview(page: Page) {
   await expect(page.getByRole('button', { name: 'Enlarge the preview' }).locator('img').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
 }
 
 export async function openExport(page: Page, session: Session, pattern: Pattern) {
   await page.goto(`/pattern/${await seedPattern(session, pattern)}/export`);
-  await waitForPreview(page);
-}
-
-export async function chooseFile(page: Page, buttonName: string, file: InputFile) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: buttonName }).tap();
-  await (await fileChooser).setFiles(file);
+  await waitForExportPreview(page);
 }
 
 export async function fillBranding(page: Page) {
@@ -33,9 +26,9 @@ export async function fillBranding(page: Page) {
 }
 
 export async function downloadExport(page: Page, format: 'PNG' | 'JSON') {
-  await page.getByRole('radio', { name: format }).tap();
+  await tapControl(page, format, 'radio');
   const download = page.waitForEvent('download', { timeout: 0 });
-  await page.getByRole('button', { name: `Download ${format}` }).tap();
+  await tapControl(page, `Download ${format}`);
   return download;
 }
 

@@ -1,8 +1,6 @@
-import { expect, type FileChooser, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { tapControl } from './touch';
-
-type PhotoFile = Parameters<FileChooser['setFiles']>[0];
+import { chooseFile, type InputFile, tapControl } from './touch';
 
 export const COFFEE_PHOTO = 'e2e/photos/coffee.jpg';
 export const DAMAGED_PHOTO = { name: 'damaged.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a picture') };
@@ -27,10 +25,8 @@ export async function createSidewaysPhoto(page: Page, width: number, height: num
   return { name: 'sideways.jpg', mimeType: 'image/jpeg', buffer };
 }
 
-export async function choosePhoto(page: Page, file: PhotoFile) {
-  const chooser = page.waitForEvent('filechooser');
-  await tapControl(page, 'Choose a photo');
-  await (await chooser).setFiles(file);
+export function choosePhoto(page: Page, file: InputFile) {
+  return chooseFile(page, 'Choose a photo', file);
 }
 
 export function getCropCanvas(page: Page) {
@@ -42,7 +38,7 @@ export async function waitForBeadPreview(page: Page, description = '') {
 }
 
 /** Goes from the first step of Photo Import to the last, without cropping. */
-export async function openPhotoSettings(page: Page, file: PhotoFile) {
+export async function openPhotoSettings(page: Page, file: InputFile) {
   await choosePhoto(page, file);
   await tapControl(page, 'Next');
   await waitForBeadPreview(page);

@@ -10,10 +10,14 @@ export async function requestCode(page: Page, email: string) {
 }
 
 /** Starts on the sign-in screen, and reads the code from the dev server's mailer. */
-export async function signInWithCode(page: Page, email: string) {
+export async function submitCode(page: Page, email: string) {
   await requestCode(page, email);
   const [message] = await callApi('GET', `/dev/messages?email=${encodeURIComponent(email)}`);
   await page.keyboard.type(message.text.match(/\d{8}/)[0]);
+}
+
+export async function signInWithCode(page: Page, email: string) {
+  await submitCode(page, email);
   await expect(page.getByRole('heading', { name: 'Patterns', exact: true })).toBeVisible();
 }
 
