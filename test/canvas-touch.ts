@@ -4,9 +4,9 @@ import { PointerType } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 export const CANVAS_SIZE = { width: 390, height: 700 };
+export const FRAME_MS = 17;
 
 const STATE_MANAGER = { activate: () => undefined, end: () => undefined, fail: () => undefined };
-const FRAME_MS = 17;
 
 /** Jest has no layout engine, so a canvas gets its size from here. */
 export async function layOutCanvas(name: string | RegExp) {

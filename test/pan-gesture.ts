@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-const FRAME_MS = 17;
+import { FRAME_MS } from './canvas-touch';
 
 /** Runs a whole pan gesture, whose events all carry `position`. */
 export function performPan(testId: string, position: { x?: number; y?: number; translationY?: number }) {

@@ -1,5 +1,3 @@
-import { Dimensions } from 'react-native';
-
 import { findRecord } from '@/data/records/read-records';
 import type { Pattern } from '@/domain/pattern/types';
 import type { Position } from '@/domain/testing/editor-driver';
@@ -9,11 +7,12 @@ import { useEditorPreferences } from '@/features/editor/store';
 
 import { CANVAS_SIZE, layOutCanvas, performTouch } from './canvas-touch';
 import { getInitialCellPoint } from './chart-points';
+import { setPhoneWindow } from './phone-window';
 import { advanceTime, createTestApp } from './test-app';
 
 /** Opens `pattern` in the phone editor, offline. */
 export async function openTestEditor(pattern: Pattern, appOptions?: Parameters<typeof createTestApp>[0]) {
-  Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } });
+  setPhoneWindow();
   useEditorPreferences.setState({ hasSymbols: false, isFingerPanning: false, hasSeenHint: false });
   const app = await createTestApp(appOptions);
   const patternId = await app.seedPattern(pattern);

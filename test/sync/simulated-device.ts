@@ -11,33 +11,33 @@ export type SimulatedDevice = Awaited<ReturnType<typeof createSimulatedDevice>>;
 export async function createSimulatedDevice(account: TestAccount, random: SeededRandom, log: EditLog) {
   const device = await createTestDevice(account);
   const user = createSimulatedUser(device.database, random, log);
-  const heldMessages: { deliver: () => void; drop: () => void }[] = [];
+  const pendingMessages: { deliver: () => void; drop: () => void }[] = [];
   let stopEngine = device.engine.start();
 
-  const crossNetwork = () =>
+  const waitForDelivery = () =>
     new Promise<void>((deliver, reject) =>
-      heldMessages.push({ deliver, drop: () => reject(new TypeError('Dropped')) }),
+      pendingMessages.push({ deliver, drop: () => reject(new TypeError('Dropped')) }),
     );
 
   device.transport = async (request) => {
-    await crossNetwork();
+    await waitForDelivery();
     const response = await account.server.sendRequest(request);
-    await crossNetwork();
+    await waitForDelivery();
     return response;
   };
 
   async function advanceNetwork() {
     do {
-      const message = heldMessages.shift();
+      const message = pendingMessages.shift();
       if (random.nextBoolean(DROP_PROBABILITY)) message?.drop();
       else message?.deliver();
       await flushPromises();
-    } while (heldMessages.length > 0 && random.nextBoolean(0.8));
+    } while (pendingMessages.length > 0 && random.nextBoolean(0.8));
   }
 
   function restartApp() {
     stopEngine();
-    heldMessages.length = 0;
+    pendingMessages.length = 0;
     device.engine = device.createEngine();
     stopEngine = device.engine.start();
   }

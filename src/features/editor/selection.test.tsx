@@ -101,11 +101,9 @@ test('a repeat lands correctly after a pan and zoom', async () => {
   ];
   await sendTouches('Down', [editor.getCellPoint([1, 1]), editor.getCellPoint([1, 2])]);
   await sendTouches('Move', targets);
-  await advanceTime(100);
-  await sendTouches('Up', targets);
-  await sendTouches('Down', [targets[0]]);
-  await sendTouches('Move', [targets[1]]);
-  await sendTouches('Up', [targets[1]]);
+  // Unlike lifting the fingers, this starts no fling.
+  await sendTouches('Cancelled', targets);
+  await performTouch([[targets[0]], [targets[1]]]);
   await pressControl('Repeat');
   await pressControl('Apply');
   expect(await editor.readAutosavedRows()).toEqual(Array(8).fill('.AB.....'));

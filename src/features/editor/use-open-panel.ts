@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { requestConfirmation } from '@/components/overlays/dialog';
+import { useIsScreenActive } from '@/components/overlays/use-is-screen-active';
 import { deselectAll } from '@/domain/editor/selection/selection-commands';
 import type { Editor } from '@/domain/editor/types';
 import { useDismissRequest } from '@/lib/use-dismiss-request';
 
 import type { PanelId } from './actions';
-import { useIsEditorActive } from './use-shortcuts';
 
 /** Calls `leavePanel` at once, or after a confirmation if the open panel has changes that are not applied. */
 export function confirmLeavingPanel(editor: Editor, leavePanel: () => void): void {
@@ -28,7 +28,7 @@ export function confirmLeavingPanel(editor: Editor, leavePanel: () => void): voi
 export function useOpenPanel(editor: Editor): [PanelId | null, (panelId: PanelId | null) => void] {
   const [panelId, setPanelId] = useState<PanelId | null>(null);
   const hasSelection = useStore(editor.store, (state) => state.selection !== null);
-  const isActive = useIsEditorActive();
+  const isActive = useIsScreenActive();
 
   function changePanel(nextPanelId: PanelId | null): void {
     if (nextPanelId !== panelId) confirmLeavingPanel(editor, () => setPanelId(nextPanelId));

@@ -1,6 +1,4 @@
-import { useIsFocused } from 'expo-router';
-
-import { useHasOverlay } from '@/components/overlays/overlay-store';
+import { useIsScreenActive } from '@/components/overlays/use-is-screen-active';
 import type { KeyPress } from '@/lib/key-press';
 import { useKeyPress } from '@/lib/use-key-press';
 
@@ -17,17 +15,11 @@ function matchesKeyPress({ shortcuts = [] }: EditorAction, keyPress: KeyPress): 
   );
 }
 
-/** False while another screen, a sheet or a dialog covers the editor. */
-export function useIsEditorActive(): boolean {
-  const hasOverlay = useHasOverlay();
-  return useIsFocused() && !hasOverlay;
-}
-
 export function useShortcuts(context: EditorContext): void {
   useKeyPress((keyPress) => {
     const action = SHORTCUT_ACTIONS.find((candidate) => matchesKeyPress(candidate, keyPress));
     if (!action || action.isEnabled?.(context.editor.store.getState()) === false) return false;
     action.runAction(context);
     return true;
-  }, useIsEditorActive());
+  }, useIsScreenActive());
 }

@@ -1,14 +1,16 @@
-import { useEffect, useState } from 'react';
-
 import type { Pattern } from '@/domain/pattern/types';
 import { findDesign } from '@/domain/presets/designs';
 import { startPainting } from '@/domain/presets/designs/paint-design';
 import { createPresetPattern, type PresetSettings } from '@/domain/presets/presets';
-import { createCheckpoint, enqueueRender } from '@/rendering/piece/render-queue';
+import { createCheckpoint } from '@/rendering/piece/render-queue';
 
-import { type NewPatternValues, settingsSchema } from './form-values';
+import type { NewPatternValues } from './form-values';
 
-async function buildPiece(settings: PresetSettings, designId: string | null, signal?: AbortSignal): Promise<Pattern> {
+export async function buildPiece(
+  settings: PresetSettings,
+  designId: string | null,
+  signal?: AbortSignal,
+): Promise<Pattern> {
   const design = findDesign(designId);
   if (!design) return createPresetPattern(settings);
   const checkpoint = createCheckpoint({ signal });
@@ -23,21 +25,4 @@ async function buildPiece(settings: PresetSettings, designId: string | null, sig
 export async function buildPattern({ name, designId, settings, palette }: NewPatternValues): Promise<Pattern> {
   const pattern = { ...(await buildPiece(settings, designId)), name };
   return designId === null ? { ...pattern, paletteId: palette.id, colors: palette.colors } : pattern;
-}
-
-/** Returns the piece of the last valid settings, or null until the first one is built. */
-export function useLivePiece(settings: PresetSettings, designId: string | null): Pattern | null {
-  const [piece, setPiece] = useState<Pattern | null>(null);
-  useEffect(() => {
-    if (!settingsSchema.safeParse(settings).success) return;
-    const controller = new AbortController();
-    const { signal } = controller;
-    enqueueRender(signal, async () => setPiece(await buildPiece(settings, designId, signal))).catch(
-      (error: unknown) => {
-        if (!signal.aborted) throw error;
-      },
-    );
-    return () => controller.abort();
-  }, [settings, designId]);
-  return piece;
 }

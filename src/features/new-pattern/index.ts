@@ -1,2 +1,2 @@
 export { NewPatternScreen } from './components/new-pattern-screen';
-export { BeadShapeRow, BeadSizeRow, GridTypeRow, RowOffsetRow, StitchRow } from './components/weave-rows';
+export { BeadShapeRow, BeadSizeRow, GridTypeRow, RowOffsetRow, StitchRow } from './components/stitch-setting-rows';

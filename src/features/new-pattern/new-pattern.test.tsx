@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { countRecords, listRecords } from '@/data/records/read-records';
 import { BUILT_IN_PALETTES } from '@/domain/color/built-in-palettes';
@@ -8,20 +7,18 @@ import type { Plan } from '@/domain/plans/limits';
 import { createDesignPattern } from '@/domain/presets/designs';
 import { formatRows, parseRows } from '@/domain/testing/pattern-rows';
 
+import { enterText } from '../../../test/enter-text';
+import { setPhoneWindow } from '../../../test/phone-window';
 import { createTestApp, pressControl } from '../../../test/test-app';
 
 async function openForm({ plan = 'pro' as Plan, query = '', existingNames = [] } = {}) {
-  Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } });
+  setPhoneWindow();
   const app = await createTestApp({ plan });
   for (const name of existingNames) await app.seedPattern(parseRows(['A'], { name }));
   app.setOnline(false);
   await app.renderRoute(`/new-pattern${query}`);
   await screen.findByRole('heading', { name: 'New pattern' });
   return app;
-}
-
-function typeText(label: string, text: string) {
-  return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 /** Presses Create, waits for the editor, and returns the stored pattern. */
@@ -41,7 +38,7 @@ describe('presets and designs', () => {
 
   test('a preset brings its stitch, size and beads', async () => {
     const app = await openForm();
-    await typeText('Width', '8');
+    await enterText('Width', '8');
     await pressControl('Collar', 'radio');
     expect(await submitForm(app)).toMatchObject({
       stitch: 'netting',
@@ -71,7 +68,7 @@ describe('presets and designs', () => {
 
   test('a design keeps the size that was entered before it', async () => {
     const app = await openForm();
-    await typeText('Height', '60');
+    await enterText('Height', '60');
     await pressControl('Design', 'radio');
     expect(await submitForm(app)).toMatchObject({ name: 'Desert cuff', height: 60 });
   });
@@ -84,7 +81,7 @@ describe('presets and designs', () => {
 
   test('a wrist length replaces a height that is being typed', async () => {
     await openForm();
-    await typeText('Height', '60');
+    await enterText('Height', '60');
     await pressControl('15.0 cm', 'radio');
     expect(screen.getByLabelText('Height')).toHaveDisplayValue('88');
   });
@@ -104,14 +101,14 @@ describe('the name', () => {
 
   test('stays as typed when the preset changes', async () => {
     const app = await openForm();
-    await typeText('Name', '  Для  мами ');
+    await enterText('Name', '  Для  мами ');
     await pressControl('Bag', 'radio');
     expect((await submitForm(app)).name).toBe('Для мами');
   });
 
   test('cannot be empty', async () => {
     const app = await openForm();
-    await typeText('Name', ' ');
+    await enterText('Name', ' ');
     await pressControl('Create pattern');
     expect(await screen.findByText('This can’t be empty.')).toBeOnTheScreen();
     expect(await countRecords(app.database, 'pattern')).toBe(0);
@@ -119,7 +116,7 @@ describe('the name', () => {
 
   test('is not lost to Back without a question', async () => {
     await openForm();
-    await typeText('Name', 'Birthday cuff');
+    await enterText('Name', 'Birthday cuff');
     await pressControl('Back');
     await pressControl('Stay');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Birthday cuff');
@@ -129,14 +126,14 @@ describe('the name', () => {
 describe('settings', () => {
   test('the finished size follows the width and the height', async () => {
     await openForm();
-    await typeText('Width', '8');
-    await typeText('Height', '60');
+    await enterText('Width', '8');
+    await enterText('Height', '60');
     expect(screen.getByText('About 1.1 × 10.2 cm')).toBeOnTheScreen();
   });
 
   test.each(['0', '501', '2.5', 'ten', ''])('a width of "%s" is refused beside its field', async (text) => {
     const app = await openForm();
-    await typeText('Width', text);
+    await enterText('Width', text);
     await pressControl('Create pattern');
     expect(screen.getByText('Enter a whole number from 1 to 500.')).toBeOnTheScreen();
     expect(await countRecords(app.database, 'pattern')).toBe(0);
@@ -177,7 +174,7 @@ describe('settings', () => {
 describe('creating', () => {
   test('the Free plan’s size limit shows before Create is pressed', async () => {
     await openForm({ plan: 'free' });
-    await typeText('Height', '101');
+    await enterText('Height', '101');
     expect(screen.getByText('The Free plan goes up to 100 × 100 beads.')).toBeOnTheScreen();
   });
 
@@ -190,7 +187,7 @@ describe('creating', () => {
 
   test('a failed save is shown and keeps the form', async () => {
     const app = await openForm();
-    await typeText('Name', 'Birthday cuff');
+    await enterText('Name', 'Birthday cuff');
     jest.spyOn(app.connection, 'executeStatement').mockRejectedValue(new Error('database or disk is full'));
     await pressControl('Create pattern');
     expect(await screen.findByText('The pattern wasn’t saved')).toBeOnTheScreen();

@@ -1,3 +1,3 @@
 export { ColorPanel } from './components/color-panel';
 export { PaletteStrip } from './components/palette-strip';
-export { useRevealItem } from './use-reveal-item';
+export { useScrollToItem } from './use-scroll-to-item';

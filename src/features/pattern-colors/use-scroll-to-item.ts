@@ -2,29 +2,29 @@ import { type RefObject, useEffect, useRef, useState } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-interface RevealOptions {
+interface ScrollOptions {
   /** The item to keep in view. */
-  position: number;
+  itemIndex: number;
   /** The size of every item along the list. */
   itemLength: number;
   isHorizontal: boolean;
 }
 
-type RevealProps<Item> = Pick<
+type ScrollProps<Item> = Pick<
   FlatListProps<Item>,
   'horizontal' | 'getItemLayout' | 'onLayout' | 'onContentSizeChange' | 'onScroll'
 > & {
   ref: RefObject<FlatList<Item> | null>;
 };
 
-/** Returns FlatList props that center the item at `position` if it is out of view when `position` or a size changes. */
-export function useRevealItem<Item>({ position, itemLength, isHorizontal }: RevealOptions): RevealProps<Item> {
+/** Returns FlatList props that center the item at `itemIndex` if it is out of view when `itemIndex` or a size changes. */
+export function useScrollToItem<Item>({ itemIndex, itemLength, isHorizontal }: ScrollOptions): ScrollProps<Item> {
   const listRef = useRef<FlatList<Item>>(null);
   const scrollOffsetRef = useRef(0);
   const [viewportLength, setViewportLength] = useState(0);
   const [contentLength, setContentLength] = useState(0);
   const isMotionReduced = useReducedMotion();
-  const itemStart = position * itemLength;
+  const itemStart = itemIndex * itemLength;
   // A list cannot scroll to a new item before its content has grown.
   const isLaidOut = viewportLength > 0 && itemStart + itemLength / 2 < contentLength;
 

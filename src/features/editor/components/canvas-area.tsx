@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useIsScreenActive } from '@/components/overlays/use-is-screen-active';
 import { isPendant } from '@/domain/pendant/strand-edits';
 import { LoopHandles, selectStrandBead, useSelectedBead } from '@/features/pendant';
 import { SPACING } from '@/lib/theme';
@@ -9,11 +10,10 @@ import { useDismissRequest } from '@/lib/use-dismiss-request';
 import { RULER_HEIGHT } from '@/rendering/grid/use-ruler-layer';
 
 import { CanvasReadout } from './canvas-readout';
-import { FirstUseHint } from './gesture-list';
+import { FirstUseHint } from './first-use-hint';
 import type { EditorLayoutProps } from './layout-props';
 import { RectangleOptions } from './rectangle-options';
 import { EditorCanvas } from '../canvas/editor-canvas';
-import { useIsEditorActive } from '../use-shortcuts';
 
 interface CanvasAreaProps extends Pick<EditorLayoutProps, 'context' | 'notice' | 'panel' | 'onCoveredHeightChange'> {
   backgroundColor: string;
@@ -39,7 +39,7 @@ export function CanvasArea({
   const toolId = useStore(editor.store, (state) => state.toolId);
   const canEditStrand = useStore(editor.store, (state) => isPendant(state.pattern)) && !panel;
   const hasBeadSettings = useSelectedBead(editor) !== undefined;
-  useDismissRequest(() => selectStrandBead(null), useIsEditorActive() && hasBeadSettings);
+  useDismissRequest(() => selectStrandBead(null), useIsScreenActive() && hasBeadSettings);
   return (
     <View style={styles.area}>
       <View style={styles.fill}>

@@ -18,7 +18,7 @@ import { ShortcutList } from './shortcut-list';
 
 const HAS_KEYBOARD = Platform.OS === 'web';
 
-export const RENAME_ACTION: EditorAction = {
+const RENAME_ACTION: EditorAction = {
   label: 'Rename',
   icon: TextCursorInput,
   async runAction({ editor }) {

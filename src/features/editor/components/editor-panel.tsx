@@ -5,7 +5,6 @@ import { ReferencePanel } from '@/features/reference';
 import { ShapePanel } from '@/features/shape';
 
 import type { EditorContext, PanelId } from '../actions';
-import { RENAME_ACTION } from './editor-menu';
 import { RepeatPanel } from './repeat-panel';
 
 interface EditorPanelProps {
@@ -25,13 +24,6 @@ export function EditorPanel({ panelId, context, onClose }: EditorPanelProps): Re
     case 'reference':
       return <ReferencePanel editor={editor} controller={controller} onClose={onClose} />;
     case 'shape':
-      return (
-        <ShapePanel
-          editor={editor}
-          controller={controller}
-          onRename={() => RENAME_ACTION.runAction(context)}
-          onClose={onClose}
-        />
-      );
+      return <ShapePanel editor={editor} controller={controller} onClose={onClose} />;
   }
 }

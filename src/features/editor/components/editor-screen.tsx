@@ -2,6 +2,7 @@ import { router, Stack } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { requestConfirmation } from '@/components/overlays/dialog';
+import { useIsScreenActive } from '@/components/overlays/use-is-screen-active';
 import { Screen } from '@/components/screen/screen';
 import { useWindowClass } from '@/components/use-window-class';
 import type { StoredRecord } from '@/data/records/read-records';
@@ -19,7 +20,7 @@ import { useEditorViewport } from '../canvas/use-editor-viewport';
 import type { Autosave } from '../session/autosave';
 import { useEditorSession } from '../session/use-editor-session';
 import { confirmLeavingPanel, useOpenPanel } from '../use-open-panel';
-import { useIsEditorActive, useShortcuts } from '../use-shortcuts';
+import { useShortcuts } from '../use-shortcuts';
 
 const PHONE_BARS_HEIGHT = 2 * (SIZE.floatingBar + SPACING.small) + SPACING.gap;
 
@@ -43,7 +44,7 @@ export function EditorScreen({ record }: { record: StoredRecord<Pattern> }): Rea
   const isTablet = isWide && !isShort;
   const closeEditor = (): void => confirmLeavingPanel(editor, () => void leaveAfterSaving(autosave, navigateBack));
   // This precedes `useOpenPanel`, so that the back button closes a panel or a selection first.
-  useBackButton(closeEditor, useIsEditorActive());
+  useBackButton(closeEditor, useIsScreenActive());
   const [panelId, setPanelId] = useOpenPanel(editor);
   const [coveredHeight, setCoveredHeight] = useState(isTablet ? SPACING.card : PHONE_BARS_HEIGHT);
   const controller = useEditorViewport(editor, panelId, coveredHeight);

@@ -5,14 +5,10 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
 import { useWindowClass } from '@/components/use-window-class';
-import { SHADOW, SIZE, SPACING } from '@/lib/theme';
-
-import { useEditorPreferences } from '../store';
+import { SIZE, SPACING } from '@/lib/theme';
 
 const GESTURES = [
   { icon: Move, text: 'One finger draws. Two move and zoom.' },
@@ -37,32 +33,9 @@ export function GestureList({ isCompact = false }: { isCompact?: boolean }): Rea
   );
 }
 
-/** Shown until the user dismisses it. */
-export function FirstUseHint(): ReactNode {
-  const hasSeenHint = useEditorPreferences((preferences) => preferences.hasSeenHint);
-  const { isShort } = useWindowClass();
-  if (hasSeenHint) return null;
-  return (
-    <Card style={[styles.card, { maxWidth: isShort ? SIZE.maxFormWidth : SIZE.maxDialogWidth }]}>
-      <GestureList isCompact />
-      <Touchable
-        label="Got it"
-        onPress={() => useEditorPreferences.setState({ hasSeenHint: true })}
-        style={styles.button}
-      >
-        <Text weight="semibold" color="accentText">
-          Got it
-        </Text>
-      </Touchable>
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
-  card: { alignSelf: 'center', width: '100%', flexDirection: 'row', padding: 0, boxShadow: SHADOW.raised },
   list: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.small },
   compactList: { flex: 1, rowGap: SPACING.tiny, padding: SPACING.gap, paddingRight: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
   text: { flex: 1 },
-  button: { justifyContent: 'center', paddingLeft: SPACING.small, paddingRight: SPACING.gutter },
 });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createEditor } from '@/domain/editor/create-editor';
@@ -6,6 +6,7 @@ import { dragTool, getRows } from '@/domain/testing/editor-driver';
 import { parseRows } from '@/domain/testing/pattern-rows';
 
 import { AUTOSAVE_DELAY_MS, createAutosave, RETRY_DELAY_MS } from './autosave';
+import { moveToBackground } from '../../../../test/app-state';
 import { pressBackButton, testOnAndroid } from '../../../../test/back-button';
 import { advanceTime, pressControl } from '../../../../test/test-app';
 import { openTestEditor } from '../../../../test/test-editor';
@@ -19,12 +20,6 @@ async function openEditorWithStroke() {
 
 function failWrites({ app }) {
   return jest.spyOn(app.connection, 'executeStatement').mockRejectedValue(new Error('database or disk is full'));
-}
-
-async function moveToBackground() {
-  await act(async () =>
-    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('background')),
-  );
 }
 
 test('nothing is saved until 2 s after the last change', async () => {

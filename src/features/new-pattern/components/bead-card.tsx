@@ -8,7 +8,7 @@ import { requestPalette } from '@/features/palettes';
 import { SIZE } from '@/lib/theme';
 
 import type { NewPatternForm } from '../use-new-pattern-form';
-import { BeadShapeRow, BeadSizeRow, GridTypeRow, RowOffsetRow } from './weave-rows';
+import { BeadShapeRow, BeadSizeRow, GridTypeRow, RowOffsetRow } from './stitch-setting-rows';
 
 const SWATCH_COUNT = 5;
 

@@ -6,8 +6,8 @@ import type { PieceFraming } from '@/domain/piece/types';
 import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
 import { PiecePicture } from '@/rendering/piece/piece-picture';
 
-import { useLivePiece } from '../build-pattern';
 import type { NewPatternValues } from '../form-values';
+import { useLivePiece } from '../use-live-piece';
 
 const PICTURE_MARGIN = 0.04;
 

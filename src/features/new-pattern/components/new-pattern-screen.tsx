@@ -1,4 +1,4 @@
-import { router, Stack, useIsFocused, useLocalSearchParams, useNavigation } from 'expo-router';
+import { router, Stack, useLocalSearchParams, useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/button';
 import { requestConfirmation } from '@/components/overlays/dialog';
-import { useHasOverlay } from '@/components/overlays/overlay-store';
 import { showToast } from '@/components/overlays/toast';
+import { useIsScreenActive } from '@/components/overlays/use-is-screen-active';
 import { LoadingScreen } from '@/components/screen/loading-screen';
 import { Screen } from '@/components/screen/screen';
 import { ScreenFooter } from '@/components/screen/screen-footer';
@@ -64,10 +64,9 @@ function NewPatternContent({ template, existingNames }: { template: Template; ex
   const form = useNewPatternForm(template, existingNames);
   const { isWide, isShort } = useWindowClass();
   const marginBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
-  const isFocused = useIsFocused();
-  const hasOverlay = useHasOverlay();
+  const isActive = useIsScreenActive();
   const hasPresetBar = isWide && !isShort;
-  useDismissRequest(() => void confirmLeaving(), form.hasTypedName && isFocused && !hasOverlay);
+  useDismissRequest(() => void confirmLeaving(), form.hasTypedName && isActive);
 
   return (
     <Screen width={isWide ? 'wide' : 'form'}>

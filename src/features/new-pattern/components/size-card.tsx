@@ -16,7 +16,7 @@ import { usePlan } from '@/stores/session';
 
 import type { NewPatternForm } from '../use-new-pattern-form';
 import { LengthRow } from './length-row';
-import { StitchRow } from './weave-rows';
+import { StitchRow } from './stitch-setting-rows';
 
 const DIMENSION_LABELS = { width: 'Width', height: 'Height' };
 const SHAPED_EDGE_LABELS: Partial<Record<PieceType, string>> = { bracelet: 'Tapered ends', collar: 'Pointed edge' };

@@ -5,9 +5,10 @@ import { StyleSheet } from 'react-native';
 import { ListRow } from '@/components/list-row';
 import { SegmentedControl, type SegmentOption } from '@/components/segmented-control';
 import { DEFAULT_BEAD_SIZE_NAMES, findBeadSize } from '@/domain/pattern/beads';
-import { type GridSettings, resolveGridSettings } from '@/domain/pattern/grid-settings';
+import { resolveGridSettings } from '@/domain/pattern/grid-settings';
 import { BEAD_SHAPE_LABELS, STITCH_LABELS } from '@/domain/pattern/labels';
-import type { BeadShape, GridType, Pattern, RowOffset } from '@/domain/pattern/types';
+import type { BeadShape, GridType, RowOffset } from '@/domain/pattern/types';
+import type { StitchSettings } from '@/domain/shape/stitch-settings';
 
 import { openBeadShapePicker, openBeadSizePicker, openStitchPicker } from '../pickers';
 
@@ -21,14 +22,12 @@ const GRID_TYPE_OPTIONS: SegmentOption<GridType>[] = [
   { value: 'hex', label: 'Hex' },
 ];
 
-type WeaveSettings = GridSettings & Pick<Pattern, 'beadShape' | 'defaultBeadSize'>;
-
-interface WeaveRowProps {
-  settings: WeaveSettings;
-  onChange: (change: Partial<WeaveSettings>) => void;
+interface SettingRowProps {
+  settings: StitchSettings;
+  onChange: (change: Partial<StitchSettings>) => void;
 }
 
-export function StitchRow({ settings, onChange }: WeaveRowProps): ReactNode {
+export function StitchRow({ settings, onChange }: SettingRowProps): ReactNode {
   return (
     <ListRow
       label="Stitch"
@@ -38,7 +37,7 @@ export function StitchRow({ settings, onChange }: WeaveRowProps): ReactNode {
   );
 }
 
-export function BeadShapeRow({ settings, onChange }: WeaveRowProps): ReactNode {
+export function BeadShapeRow({ settings, onChange }: SettingRowProps): ReactNode {
   function changeShape(beadShape: BeadShape): void {
     const sameSize = findBeadSize(beadShape, settings.defaultBeadSize);
     onChange({ beadShape, defaultBeadSize: sameSize?.name ?? DEFAULT_BEAD_SIZE_NAMES[beadShape] });
@@ -52,7 +51,7 @@ export function BeadShapeRow({ settings, onChange }: WeaveRowProps): ReactNode {
   );
 }
 
-export function BeadSizeRow({ settings: { beadShape, defaultBeadSize }, onChange }: WeaveRowProps): ReactNode {
+export function BeadSizeRow({ settings: { beadShape, defaultBeadSize }, onChange }: SettingRowProps): ReactNode {
   return (
     <ListRow
       label="Bead size"
@@ -64,7 +63,7 @@ export function BeadSizeRow({ settings: { beadShape, defaultBeadSize }, onChange
   );
 }
 
-export function RowOffsetRow({ settings, onChange }: WeaveRowProps): ReactNode {
+export function RowOffsetRow({ settings, onChange }: SettingRowProps): ReactNode {
   return (
     <ListRow label="Rows" detail={`${STITCH_LABELS[settings.stitch]} stitch`}>
       <SegmentedControl
@@ -78,7 +77,7 @@ export function RowOffsetRow({ settings, onChange }: WeaveRowProps): ReactNode {
   );
 }
 
-export function GridTypeRow({ settings, onChange }: WeaveRowProps): ReactNode {
+export function GridTypeRow({ settings, onChange }: SettingRowProps): ReactNode {
   return (
     <ListRow label="Grid" detail={settings.gridType === 'hex' ? 'Beads nest closely' : 'Beads sit side by side'}>
       <SegmentedControl

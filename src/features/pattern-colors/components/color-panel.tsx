@@ -14,7 +14,7 @@ import { ColorTotalRow, type ColorTotalRowProps, formatColorTotal } from '@/feat
 import { applyOpacity, RADIUS, SPACING } from '@/lib/theme';
 
 import { promptEditColor, selectOrEditColor } from '../color-commands';
-import { useRevealItem } from '../use-reveal-item';
+import { useScrollToItem } from '../use-scroll-to-item';
 import { ColorListButtons } from './color-list-buttons';
 
 const ROW_HEIGHT = 62;
@@ -61,8 +61,12 @@ export function ColorPanel({ editor }: { editor: Editor }): ReactNode {
   const pattern = useDeferredValue(useStore(editor.store, (state) => state.pattern));
   const colorIndex = useStore(editor.store, (state) => state.colorIndex);
   const totals = listColorTotals(pattern);
-  const position = pattern.colors.findIndex((color) => color.index === colorIndex);
-  const revealProps = useRevealItem<ColorTotal>({ position, itemLength: rowHeight, isHorizontal: false });
+  const selectedItemIndex = pattern.colors.findIndex((color) => color.index === colorIndex);
+  const scrollProps = useScrollToItem<ColorTotal>({
+    itemIndex: selectedItemIndex,
+    itemLength: rowHeight,
+    isHorizontal: false,
+  });
   const maxBeadCount = Math.max(...totals.map((total) => total.beadCount));
   return (
     <Card style={styles.card}>
@@ -74,7 +78,7 @@ export function ColorPanel({ editor }: { editor: Editor }): ReactNode {
       </View>
       <View role="radiogroup" aria-label="Colors" style={styles.colors}>
         <FlatList
-          {...revealProps}
+          {...scrollProps}
           data={totals}
           keyExtractor={({ color }) => String(color.index)}
           windowSize={5}
@@ -87,8 +91,8 @@ export function ColorPanel({ editor }: { editor: Editor }): ReactNode {
               grams={grams}
               maxBeadCount={maxBeadCount}
               height={rowHeight}
-              isSelected={index === position}
-              hasDivider={index !== position && index !== position - 1 && index < totals.length - 1}
+              isSelected={index === selectedItemIndex}
+              hasDivider={index !== selectedItemIndex && index !== selectedItemIndex - 1 && index < totals.length - 1}
             />
           )}
         />

@@ -11,7 +11,7 @@ import { RoundOption } from '@/features/color-picker';
 import { RADIUS, SIZE } from '@/lib/theme';
 
 import { promptEditColor, selectOrEditColor } from '../color-commands';
-import { useRevealItem } from '../use-reveal-item';
+import { useScrollToItem } from '../use-scroll-to-item';
 import { ColorListButtons } from './color-list-buttons';
 
 const SWATCH_SIZE = 28;
@@ -29,10 +29,14 @@ export function PaletteStrip({ editor }: { editor: Editor }): ReactNode {
   const styles = useStyles();
   const colors = useStore(editor.store, (state) => state.pattern.colors);
   const colorIndex = useStore(editor.store, (state) => state.colorIndex);
-  const position = colors.findIndex((color) => color.index === colorIndex);
+  const selectedItemIndex = colors.findIndex((color) => color.index === colorIndex);
   const [stripWidth, setStripWidth] = useState(0);
   const itemWidth = getItemWidth(stripWidth, colors.length);
-  const revealProps = useRevealItem<Color>({ position, itemLength: itemWidth, isHorizontal: true });
+  const scrollProps = useScrollToItem<Color>({
+    itemIndex: selectedItemIndex,
+    itemLength: itemWidth,
+    isHorizontal: true,
+  });
   return (
     <FloatingBar style={styles.bar}>
       <View
@@ -42,7 +46,7 @@ export function PaletteStrip({ editor }: { editor: Editor }): ReactNode {
         style={styles.colors}
       >
         <FlatList
-          {...revealProps}
+          {...scrollProps}
           data={colors}
           keyExtractor={(color) => String(color.index)}
           initialNumToRender={INITIAL_ITEM_COUNT}

@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { FloatingBar } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { useHasOverlay } from '@/components/overlays/overlay-store';
+import { useIsScreenActive } from '@/components/overlays/use-is-screen-active';
 import { ThemedTextInput } from '@/components/text-field';
 import { SPACING } from '@/lib/theme';
 import { useDismissRequest } from '@/lib/use-dismiss-request';
@@ -19,9 +18,7 @@ interface SearchHeaderProps {
 
 /** Replaces the tab's header during a search. */
 export function SearchHeader({ query, onChangeQuery, onClose }: SearchHeaderProps): ReactNode {
-  const isFocused = useIsFocused();
-  const hasOverlay = useHasOverlay();
-  useDismissRequest(onClose, isFocused && !hasOverlay);
+  useDismissRequest(onClose, useIsScreenActive());
   return (
     <View style={styles.header}>
       <FloatingBar style={styles.field}>

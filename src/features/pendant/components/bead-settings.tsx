@@ -15,7 +15,7 @@ import { BEAD_SIZES } from '@/domain/pattern/beads';
 import type { BeadShape, PendantBead } from '@/domain/pattern/types';
 import { changeStrandBeads, type StrandBeadChange } from '@/domain/pendant/strand-edits';
 import { requestColorChoice, RoundOption } from '@/features/color-picker';
-import { useRevealItem } from '@/features/pattern-colors';
+import { useScrollToItem } from '@/features/pattern-colors';
 import { RADIUS, SIZE, SPACING } from '@/lib/theme';
 
 import { selectStrandBead } from '../store';
@@ -39,7 +39,11 @@ export function BeadSettings({ editor, selectedBead }: { editor: Editor; selecte
   const { pendantBeads, colors, beadShape } = useStore(editor.store, (state) => state.pattern);
   const colorsByIndex = mapColorsByIndex(colors);
   const { position } = selectedBead;
-  const revealProps = useRevealItem<PendantBead>({ position, itemLength: SIZE.target, isHorizontal: true });
+  const scrollProps = useScrollToItem<PendantBead>({
+    itemIndex: position,
+    itemLength: SIZE.target,
+    isHorizontal: true,
+  });
 
   function changeBead(change: StrandBeadChange): void {
     editor.applyEdit((pattern) => changeStrandBeads(pattern, [position], change));
@@ -65,7 +69,7 @@ export function BeadSettings({ editor, selectedBead }: { editor: Editor; selecte
     <Card style={styles.parts}>
       <View role="radiogroup" aria-label="Beads of the strand" style={styles.part}>
         <FlatList
-          {...revealProps}
+          {...scrollProps}
           data={pendantBeads}
           keyExtractor={(bead) => bead.id}
           initialNumToRender={INITIAL_ITEM_COUNT}

@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { router, Stack, useIsFocused } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { showAlert } from '@/components/overlays/dialog';
-import { useHasOverlay } from '@/components/overlays/overlay-store';
+import { useIsScreenActive } from '@/components/overlays/use-is-screen-active';
 import { createCrop } from '@/domain/photo/crop';
 import { useDismissRequest } from '@/lib/use-dismiss-request';
 
@@ -37,9 +37,8 @@ export function PhotoImportScreen(): ReactNode {
     sourceLoad.reset();
   }
 
-  const isFocused = useIsFocused();
-  const hasOverlay = useHasOverlay();
-  useDismissRequest(showPreviousStep, croppedPhoto !== null && isFocused && !hasOverlay);
+  const isActive = useIsScreenActive();
+  useDismissRequest(showPreviousStep, croppedPhoto !== null && isActive);
 
   function renderStep(): ReactNode {
     if (!croppedPhoto) return <SourceStep onPick={(photo) => setCroppedPhoto({ photo, crop: createCrop(photo) })} />;

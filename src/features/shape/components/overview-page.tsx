@@ -9,7 +9,6 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { CanvasPanel } from '@/components/canvas-panel';
-import { Divider } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { ListRow } from '@/components/list-row';
 import { Text } from '@/components/text';
@@ -40,18 +39,10 @@ export type Page = { id: (typeof TILES)[number]['id'] } | { id: 'section' | 'spl
 
 interface OverviewPageProps extends PageProps {
   onOpenPage: (page: Page) => void;
-  onRename: () => void;
 }
 
 /** The first page: a tile for each kind of change, and the sections. */
-export function OverviewPage({
-  editor,
-  controller,
-  pattern,
-  onOpenPage,
-  onRename,
-  onClose,
-}: OverviewPageProps): ReactNode {
+export function OverviewPage({ editor, controller, pattern, onOpenPage, onClose }: OverviewPageProps): ReactNode {
   const styles = useStyles();
 
   function openSectionAt({ row }: Cell): void {
@@ -100,8 +91,6 @@ export function OverviewPage({
           }
           onPress={() => onOpenPage({ id: 'section', section: suggestSection(pattern) })}
         />
-        <Divider />
-        <ListRow label="Name" value={pattern.name} onPress={onRename} />
       </View>
     </CanvasPanel>
   );

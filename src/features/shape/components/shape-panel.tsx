@@ -14,16 +14,12 @@ import { SectionPage } from './section-page';
 import { SplitPage } from './split-page';
 import { StitchPage } from './stitch-page';
 
-interface ShapePanelProps extends Omit<PageProps, 'pattern'> {
-  onRename: () => void;
-}
-
-export function ShapePanel({ editor, controller, onRename, onClose }: ShapePanelProps): ReactNode {
+export function ShapePanel({ editor, controller, onClose }: Omit<PageProps, 'pattern'>): ReactNode {
   const pattern = useStore(editor.store, (state) => state.pattern);
-  const [opened, setOpened] = useState<{ page: Page; pattern: Pattern } | null>(null);
+  const [pageState, setPageState] = useState<{ page: Page; pattern: Pattern } | null>(null);
   // The values of a page refer to the grid that it opened on, which an edit from another device can replace.
-  const page = opened && hasSameLayout(opened.pattern, pattern) ? opened.page : null;
-  const pageProps = { editor, controller, pattern, onClose: () => setOpened(null) };
+  const page = pageState && hasSameLayout(pageState.pattern, pattern) ? pageState.page : null;
+  const pageProps = { editor, controller, pattern, onClose: () => setPageState(null) };
   useEffect(() => deselectAll(editor), [editor]);
 
   switch (page?.id) {
@@ -44,8 +40,7 @@ export function ShapePanel({ editor, controller, onRename, onClose }: ShapePanel
       return (
         <OverviewPage
           {...pageProps}
-          onOpenPage={(nextPage) => setOpened({ page: nextPage, pattern })}
-          onRename={onRename}
+          onOpenPage={(nextPage) => setPageState({ page: nextPage, pattern })}
           onClose={onClose}
         />
       );
