@@ -34,7 +34,7 @@ function alignSides({ base, local, remote }: MergeInput<WeaveProgress>): MergeIn
 }
 
 /** Keeps the union of the done rows, less those of `base` that either side has unmarked. */
-function mergeWeaveProgress(sides: MergeInput<WeaveProgress>): WeaveProgress {
+export function mergeWeaveProgress(sides: MergeInput<WeaveProgress>): WeaveProgress {
   const input = alignSides(sides);
   const baseRows = new Set(input.base.doneRows);
   const localRows = new Set(input.local.doneRows);

@@ -15,7 +15,7 @@ export interface ProgressLocation {
 }
 
 /** Each pattern has its own key, so that browser tabs do not overwrite one another. */
-function getStorageKey(userId: string | null, patternId: string): string {
+export function getStorageKey({ userId, patternId }: Omit<ProgressLocation, 'database'>): string {
   return `picot.weave-progress.${userId ?? 'guest'}.${patternId}`;
 }
 
@@ -27,7 +27,8 @@ async function readDeviceProgress(storageKey: string): Promise<WeaveProgress | u
 /** Reads the record, after merging into it the progress that waits in device storage. */
 async function loadRecordProgress(database: UserDatabase, patternId: string): Promise<WeaveProgress> {
   let progress = (await findRecord(database, 'weaveProgress', patternId))?.document ?? INITIAL_PROGRESS;
-  for (const storageKey of [getStorageKey(null, patternId), getStorageKey(database.userId, patternId)]) {
+  for (const userId of [null, database.userId]) {
+    const storageKey = getStorageKey({ userId, patternId });
     const deviceProgress = await readDeviceProgress(storageKey);
     if (!deviceProgress) continue;
     progress = addDoneRows(deviceProgress, alignProgress(progress, deviceProgress.stepHashes).doneRows);
@@ -39,8 +40,8 @@ async function loadRecordProgress(database: UserDatabase, patternId: string): Pr
 
 export async function loadProgress({ database, userId, patternId }: ProgressLocation): Promise<WeaveProgress> {
   if (database) return loadRecordProgress(database, patternId);
-  const userProgress = await readDeviceProgress(getStorageKey(userId, patternId));
-  return userProgress ?? (await readDeviceProgress(getStorageKey(null, patternId))) ?? INITIAL_PROGRESS;
+  const userProgress = await readDeviceProgress(getStorageKey({ userId, patternId }));
+  return userProgress ?? (await readDeviceProgress(getStorageKey({ userId: null, patternId }))) ?? INITIAL_PROGRESS;
 }
 
 export async function storeProgress(
@@ -48,5 +49,5 @@ export async function storeProgress(
   progress: WeaveProgress,
 ): Promise<void> {
   if (database) await saveRecord(database, 'weaveProgress', patternId, progress);
-  else await plainStorage.setItem(getStorageKey(userId, patternId), JSON.stringify(progress));
+  else await plainStorage.setItem(getStorageKey({ userId, patternId }), JSON.stringify(progress));
 }

@@ -1,15 +1,17 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { use } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { use, useEffect, useMemo } from 'react';
 
 import type { WeaveProgress } from '@/domain/weave/progress-schema';
+import { subscribeToSuspension } from '@/lib/app-suspension';
 import { DatabaseContext, getDatabaseQueryKey, useOptionalDatabase } from '@/services/database-context';
 import { useUser } from '@/stores/session';
 
-import { loadProgress, storeProgress } from './progress-storage';
+import { loadProgress } from './progress-storage';
+import { changeProgress, saveProgress, useUnsavedProgress, writeRecoveryCopy } from './unsaved-progress';
 import type { ProgressChange } from './weave-session';
 
-interface StoredProgress {
-  /** Undefined until it has loaded. A change shows only once it is saved, so closing the app cannot lose it. */
+interface ProgressState {
+  /** Undefined until it has loaded. Includes the changes that are not saved yet. */
   progress: WeaveProgress | undefined;
   hasLoadError: boolean;
   hasSaveError: boolean;
@@ -19,35 +21,37 @@ interface StoredProgress {
   retrySave: () => void;
 }
 
-export function useWeaveProgress(patternId: string): StoredProgress {
+export function useWeaveProgress(patternId: string): ProgressState {
   const queryClient = useQueryClient();
   const database = useOptionalDatabase();
   const isDatabaseOpening = use(DatabaseContext).status === 'opening';
-  const location = { database, userId: useUser()?.id ?? null, patternId };
+  const userId = useUser()?.id ?? null;
+  const location = useMemo(() => ({ database, userId, patternId }), [database, userId, patternId]);
   const queryKey = database
     ? [...getDatabaseQueryKey(database, { entity: 'weaveProgress', entityId: patternId }), 'progress']
-    : ['deviceProgress', location.userId, patternId];
-  const query = useQuery({ queryKey, queryFn: () => loadProgress(location), enabled: !isDatabaseOpening, gcTime: 0 });
-  const {
-    mutate,
-    isError,
-    variables: lastChange,
-  } = useMutation({
-    scope: { id: 'weaveProgress' },
-    mutationFn: async (applyChange: ProgressChange) => {
-      // The stored progress, unlike that on screen, includes the rows that a sync has just merged in.
-      const progress = applyChange(await loadProgress(location));
-      await storeProgress(location, progress);
-      // Once the screen has closed there is no query to update, and creating one would leave stale data behind.
-      queryClient.setQueriesData({ queryKey }, progress);
-    },
-  });
+    : ['deviceProgress', userId, patternId];
+  const queryOptions = { queryKey, queryFn: () => loadProgress(location), gcTime: 0 };
+  const query = useQuery({ ...queryOptions, enabled: !isDatabaseOpening });
+  const unsaved = useUnsavedProgress(location);
+  useEffect(() => subscribeToSuspension(() => writeRecoveryCopy(location)), [location]);
+
+  function startSave(): void {
+    // Once the screen has closed there is no query to update, and creating one would leave stale data behind.
+    saveProgress(location, (progress) => queryClient.setQueriesData({ queryKey }, progress));
+  }
+
+  async function updateProgress(applyChange: ProgressChange): Promise<void> {
+    // This reads from storage only after the screen has closed, for the Undo of a toast.
+    changeProgress(location, await queryClient.ensureQueryData(queryOptions), applyChange);
+    startSave();
+  }
+
   return {
-    progress: query.data,
+    progress: unsaved?.progress ?? query.data,
     hasLoadError: query.isError,
-    hasSaveError: isError,
-    updateProgress: mutate,
+    hasSaveError: unsaved?.hasFailed ?? false,
+    updateProgress: (applyChange) => void updateProgress(applyChange),
     retryLoad: () => void query.refetch(),
-    retrySave: () => lastChange && mutate(lastChange),
+    retrySave: startSave,
   };
 }

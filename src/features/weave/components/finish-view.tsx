@@ -19,13 +19,9 @@ import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
 import { PiecePicture } from '@/rendering/piece/piece-picture';
 import { useLengthUnit } from '@/stores/preferences';
 
-import type { WeaveSession } from '../weave-session';
+import type { WeaveViewProps } from './view-props';
 
-interface FinishViewProps {
-  session: WeaveSession;
-  hasWatermark: boolean;
-  notice: ReactNode;
-  onBack?: () => void;
+interface FinishViewProps extends WeaveViewProps {
   onReview: () => void;
 }
 

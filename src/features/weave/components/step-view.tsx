@@ -1,4 +1,4 @@
-import { useFocusEffect, useIsFocused } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
-import { useHasOverlay } from '@/components/overlays/overlay-store';
+import { useIsScreenActive } from '@/components/overlays/use-is-screen-active';
 import { useWindowClass } from '@/components/use-window-class';
 import { Watermark } from '@/components/watermark';
 import { mapColorsByIndex } from '@/domain/color/color-list';
@@ -20,20 +20,13 @@ import { RunList } from './run-list';
 import { StepControls } from './step-controls';
 import { StepHeading } from './step-heading';
 import { StrandChart } from './strand-chart';
+import type { WeaveViewProps } from './view-props';
 import { WeaveChart } from './weave-chart';
 import { WeaveHeader } from './weave-header';
 import { useDictation } from '../use-dictation';
-import type { WeaveSession } from '../weave-session';
-
-interface StepViewProps {
-  session: WeaveSession;
-  hasWatermark: boolean;
-  notice: ReactNode;
-  onBack?: () => void;
-}
 
 /** The chart with the current step's dictation below it or, in landscape, beside it. */
-export function StepView({ session, hasWatermark, notice, onBack }: StepViewProps): ReactNode {
+export function StepView({ session, hasWatermark, notice, onBack }: WeaveViewProps): ReactNode {
   const { pattern, steps, progress, updateProgress } = session;
   const { currentRow, runIndex } = progress;
   const step = steps[currentRow];
@@ -41,9 +34,8 @@ export function StepView({ session, hasWatermark, notice, onBack }: StepViewProp
   const colorsByIndex = mapColorsByIndex(pattern.colors);
   const { isLandscape } = useWindowClass();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
-  const hasOverlay = useHasOverlay();
-  const isInteractive = useIsFocused() && !hasOverlay;
-  // A run index belongs to the row on screen, which a change that is still being saved may have left.
+  const isActive = useIsScreenActive();
+  // `index` belongs to the rendered row, which a tap in the same frame may have left.
   const selectRun = (index: number): void =>
     updateProgress((latest) => (latest.currentRow === currentRow ? moveToRun(latest, steps, index) : latest));
 
@@ -52,7 +44,7 @@ export function StepView({ session, hasWatermark, notice, onBack }: StepViewProp
     step,
     runIndex,
     getColorName: (colorIndex) => colorsByIndex.get(colorIndex)?.name ?? '',
-    isEnabled: isInteractive,
+    isEnabled: isActive,
     onNextRun: () => selectRun(runIndex + 1),
   });
 
@@ -85,7 +77,7 @@ export function StepView({ session, hasWatermark, notice, onBack }: StepViewProp
           </View>
         </Card>
         {dictation.status !== 'off' && <DictationBar dictation={dictation} />}
-        <StepControls session={session} hasKeys={isInteractive} />
+        <StepControls session={session} hasKeys={isActive} />
       </View>
     </View>
   );

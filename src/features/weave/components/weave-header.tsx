@@ -18,7 +18,7 @@ import type { WeaveSession } from '../weave-session';
 interface WeaveHeaderProps {
   session: WeaveSession;
   dictation: Dictation;
-  onBack?: () => void;
+  onBack: () => void;
 }
 
 export function WeaveHeader({ session, dictation, onBack }: WeaveHeaderProps): ReactNode {

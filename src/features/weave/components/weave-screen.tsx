@@ -15,6 +15,7 @@ import { navigateBack } from '@/lib/navigation';
 
 import { FinishView } from './finish-view';
 import { StepView } from './step-view';
+import type { WeaveViewProps } from './view-props';
 import { useWeaveProgress } from '../use-weave-progress';
 import type { WeaveSession } from '../weave-session';
 
@@ -37,16 +38,16 @@ export function WeaveScreen({
 }: WeaveScreenProps): ReactNode {
   const steps = useMemo(() => buildWeaveSteps(pattern), [pattern]);
   const stepHashes = useMemo(() => steps.map(hashStep), [steps]);
-  const fitProgress = (saved: WeaveProgress): WeaveProgress => clampProgress(alignProgress(saved, stepHashes), steps);
+  const fitProgress = (source: WeaveProgress): WeaveProgress => clampProgress(alignProgress(source, stepHashes), steps);
   const {
-    progress: savedProgress,
+    progress: unalignedProgress,
     hasLoadError,
     hasSaveError,
     updateProgress,
     retryLoad,
     retrySave,
   } = useWeaveProgress(patternId);
-  const progress = savedProgress && fitProgress(savedProgress);
+  const progress = unalignedProgress && fitProgress(unalignedProgress);
   const isEmpty = steps.every((step) => step.beadCount === 0);
   const isFinished = progress !== undefined && getDonePercent(progress, steps) === 100;
   const [isReviewing, setIsReviewing] = useState(false);
@@ -80,14 +81,14 @@ export function WeaveScreen({
     progress,
     updateProgress: (applyChange) => updateProgress((latest) => ({ ...applyChange(fitProgress(latest)), stepHashes })),
   };
-  const viewProps = {
+  const viewProps: WeaveViewProps = {
     session,
     hasWatermark,
     onBack,
     notice: hasSaveError ? (
       <Notice
         tone="danger"
-        message="That wasn’t saved. This device may be out of space."
+        message="Your progress isn’t saved yet. This device may be out of space."
         action={{ label: 'Try again', onPress: retrySave }}
       />
     ) : (
