@@ -1,10 +1,20 @@
 const path = require('node:path');
 
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
+
 const LIGHT_BACKGROUND = '#F3F0EA';
 const DARK_BACKGROUND = '#191715';
 
 /** With the host of the web app set, its share links open the phone app. */
 const shareLinkHosts = process.env.WEB_APP_HOST ? [process.env.WEB_APP_HOST] : [];
+
+/** The app is in English. In a right-to-left locale, Android would mirror the controls but not the canvas below them. */
+function withLeftToRightLayout(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults).$['android:supportsRtl'] = 'false';
+    return manifestConfig;
+  });
+}
 
 /** `projectRoot` is this directory for production builds and `dev/` for development. */
 module.exports = ({ projectRoot }) => {
@@ -24,6 +34,8 @@ module.exports = ({ projectRoot }) => {
       supportsTablet: true,
       associatedDomains: shareLinkHosts.map((host) => `applinks:${host}`),
       config: { usesNonExemptEncryption: false },
+      // Without this, iOS ends the app when the user chooses Save Image in the share sheet.
+      infoPlist: { NSPhotoLibraryAddUsageDescription: 'Picot saves the picture you export to your photos.' },
     },
     android: {
       package: 'app.picot.editor',
@@ -34,10 +46,12 @@ module.exports = ({ projectRoot }) => {
         category: ['BROWSABLE', 'DEFAULT'],
         data: [{ scheme: 'https', host, pathPrefix: '/s/' }],
       })),
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
       predictiveBackGestureEnabled: false,
     },
     web: { output: 'single', favicon: getAssetPath('favicon.png') },
     plugins: [
+      withLeftToRightLayout,
       'expo-router',
       'expo-font',
       'expo-image',
