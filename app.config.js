@@ -18,6 +18,12 @@ function withLeftToRightLayout(config) {
 
 /** `projectRoot` is this directory for production builds and `dev/` for development. */
 module.exports = ({ projectRoot }) => {
+  const isProductionProject = projectRoot === __dirname;
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (isProductionProject && process.env.NODE_ENV === 'production' && !apiUrl) {
+    console.error('Set EXPO_PUBLIC_API_URL to the address of the server, such as https://api.example.com');
+    process.exit(1);
+  }
   const getAssetPath = (fileName) => path.relative(projectRoot, path.join(__dirname, 'assets', fileName));
   return {
     name: 'Picot',
@@ -75,7 +81,7 @@ module.exports = ({ projectRoot }) => {
         },
       ],
     ],
-    experiments: { typedRoutes: projectRoot === __dirname, reactCompiler: true },
-    extra: { apiUrl: process.env.EXPO_PUBLIC_API_URL },
+    experiments: { typedRoutes: isProductionProject, reactCompiler: true },
+    extra: { apiUrl },
   };
 };
