@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createTestApp, pressControl } from '../../../test/test-app';
 
@@ -21,6 +22,15 @@ test('the signed-in screens cannot be swiped away as a group', async () => {
   await screen.findByRole('heading', { name: 'Patterns' });
   const [rootScreen] = screen.UNSAFE_getAllByType('RNSScreen');
   expect(rootScreen.props.gestureEnabled).toBe(false);
+});
+
+test('a link that arrives while a sheet is open shows its screen', async () => {
+  const addListener = jest.spyOn(Linking, 'addEventListener').mockClear();
+  const app = await createTestApp({ plan: null });
+  await app.renderRoute('/');
+  await pressControl('Enter a share code');
+  await act(async () => addListener.mock.calls.forEach(([, listener]) => listener({ url: 'picot://s/ABCDEFGH' })));
+  expect(await screen.findByRole('heading', { name: 'This share is no longer available.' })).toBeOnTheScreen();
 });
 
 test('an unknown link leads back to Patterns', async () => {

@@ -3,7 +3,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect, useState } from 'react';
-import { Appearance, Platform } from 'react-native';
+import { Appearance, Linking, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { OverlayHost } from '@/components/overlays/overlay-host';
@@ -51,6 +51,12 @@ export function RootLayout(): ReactNode {
       }),
     [],
   );
+
+  // A link opens its screen below the overlays, which would hide it.
+  useEffect(() => {
+    const subscription = Linking.addEventListener('url', closeAllOverlays);
+    return () => subscription.remove();
+  }, []);
 
   return (
     <GestureHandlerRootView>
