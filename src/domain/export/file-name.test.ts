@@ -22,5 +22,5 @@ test('no name gives a reserved character or a hidden file', () => {
 });
 
 test('the longest name fits 255 bytes', () => {
-  expect(Buffer.byteLength(createFileName('𠮷'.repeat(80), ' chart.png'))).toBeLessThanOrEqual(255);
+  expect(Buffer.byteLength(createFileName('𠮷'.repeat(80), ' pages 401-430.pdf'))).toBeLessThanOrEqual(255);
 });

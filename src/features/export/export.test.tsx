@@ -4,6 +4,7 @@ import { shareAsync } from 'expo-sharing';
 
 import { saveMedia } from '@/data/media';
 import { parsePatternFile } from '@/domain/backup/parse-pattern-file';
+import { createPattern } from '@/domain/pattern/create-pattern';
 import { parseRows } from '@/domain/testing/pattern-rows';
 import { plainStorage } from '@/lib/device-storage';
 import { decodeImage } from '@/rendering/photo/draw-photo';
@@ -99,6 +100,13 @@ describe('PDF', () => {
     await openExport(await createTestApp({ plan: 'free' }));
     for (const name of ['Title and facts', 'Bead list', 'Chart']) await pressControl(name, 'switch');
     expect(screen.getByRole('button', { name: 'Export PDF' })).toBeDisabled();
+  });
+
+  test('a long document is exported one range of pages at a time', async () => {
+    await openExport(await createTestApp(), createPattern({ name: 'Tapestry', width: 300, height: 300 }));
+    await pressControl('Pages: 1–30');
+    await pressControl(/^31–/, 'radio');
+    expect((await exportFile('PDF')).textSync().match(/Page \d+/)[0]).toBe('Page 31');
   });
 
   test('the preview turns its pages', async () => {

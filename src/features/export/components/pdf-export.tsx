@@ -1,8 +1,9 @@
-import { type ReactNode, useCallback, useMemo } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 
 import { Notice } from '@/components/notice';
 import { buildChart } from '@/domain/export/chart/chart';
 import { createFileName } from '@/domain/export/file-name';
+import { selectPages } from '@/domain/export/pdf/page-ranges';
 import { buildPdfDocument } from '@/domain/export/pdf/pdf-document';
 import type { Pattern } from '@/domain/pattern/types';
 import { isPaidPlan } from '@/domain/plans/limits';
@@ -14,6 +15,7 @@ import { usePlan } from '@/stores/session';
 
 import { ExportLayout } from './export-layout';
 import { PagePreview } from './page-preview';
+import { listPageRanges, PageRangeCard } from './page-range-card';
 import { PdfOptions } from './pdf-options';
 import { PreviewMessage, PreviewStage } from './preview-stage';
 import { useBranding, useMediaFile } from '../api';
@@ -43,11 +45,16 @@ export function PdfExport({ pattern }: { pattern: Pattern }): ReactNode {
     [source],
   );
   const { width, height, pageCount } = source.document;
+  const [rangeIndex, setRangeIndex] = useState(0);
+  const ranges = listPageRanges(pageCount);
+  const range = ranges[rangeIndex] ?? ranges[0];
 
   const runExport: RunExport = async (control) => {
-    const html = await renderPdfHtml(source, control);
+    const document = selectPages(source.document, range);
+    const suffix = document.pageCount === pageCount ? '.pdf' : ` pages ${range.first}-${range.last}.pdf`;
+    const html = await renderPdfHtml({ ...source, document }, control);
     control.onProgress(1);
-    await sharePdf({ fileName: createFileName(pattern.name, '.pdf'), html, width, height }, control.signal);
+    await sharePdf({ fileName: createFileName(pattern.name, suffix), html, width, height }, control.signal);
   };
 
   const preview =
@@ -71,6 +78,7 @@ export function PdfExport({ pattern }: { pattern: Pattern }): ReactNode {
       {Boolean(branding?.logoKey) && !isLoading && !logo && (
         <Notice tone="warning" message="Your logo hasn’t reached this device yet, so this PDF leaves it out." />
       )}
+      {ranges.length > 1 && <PageRangeCard ranges={ranges} selectedRange={range} onSelect={setRangeIndex} />}
       <PdfOptions />
     </ExportLayout>
   );
