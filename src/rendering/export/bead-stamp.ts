@@ -2,7 +2,7 @@ import { type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
 
 import { getSymbolPath, SYMBOL_BOX_SIZE } from '@/domain/color/symbols';
 import { buildBeadPath, getBeadStrokeWidth, getSymbolSize } from '@/domain/export/drawing/bead-style';
-import type { BeadStyle } from '@/domain/export/drawing/shapes';
+import type { BeadStyle, Size } from '@/domain/export/drawing/shapes';
 
 import { drawWithPaint } from '../canvas/canvas-layer';
 import { renderImage } from '../canvas/render-image';
@@ -56,9 +56,20 @@ function drawSymbol(canvas: SkCanvas, style: BeadStyle): void {
   drawPathData(canvas, pathData, style.symbolColor);
 }
 
+function isDetailedBead({ length, diameter }: BeadStyle, pixelRatio: number): boolean {
+  return Math.min(length, diameter) * pixelRatio >= MIN_DETAILED_BEAD_PIXELS;
+}
+
+/** Returns the pixel size of a bead that is too small to differ from an upright rectangle, and null for any other. */
+export function getPlainBeadSize(style: BeadStyle, pixelRatio: number): Size | null {
+  if (isDetailedBead(style, pixelRatio) || style.angle % 90 !== 0) return null;
+  const [length, diameter] = [style.length, style.diameter].map((side) => side * pixelRatio + PLAIN_BEAD_GROWTH_PIXELS);
+  return style.angle === 0 ? { width: length, height: diameter } : { width: diameter, height: length };
+}
+
 /** Rasterizes one bead with its symbol, centered, so that each of its copies is one image draw. The caller disposes it. */
 export function createBeadStamp(style: BeadStyle, pixelRatio: number, isShaded: boolean): SkImage {
-  const isDetailed = Math.min(style.length, style.diameter) * pixelRatio >= MIN_DETAILED_BEAD_PIXELS;
+  const isDetailed = isDetailedBead(style, pixelRatio);
   const padding = isDetailed ? STAMP_PADDING_PIXELS : PLAIN_STAMP_PADDING_PIXELS;
   const radians = (style.angle * Math.PI) / 180;
   const [cosine, sine] = [Math.abs(Math.cos(radians)), Math.abs(Math.sin(radians))];

@@ -21,6 +21,8 @@ function readBase64(blob: Blob): Promise<string> {
  * which an image element shows under either MIME type.
  */
 export async function encodeImage(image: SkImage, mimeType: EncodedImageType): Promise<string> {
+  // CanvasKit has just copied the pixels into `image`, and the canvas allocates as many again.
+  await new Promise((resolve) => setTimeout(resolve));
   const [width, height] = [image.width(), image.height()];
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d', { willReadFrequently: true });

@@ -12,13 +12,13 @@ import {
 } from '@/domain/export/drawing/shapes';
 import { getPixelSize } from '@/domain/export/png-sheet';
 
-import { createBeadStamp, drawPathData } from './bead-stamp';
+import { createBeadStamp, drawPathData, getPlainBeadSize } from './bead-stamp';
 import { drawGlyphRun, drawText } from './draw-text';
 import { type ExportFonts, loadExportFonts } from './export-fonts';
 import { drawWithPaint } from '../canvas/canvas-layer';
 import { drawInBands } from '../canvas/draw-in-bands';
 import { renderImageAsync } from '../canvas/render-image';
-import { drawPhoto } from '../photo/draw-photo';
+import { drawPhoto, getImageSize } from '../photo/draw-photo';
 import type { Checkpoint } from '../piece/render-queue';
 
 const BEADS_PER_CHECKPOINT = 200;
@@ -49,24 +49,40 @@ function drawRect(canvas: SkCanvas, { x, y, width, height, radius = 0, fill, str
   if (stroke) drawWithPaint({ color: stroke, strokeWidth }, (paint) => canvas.drawRRect(rect, paint));
 }
 
-async function drawBeads(context: DrawContext, { style, centers }: BeadsShape): Promise<void> {
+/** Calls `drawBead` with the top left corner of each bead. The corner and `size` are in pixels. */
+async function visitBeads(
+  context: DrawContext,
+  centers: readonly number[],
+  size: Size,
+  drawBead: (left: number, top: number) => void,
+): Promise<void> {
   const { canvas, pixelRatio } = context;
-  const stamp = createBeadStamp(style, pixelRatio, context.isShaded);
-  const [halfWidth, halfHeight] = [stamp.width() / 2, stamp.height() / 2];
   canvas.save();
   canvas.scale(1 / pixelRatio, 1 / pixelRatio);
-  try {
-    for (let index = 0; index < centers.length; index += 2) {
-      const left = centers[index] * pixelRatio - halfWidth;
-      const top = centers[index + 1] * pixelRatio - halfHeight;
-      canvas.drawImageOptions(stamp, left, top, FilterMode.Linear, MipmapMode.None);
-      context.drawnBeadCount += 1;
-      if (index % (2 * BEADS_PER_CHECKPOINT) === 0) await runCheckpoint(context);
-    }
-  } finally {
-    canvas.restore();
-    stamp.dispose();
+  for (let index = 0; index < centers.length; index += 2) {
+    drawBead(centers[index] * pixelRatio - size.width / 2, centers[index + 1] * pixelRatio - size.height / 2);
+    context.drawnBeadCount += 1;
+    if (index % (2 * BEADS_PER_CHECKPOINT) === 0) await runCheckpoint(context);
   }
+  canvas.restore();
+}
+
+/** Rectangles cost a fraction of images, and a chart of small beads has the most of them. */
+function drawBeads(context: DrawContext, { style, centers }: BeadsShape): Promise<void> {
+  const { canvas, pixelRatio, isShaded } = context;
+  const plainSize = getPlainBeadSize(style, pixelRatio);
+  if (plainSize && style.fill) {
+    const { width, height } = plainSize;
+    const paint = Skia.Paint();
+    paint.setAntiAlias(false);
+    paint.setColor(Skia.Color(style.fill));
+    const fillRect = (x: number, y: number): void => canvas.drawRect({ x, y, width, height }, paint);
+    return visitBeads(context, centers, plainSize, fillRect).finally(() => paint.dispose());
+  }
+  const image = createBeadStamp(style, pixelRatio, isShaded);
+  const drawImage = (x: number, y: number): void =>
+    canvas.drawImageOptions(image, x, y, FilterMode.Linear, MipmapMode.None);
+  return visitBeads(context, centers, getImageSize(image), drawImage).finally(() => image.dispose());
 }
 
 async function drawShape(context: DrawContext, shape: Shape): Promise<void> {
@@ -108,6 +124,8 @@ export async function renderShapes(shapes: Shape[], size: Size, options: RenderO
     0,
   );
   const { width, height } = getPixelSize(size, options.pixelRatio);
+  // Building the shapes and allocating the surface are both slow, so they run in separate tasks.
+  await options.checkpoint(0);
   return renderImageAsync(width, height, async (canvas) => {
     canvas.clear(Skia.Color(INK.paper));
     canvas.scale(options.pixelRatio, options.pixelRatio);
