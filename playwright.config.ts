@@ -1,11 +1,12 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { defineConfig, type Project } from '@playwright/test';
+import { defineConfig, type LaunchOptions, type Project } from '@playwright/test';
 
 import { API_PORT, API_URL, WEB_PORT, WEB_URL } from './e2e/support/environment';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 360, height: 640 };
 
 /** Returns undefined to use the browser that `npx playwright install chromium` downloads. */
 function findChromium(): string | undefined {
@@ -13,6 +14,18 @@ function findChromium(): string | undefined {
     .split(path.delimiter)
     .map((directory) => path.join(directory, 'chromium'));
   return process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+}
+
+function getLaunchOptions(fontScale: number): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    // A phone sets text without hinting, which would change the width of each line.
+    args: [
+      '--enable-unsafe-swiftshader',
+      '--font-render-hinting=none',
+      `--blink-settings=defaultFontSize=${16 * fontScale}`,
+    ],
+  };
 }
 
 function getDatabaseUrl(): string {
@@ -26,12 +39,18 @@ function createScreenshotProject(
   name: string,
   viewport: typeof PHONE_VIEWPORT,
   colorScheme: 'light' | 'dark',
+  fontScale = 1,
 ): Project {
   return {
     name: `screenshots-${name}`,
     testDir: 'e2e/screenshots',
     grep: viewport === PHONE_VIEWPORT ? undefined : /@main/,
-    use: { viewport, colorScheme, deviceScaleFactor: viewport === PHONE_VIEWPORT ? 2 : 1 },
+    use: {
+      viewport,
+      colorScheme,
+      deviceScaleFactor: viewport === PHONE_VIEWPORT ? 2 : 1,
+      launchOptions: getLaunchOptions(fontScale),
+    },
   };
 }
 
@@ -50,14 +69,15 @@ export default defineConfig({
     actionTimeout: 30_000,
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] },
+    launchOptions: getLaunchOptions(1),
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: ['screenshots/**', 'benchmarks/**'] },
     { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 600_000, workers: 1 },
     createScreenshotProject('light', PHONE_VIEWPORT, 'light'),
     createScreenshotProject('dark', PHONE_VIEWPORT, 'dark'),
-    createScreenshotProject('small', { width: 360, height: 640 }, 'light'),
+    createScreenshotProject('small', SMALL_VIEWPORT, 'light'),
+    createScreenshotProject('large-text', SMALL_VIEWPORT, 'light', 1.5),
     createScreenshotProject('landscape', { width: 844, height: 390 }, 'light'),
     createScreenshotProject('tablet', { width: 820, height: 1180 }, 'dark'),
     createScreenshotProject('desktop', { width: 1280, height: 800 }, 'light'),

@@ -1,7 +1,8 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '@/lib/font-scale';
 import { type ColorToken, SIZE, SPACING } from '@/lib/theme';
 
 import { Card, Divider } from './card';
@@ -41,7 +42,7 @@ export function ListRow({
   ...props
 }: ListRowProps): ReactNode {
   // Yoga stretches a segmented control that outgrows its `minWidth` over the whole row, so it moves below the label.
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const canWrap = fontScale > 1 && !onPress;
   const content = (
     <>

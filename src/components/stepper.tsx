@@ -4,11 +4,14 @@ import { type ReactNode, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { clampNumber } from '@/domain/math';
+import { scaleTextStyle } from '@/lib/font-scale';
 import { RADIUS, SIZE } from '@/lib/theme';
 
 import { IconButton } from './icon-button';
 import { getTextStyle, Text } from './text';
 import { createStyles, useTheme } from './use-theme';
+
+const MAX_FONT_SCALE = 1.3;
 
 interface StepperProps {
   label: string;
@@ -73,9 +76,9 @@ export function Stepper({ label, value, min, max, step = 1, onChange, onInvalidI
           returnKeyType="done"
           selectTextOnFocus
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           selectionColor={colors.accent}
-          style={[styles.input, isInvalid && styles.invalid]}
+          style={scaleTextStyle([styles.input, isInvalid && styles.invalid], MAX_FONT_SCALE)}
         />
         <IconButton
           icon={Plus}

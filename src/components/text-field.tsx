@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { scaleTextStyle } from '@/lib/font-scale';
 import { SIZE, SPACING } from '@/lib/theme';
 
 import { getTextStyle, MAX_FONT_SCALE, Text, type TextVariant } from './text';
@@ -24,7 +25,7 @@ export function ThemedTextInput({ variant = 'input', ...props }: ThemedTextInput
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.accent}
       {...props}
-      style={[styles.input, { fontFamily, fontSize }]}
+      style={scaleTextStyle([styles.input, { fontFamily, fontSize }], MAX_FONT_SCALE)}
     />
   );
 }

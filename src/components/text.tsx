@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, Platform, type TextStyle } from 'react-native';
 
+import { scaleTextStyle } from '@/lib/font-scale';
 import { type ColorToken, FONT_FAMILY, TYPOGRAPHY } from '@/lib/theme';
 
 import { useTheme } from './use-theme';
@@ -23,16 +24,28 @@ interface TextProps extends NativeTextProps {
   color?: ColorToken;
   weight?: TextWeight;
   align?: TextStyle['textAlign'];
+  maxFontSizeMultiplier?: number;
 }
 
-export function Text({ variant = 'body', color, weight, align, style, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  color,
+  weight,
+  align,
+  allowFontScaling = true,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  style,
+  ...props
+}: TextProps): ReactNode {
   const { colors } = useTheme();
   const colorToken = color ?? (variant === 'label' ? 'textMuted' : 'text');
+  const textStyle = [getTextStyle(variant, weight), { color: colors[colorToken], textAlign: align }, style];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[getTextStyle(variant, weight), { color: colors[colorToken], textAlign: align }, style]}
+      allowFontScaling={allowFontScaling}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={allowFontScaling ? scaleTextStyle(textStyle, maxFontSizeMultiplier) : textStyle}
     />
   );
 }
