@@ -2,9 +2,11 @@ import NativeSlider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { clampNumber } from '@/domain/math';
 import { SIZE } from '@/lib/theme';
 
 import { Text } from './text';
+import { useArrowKeys } from './use-arrow-keys';
 import { useTheme } from './use-theme';
 
 interface SliderProps {
@@ -21,6 +23,11 @@ interface SliderProps {
 
 export function Slider({ label, valueText, value, min, max, step = 1, onChange, onRelease }: SliderProps): ReactNode {
   const { colors } = useTheme();
+  const focusProps = useArrowKeys(({ x, y }) => {
+    const newValue = clampNumber(value + (x + y) * step, min, max);
+    onChange(newValue);
+    onRelease?.(newValue);
+  });
   return (
     <View>
       <View aria-hidden style={styles.labels}>
@@ -28,6 +35,7 @@ export function Slider({ label, valueText, value, min, max, step = 1, onChange, 
         <Text color="textMuted">{valueText}</Text>
       </View>
       <NativeSlider
+        {...focusProps}
         accessibilityLabel={label}
         aria-valuemin={min}
         aria-valuemax={max}

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { RADIUS, SHADOW, SIZE, SPACING } from '@/lib/theme';
 import { useDismissRequest } from '@/lib/use-dismiss-request';
 
 import { IconButton } from '../icon-button';
+import { WEB_TAB_INDEX } from '../tab-index';
 import { Text } from '../text';
 import { createStyles } from '../use-theme';
 import { useWindowClass } from '../use-window-class';
@@ -96,7 +97,7 @@ export function OverlayPanel({ overlay, isTopmost }: { overlay: Overlay; isTopmo
             ) : null}
             {isScrollable ? (
               <ScrollView
-                tabIndex={Platform.OS === 'web' ? 0 : undefined}
+                tabIndex={WEB_TAB_INDEX}
                 keyboardShouldPersistTaps="handled"
                 alwaysBounceVertical={false}
                 contentContainerStyle={contentStyle}

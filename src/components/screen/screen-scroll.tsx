@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { Platform, ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZE, SPACING } from '@/lib/theme';
+
+import { WEB_TAB_INDEX } from '../tab-index';
 
 /** Returns the bottom padding that lets the last item of a tab's list scroll clear of the tab bar. */
 export function useTabBarClearance(): number {
@@ -20,7 +22,7 @@ export function ScreenScroll({ isInTab = false, contentContainerStyle, ...props 
   const paddingBottom = isInTab ? tabBarClearance : insets.bottom + SPACING.gutter;
   return (
     <ScrollView
-      tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      tabIndex={WEB_TAB_INDEX}
       keyboardShouldPersistTaps="handled"
       {...props}
       contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}

@@ -4,14 +4,18 @@ import Animated, { type SharedValue, useAnimatedStyle, useDerivedValue } from 'r
 import { Defs, LinearGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { ArrowDirection } from '@/components/use-arrow-keys';
 import { createStyles } from '@/components/use-theme';
 import { convertHexToHsv, convertHsvToHex, type Hsv } from '@/domain/color/hsv';
+import { clampNumber } from '@/domain/math';
 import { applyOpacity, RADIUS, SIZE, SPACING } from '@/lib/theme';
 
 import { PANEL_HEIGHT } from './choice-grids';
 import { PickerSurface } from './picker-surface';
 
 const HUE_TRACK_HEIGHT = 18;
+const SHADE_STEP = 0.05;
+const HUE_STEP = 0.02;
 
 type GradientStops = readonly (readonly [color: string, opacity: number])[];
 
@@ -71,6 +75,25 @@ export function HsvPicker({ hsv, hex, onChange }: HsvPickerProps): ReactNode {
     scheduleOnRN(onChange, convertHsvToHex(hsv.get()));
   };
 
+  function selectColor(color: Hsv): void {
+    hsv.set(color);
+    onChange(convertHsvToHex(color));
+  }
+
+  function stepShade({ x, y }: ArrowDirection): void {
+    const { hue, saturation, value } = hsv.get();
+    selectColor({
+      hue,
+      saturation: clampNumber(saturation + x * SHADE_STEP, 0, 1),
+      value: clampNumber(value + y * SHADE_STEP, 0, 1),
+    });
+  }
+
+  function stepHue({ x, y }: ArrowDirection): void {
+    const color = hsv.get();
+    selectColor({ ...color, hue: clampNumber(color.hue + (x + y) * HUE_STEP, 0, 1) });
+  }
+
   return (
     <View style={styles.picker}>
       <PickerSurface
@@ -79,7 +102,7 @@ export function HsvPicker({ hsv, hex, onChange }: HsvPickerProps): ReactNode {
         thumb={shadeThumb}
         onMove={moveShade}
         onRelease={commitColor}
-        onAdjust={(value) => onChange(convertHsvToHex({ ...committedHsv, value }))}
+        onStep={stepShade}
         style={styles.shadeSurface}
       >
         <Animated.View style={[styles.shadeGradient, hueStyle]}>
@@ -94,7 +117,7 @@ export function HsvPicker({ hsv, hex, onChange }: HsvPickerProps): ReactNode {
         thumb={hueThumb}
         onMove={moveHue}
         onRelease={commitColor}
-        onAdjust={(hue) => onChange(convertHsvToHex({ ...committedHsv, hue }))}
+        onStep={stepHue}
         style={styles.hueSurface}
       >
         <View style={styles.hueTrack}>
@@ -107,7 +130,7 @@ export function HsvPicker({ hsv, hex, onChange }: HsvPickerProps): ReactNode {
 
 const useStyles = createStyles(({ colors }) => ({
   picker: { height: PANEL_HEIGHT, gap: SPACING.small },
-  shadeSurface: { flex: 1 },
+  shadeSurface: { flex: 1, borderRadius: RADIUS.button },
   shadeGradient: { flex: 1, borderRadius: RADIUS.button, overflow: 'hidden' },
   shadeBorder: {
     position: 'absolute',
@@ -116,6 +139,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: applyOpacity(colors.text, 0.12),
   },
-  hueSurface: { height: SIZE.target, justifyContent: 'center' },
+  hueSurface: { height: SIZE.target, justifyContent: 'center', borderRadius: RADIUS.button },
   hueTrack: { height: HUE_TRACK_HEIGHT, borderRadius: RADIUS.round, overflow: 'hidden' },
 }));

@@ -3,12 +3,12 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type DerivedValue, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
+import { type ArrowDirection, useArrowKeys } from '@/components/use-arrow-keys';
 import { clampNumber } from '@/domain/math';
 import { RADIUS, SHADOW, THEMES } from '@/lib/theme';
 import { usePreventFling } from '@/lib/use-prevent-fling';
 
 const THUMB_SIZE = 28;
-const ACCESSIBILITY_STEP = 0.05;
 
 /** `x` and `y` are fractions of the surface's size. */
 export interface Thumb {
@@ -19,14 +19,15 @@ export interface Thumb {
 
 interface PickerSurfaceProps {
   label: string;
-  /** What a screen reader announces and adjusts, from 0 to 1. */
+  /** What a screen reader announces, from 0 to 1. */
   value: number;
   thumb: DerivedValue<Thumb>;
   /** A worklet. `x` and `y` run from 0 to 1. */
   onMove: (x: number, y: number) => void;
   /** A worklet. */
   onRelease: () => void;
-  onAdjust: (value: number) => void;
+  /** Runs for an arrow key. A screen reader's increment and decrement count as up and down. */
+  onStep: (direction: ArrowDirection) => void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -38,13 +39,14 @@ export function PickerSurface({
   thumb,
   onMove,
   onRelease,
-  onAdjust,
+  onStep,
   style,
   children,
 }: PickerSurfaceProps): ReactNode {
   const size = useSharedValue({ width: 0, height: 0 });
   const surfaceRef = useRef<View>(null);
   usePreventFling(surfaceRef);
+  const focusProps = useArrowKeys(onStep);
 
   const moveThumb = ({ x, y }: { x: number; y: number }): void => {
     'worklet';
@@ -68,6 +70,7 @@ export function PickerSurface({
   return (
     <GestureDetector gesture={gesture}>
       <View
+        {...focusProps}
         ref={surfaceRef}
         accessible
         role="slider"
@@ -76,10 +79,9 @@ export function PickerSurface({
         aria-valuemax={100}
         aria-valuenow={Math.round(value * 100)}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) => {
-          const step = nativeEvent.actionName === 'increment' ? ACCESSIBILITY_STEP : -ACCESSIBILITY_STEP;
-          onAdjust(clampNumber(value + step, 0, 1));
-        }}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onStep({ x: 0, y: nativeEvent.actionName === 'increment' ? 1 : -1 })
+        }
         collapsable={false}
         onLayout={({ nativeEvent: { layout } }) => size.set({ width: layout.width, height: layout.height })}
         style={style}

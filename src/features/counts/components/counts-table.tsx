@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Divider } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
+import { WEB_TAB_INDEX } from '@/components/tab-index';
 import { Text } from '@/components/text';
 import { createStyles } from '@/components/use-theme';
 import { type ColorTotal, sumColorTotals } from '@/domain/color/color-totals';
@@ -86,7 +87,7 @@ export function CountsTable({ totals, defaultBeadSize, header }: CountsTableProp
       keyExtractor={({ color }) => String(color.index)}
       renderItem={({ item, index }) => renderRow(item, index === 0)}
       maintainVisibleContentPosition={{ disabled: true }}
-      tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      tabIndex={WEB_TAB_INDEX}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={<EmptyState title="No beads yet" message="Each color shows up here once it is drawn." />}

@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { type ReactNode, useState } from 'react';
-import { FlatList, Platform, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { BeadSwatch } from '@/components/bead-swatch';
 import { Button } from '@/components/button';
@@ -9,6 +9,7 @@ import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen/screen';
 import { ScreenFooter } from '@/components/screen/screen-footer';
 import { ScreenHeader } from '@/components/screen/screen-header';
+import { WEB_TAB_INDEX } from '@/components/tab-index';
 import { Text } from '@/components/text';
 import type { Palette } from '@/domain/color/types';
 import { formatCount } from '@/domain/text';
@@ -37,7 +38,7 @@ export function BuiltInPaletteScreen({ palette }: { palette: Palette }): ReactNo
           data={palette.colors}
           keyExtractor={(color) => String(color.index)}
           windowSize={5}
-          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          tabIndex={WEB_TAB_INDEX}
           contentContainerStyle={styles.content}
           ItemSeparatorComponent={Divider}
           renderItem={({ item: color }) => (
