@@ -1,7 +1,7 @@
 import { playHaptic } from '@/lib/haptics';
 
 import { Button, type ButtonVariant } from '../button';
-import { openOverlay } from './overlay-store';
+import { requestValue } from './overlay-store';
 
 interface DialogText {
   title: string;
@@ -21,28 +21,24 @@ export function requestChoice<Value>({
   cancelLabel = 'Cancel',
   ...text
 }: DialogText & { choices: readonly DialogChoice<Value>[] }): Promise<Value | null> {
-  return new Promise((resolve) => {
-    openOverlay('dialog', {
-      ...text,
-      onClose: () => resolve(null),
-      renderContent: (close) => (
-        <>
-          {choices.map(({ label, value, variant }) => (
-            <Button
-              key={label}
-              label={label}
-              variant={variant}
-              onPress={() => {
-                if (variant === 'danger') playHaptic('warning');
-                resolve(value);
-                close();
-              }}
-            />
-          ))}
-          <Button label={cancelLabel} variant="secondary" onPress={close} />
-        </>
-      ),
-    });
+  return requestValue<Value>('dialog', {
+    ...text,
+    renderContent: (submitValue) => (
+      <>
+        {choices.map(({ label, value, variant }) => (
+          <Button
+            key={label}
+            label={label}
+            variant={variant}
+            onPress={() => {
+              if (variant === 'danger') playHaptic('warning');
+              submitValue(value);
+            }}
+          />
+        ))}
+        <Button label={cancelLabel} variant="secondary" onPress={() => submitValue(null)} />
+      </>
+    ),
   });
 }
 

@@ -7,7 +7,7 @@ import { nameSchema } from '@/domain/pattern/schema';
 
 import { Button } from '../button';
 import { FormTextField } from '../form-text-field';
-import { openOverlay } from './overlay-store';
+import { requestValue } from './overlay-store';
 
 const formSchema = z.object({ name: nameSchema });
 
@@ -47,20 +47,10 @@ function NameForm({ initialName, confirmLabel, onSubmit, onCancel }: NameFormPro
 
 /** Asks for the name of a pattern or palette. Resolves to a valid name, or to null if the user cancels. */
 export function requestName({ title, ...formProps }: NameRequest): Promise<string | null> {
-  return new Promise((resolve) => {
-    openOverlay('dialog', {
-      title,
-      onClose: () => resolve(null),
-      renderContent: (close) => (
-        <NameForm
-          {...formProps}
-          onCancel={close}
-          onSubmit={(name) => {
-            resolve(name);
-            close();
-          }}
-        />
-      ),
-    });
+  return requestValue<string>('dialog', {
+    title,
+    renderContent: (submitValue) => (
+      <NameForm {...formProps} onSubmit={submitValue} onCancel={() => submitValue(null)} />
+    ),
   });
 }

@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { OverlayHost } from './overlay-host';
 import { closeAllOverlays, openSheet } from './overlay-store';
+import { showToast } from './toast';
 
 function renderHost(onScreenPress = jest.fn()) {
   render(
@@ -42,6 +43,13 @@ test('the screen takes touches again once the sheet closes', () => {
   act(closeAllOverlays);
   pressScreen();
   expect(onScreenPress).toHaveBeenCalled();
+});
+
+test('opening a sheet hides an earlier toast', () => {
+  renderHost();
+  act(() => showToast('Link copied'));
+  act(() => openSheet({ title: 'Color', renderContent: () => null }));
+  expect(screen.queryByText('Link copied')).not.toBeOnTheScreen();
 });
 
 test('toasts move above the keyboard', async () => {

@@ -3,6 +3,8 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
+import { hideToast } from './toast';
+
 export interface OverlayOptions {
   title: string;
   message?: string;
@@ -29,8 +31,9 @@ export const useOverlayStore = create<{ overlays: Overlay[] }>(() => ({ overlays
 
 let lastOverlayId = 0;
 
-export function openOverlay(presentation: Overlay['presentation'], options: OverlayOptions): void {
+function openOverlay(presentation: Overlay['presentation'], options: OverlayOptions): void {
   Keyboard.dismiss();
+  hideToast();
   lastOverlayId += 1;
   const overlay = { ...options, id: lastOverlayId, presentation };
   useOverlayStore.setState(({ overlays }) => ({ overlays: [...overlays, overlay] }));
@@ -39,6 +42,29 @@ export function openOverlay(presentation: Overlay['presentation'], options: Over
 /** Opens a bottom sheet, which is a centered panel in a wide window. */
 export function openSheet(options: OverlayOptions): void {
   openOverlay('sheet', options);
+}
+
+interface ValueRequest<Value> extends Omit<OverlayOptions, 'renderContent' | 'onClose'> {
+  /** `submitValue` closes the overlay. */
+  renderContent: (submitValue: (value: Value | null) => void) => ReactNode;
+}
+
+/** Resolves to the value that the overlay's content submits, or to null if the user dismisses the overlay. */
+export function requestValue<Value>(
+  presentation: Overlay['presentation'],
+  { renderContent, ...options }: ValueRequest<Value>,
+): Promise<Value | null> {
+  return new Promise((resolve) => {
+    openOverlay(presentation, {
+      ...options,
+      onClose: () => resolve(null),
+      renderContent: (close) =>
+        renderContent((value) => {
+          resolve(value);
+          close();
+        }),
+    });
+  });
 }
 
 export function closeOverlay(id: number): void {

@@ -2,7 +2,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { BeadSwatch } from '@/components/bead-swatch';
 import { ListRow } from '@/components/list-row';
-import { openSheet } from '@/components/overlays/overlay-store';
+import { requestValue } from '@/components/overlays/overlay-store';
 import type { Color } from '@/domain/color/types';
 
 interface ColorChoiceRequest {
@@ -13,31 +13,25 @@ interface ColorChoiceRequest {
 
 /** Resolves to the chosen one of `colors`, or to null if the user dismisses the sheet. */
 export function requestColorChoice({ colors, ...text }: ColorChoiceRequest): Promise<Color | null> {
-  return new Promise((resolve) => {
-    openSheet({
-      ...text,
-      isScrollable: false,
-      onClose: () => resolve(null),
-      renderContent: (close) => (
-        <FlatList
-          data={colors}
-          keyExtractor={(color) => String(color.index)}
-          style={styles.list}
-          renderItem={({ item: color }) => (
-            <ListRow
-              role="button"
-              label={color.name}
-              detail={color.productCode ?? undefined}
-              leading={<BeadSwatch hex={color.hex} symbol={color.symbol} />}
-              onPress={() => {
-                resolve(color);
-                close();
-              }}
-            />
-          )}
-        />
-      ),
-    });
+  return requestValue<Color>('sheet', {
+    ...text,
+    isScrollable: false,
+    renderContent: (submitValue) => (
+      <FlatList
+        data={colors}
+        keyExtractor={(color) => String(color.index)}
+        style={styles.list}
+        renderItem={({ item: color }) => (
+          <ListRow
+            role="button"
+            label={color.name}
+            detail={color.productCode ?? undefined}
+            leading={<BeadSwatch hex={color.hex} symbol={color.symbol} />}
+            onPress={() => submitValue(color)}
+          />
+        )}
+      />
+    ),
   });
 }
 

@@ -1,4 +1,4 @@
-import { openSheet } from '@/components/overlays/overlay-store';
+import { requestValue } from '@/components/overlays/overlay-store';
 import type { PaletteImport } from '@/domain/color/pattern-color-edits';
 import type { Color } from '@/domain/color/types';
 
@@ -7,20 +7,10 @@ import { PaletteImportForm } from './components/palette-import-form';
 
 /** Resolves to one of the user's or the built-in palettes, or to null if the user dismisses the sheet. */
 export function requestPalette(title: string): Promise<PaletteChoice | null> {
-  return new Promise((resolve) => {
-    openSheet({
-      title,
-      isScrollable: false,
-      onClose: () => resolve(null),
-      renderContent: (close) => (
-        <PaletteChoiceList
-          onSelect={(palette) => {
-            resolve(palette);
-            close();
-          }}
-        />
-      ),
-    });
+  return requestValue<PaletteChoice>('sheet', {
+    title,
+    isScrollable: false,
+    renderContent: (submitValue) => <PaletteChoiceList onSelect={submitValue} />,
   });
 }
 
@@ -31,22 +21,16 @@ export async function requestPaletteImport(
 ): Promise<PaletteImport | null> {
   const palette = await requestPalette('Take colors from');
   if (!palette) return null;
-  return new Promise((resolve) => {
-    openSheet({
-      title: palette.name,
-      isScrollable: false,
-      onClose: () => resolve(null),
-      renderContent: (close) => (
-        <PaletteImportForm
-          palette={palette}
-          existingColors={existingColors}
-          usedColors={usedColors}
-          onSubmit={(paletteImport) => {
-            resolve(paletteImport);
-            close();
-          }}
-        />
-      ),
-    });
+  return requestValue<PaletteImport>('sheet', {
+    title: palette.name,
+    isScrollable: false,
+    renderContent: (submitValue) => (
+      <PaletteImportForm
+        palette={palette}
+        existingColors={existingColors}
+        usedColors={usedColors}
+        onSubmit={submitValue}
+      />
+    ),
   });
 }

@@ -2,7 +2,6 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 
 import { requestChoice } from '@/components/overlays/dialog';
-import { hideToast } from '@/components/overlays/toast';
 
 import type { PaletteDraft } from './use-palette-draft';
 
@@ -11,7 +10,6 @@ export function useLeaveGuard(draft: PaletteDraft): void {
   const navigation = useNavigation();
 
   async function confirmLeave(): Promise<boolean> {
-    hideToast();
     const choice = await requestChoice({
       title: 'Save your changes?',
       message: `“${draft.palette.name}” has changes that aren’t saved.`,
