@@ -1,9 +1,14 @@
+import type { Page } from '@playwright/test';
+
 import { PHOTO_PALETTE } from '@/domain/color/built-in-palettes';
 import { buildColors } from '@/domain/color/color-list';
+import { createPattern } from '@/domain/pattern/create-pattern';
 import { createRainbowColors } from '@/domain/testing/colors';
 
-import { seedRecord } from '../support/accounts';
+import { seedPattern, seedRecord } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
+import { interceptQueries } from '../support/device-failures';
+import { pushRecord } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { tapControl } from '../support/touch';
 
@@ -22,6 +27,16 @@ const FULL_PALETTE = {
   name: 'Every bead in the cabinet by the window, sorted by hue',
   colors: createRainbowColors(255),
 };
+const LIST_QUERY = 'ORDER BY updated_at DESC';
+const RECORD_QUERY = 'cells FROM records WHERE user_id = ? AND entity = ? AND entity_id = ?';
+
+async function editCoral(page: Page) {
+  await page.goto('/palettes');
+  await tapControl(page, /^Night market/);
+  await tapControl(page, /^Coral/);
+  await page.getByRole('textbox', { name: 'Hex' }).fill('#B5121B');
+  await tapControl(page, 'Save color');
+}
 
 test('palettes: first visit', async ({ page, signIn }) => {
   await signIn('free');
@@ -80,4 +95,62 @@ test('palettes: built in', async ({ page, signIn }) => {
   await page.goto(`/palette/${PHOTO_PALETTE.id}`);
   await expect(page.getByRole('button', { name: 'Copy to edit' })).toBeVisible();
   await captureScreen(page, 'palette-built-in');
+});
+
+test('palettes: updating the patterns made from one', async ({ page, signIn }) => {
+  const session = await signIn();
+  const paletteId = await seedRecord(session, 'palette', PALETTE);
+  await seedPattern(
+    session,
+    createPattern({ name: 'Lantern cuff', width: 8, height: 60, colors: PALETTE.colors, paletteId }),
+  );
+  await editCoral(page);
+  await tapControl(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Update 1 pattern' })).toBeVisible();
+  await captureScreen(page, 'palette-update-patterns');
+});
+
+test('palettes: conflict', async ({ page, signIn }) => {
+  const session = await signIn();
+  const paletteId = await seedRecord(session, 'palette', PALETTE);
+  await editCoral(page);
+  await pushRecord(session, 'palette', paletteId, { ...PALETTE, name: 'Harbor' });
+  await tapControl(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Compare' })).toBeVisible();
+  await captureScreen(page, 'palette-conflict');
+  await tapControl(page, 'Back');
+  await expect(page.getByRole('button', { name: /, conflict$/ })).toBeVisible();
+  await captureScreen(page, 'palettes-conflict');
+});
+
+test('palettes: the list is loading', async ({ page, signIn }) => {
+  await signIn();
+  await interceptQueries(page, LIST_QUERY, 'stall');
+  await page.goto('/palettes');
+  await expect(page.getByRole('heading', { name: 'Palettes' })).toBeVisible();
+  await captureScreen(page, 'palettes-loading', { isLoading: true });
+});
+
+test('palettes: one is loading', async ({ page, signIn }) => {
+  await signIn();
+  await interceptQueries(page, RECORD_QUERY, 'stall');
+  await page.goto('/palette/unknown');
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).first()).toBeVisible();
+  await captureScreen(page, 'palette-loading', { isLoading: true });
+});
+
+test('palettes: read error in the list', async ({ page, signIn }) => {
+  await signIn();
+  await interceptQueries(page, LIST_QUERY, 'fail');
+  await page.goto('/palettes');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'palettes-error');
+});
+
+test('palettes: read error in one', async ({ page, signIn }) => {
+  await signIn();
+  await interceptQueries(page, RECORD_QUERY, 'fail');
+  await page.goto('/palette/unknown');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'palette-error');
 });

@@ -2,6 +2,7 @@ import { createDesignPattern, DESIGNS } from '@/domain/presets/designs';
 
 import { seedPattern } from '../support/accounts';
 import { captureScreen } from '../support/capture-screen';
+import { interceptQueries } from '../support/device-failures';
 import { expect, test } from '../support/fixtures';
 import { FIVE_DESIGN_IDS, getPatternCard, seedDesigns } from '../support/patterns';
 import { tapControl } from '../support/touch';
@@ -35,6 +36,14 @@ test('patterns: loading', async ({ page, signIn }) => {
   await page.goto('/');
   await expect(page.getByRole('heading', { name: 'Patterns' })).toBeVisible();
   await captureScreen(page, 'patterns-loading', { isLoading: true });
+});
+
+test('patterns: read error', async ({ page, signIn }) => {
+  await signIn();
+  await interceptQueries(page, 'ORDER BY updated_at DESC', 'fail');
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'patterns-error');
 });
 
 test('patterns: Free plan', { tag: '@main' }, async ({ page, signIn }) => {

@@ -1,4 +1,5 @@
 import { captureScreen } from '../support/capture-screen';
+import { denyPhotoAccess } from '../support/device-failures';
 import { expect, test } from '../support/fixtures';
 import {
   choosePhoto,
@@ -32,6 +33,16 @@ test('photo import: unreadable file', async ({ page, signIn }) => {
   await choosePhoto(page, DAMAGED_PHOTO);
   await expect(page.getByRole('alert')).toContainText('That file is damaged');
   await captureScreen(page, 'photo-unreadable');
+});
+
+test('photo import: permission denied', async ({ page, signIn }) => {
+  await signIn();
+  await denyPhotoAccess(page);
+  await page.goto('/photo-import');
+  await tapControl(page, 'Take a photo');
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  await waitForPictures(page);
+  await captureScreen(page, 'photo-denied');
 });
 
 test('photo import: palette and further options', async ({ page, signIn }) => {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createPattern } from '@/domain/pattern/create-pattern';
 
 import { captureScreen } from '../support/capture-screen';
+import { denyPhotoAccess } from '../support/device-failures';
 import { openEditor } from '../support/editor';
 import { expect, test } from '../support/fixtures';
 import { choosePhoto, COFFEE_PHOTO } from '../support/photos';
@@ -27,4 +28,13 @@ test('reference: the photo has not synced yet', async ({ page, signIn }) => {
   await tapControl(page, 'Reference photo');
   await expect(page.getByText(/isn’t on this device yet/)).toBeVisible();
   await captureScreen(page, 'reference-not-synced');
+});
+
+test('reference: permission denied', async ({ page, signIn }) => {
+  await denyPhotoAccess(page);
+  await openEditor(page, await signIn(), PATTERN);
+  await tapControl(page, 'Reference photo');
+  await tapControl(page, 'Take a photo');
+  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  await captureScreen(page, 'reference-denied');
 });
