@@ -19,7 +19,7 @@ const LUMA_ROW = [0.2126, 0.7152, 0.0722, 0, 0];
 const GRAYSCALE_MATRIX = [...LUMA_ROW, ...LUMA_ROW, ...LUMA_ROW, 0, 0, 0, 1, 0];
 
 /** `size` is in points. */
-export function renderPiecePlate(
+export function renderPiecePanel(
   pattern: Pattern,
   size: Size,
   pixelRatio: number,

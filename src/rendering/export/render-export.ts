@@ -9,7 +9,7 @@ import type { Pattern } from '@/domain/pattern/types';
 
 import { encodeImage } from './encode-image';
 import { loadExportFonts } from './export-fonts';
-import { convertImageToGray, renderPiecePlate } from './export-images';
+import { convertImageToGray, renderPiecePanel } from './export-images';
 import { renderShapes } from './render-shapes';
 import { decodeImage } from '../photo/draw-photo';
 import { createCheckpoint, type RenderControl } from '../piece/render-queue';
@@ -41,7 +41,7 @@ export async function renderPngSheet(
   pixelRatio: number,
   control: RenderControl,
 ): Promise<string> {
-  const piece = sheet.pieceSize && (await renderPiecePlate(pattern, sheet.pieceSize, pixelRatio, control));
+  const piece = sheet.pieceSize && (await renderPiecePanel(pattern, sheet.pieceSize, pixelRatio, control));
   const checkpoint = createCheckpoint(mapProgress(control, piece ? 1 : 0, 1));
   const options = { pixelRatio, isShaded: true, images: { piece, logo: null }, checkpoint };
   const image = await renderShapes(sheet.drawSheet(), sheet, options).finally(() => piece?.dispose());
@@ -58,7 +58,7 @@ async function renderPdfImages(
   const applyInk = (image: SkImage | null): SkImage | null =>
     image && document.isMonochrome ? convertImageToGray(image) : image;
   return {
-    piece: applyInk(pieceSize && (await renderPiecePlate(pattern, pieceSize, pixelRatio, control))),
+    piece: applyInk(pieceSize && (await renderPiecePanel(pattern, pieceSize, pixelRatio, control))),
     logo: applyInk(logoBytes && decodeImage(logoBytes)),
   };
 }

@@ -12,7 +12,8 @@ import {
 } from '@/domain/export/drawing/shapes';
 import { getPixelSize } from '@/domain/export/png-sheet';
 
-import { createBeadStamp, drawPathData, getPlainBeadSize } from './bead-stamp';
+import { createBeadImage, getPlainBeadSize } from './bead-image';
+import { drawPathData } from './draw-path-data';
 import { drawGlyphRun, drawText } from './draw-text';
 import { type ExportFonts, loadExportFonts } from './export-fonts';
 import { drawWithPaint } from '../canvas/canvas-layer';
@@ -79,7 +80,7 @@ function drawBeads(context: DrawContext, { style, centers }: BeadsShape): Promis
     const fillRect = (x: number, y: number): void => canvas.drawRect({ x, y, width, height }, paint);
     return visitBeads(context, centers, plainSize, fillRect).finally(() => paint.dispose());
   }
-  const image = createBeadStamp(style, pixelRatio, isShaded);
+  const image = createBeadImage(style, pixelRatio, isShaded);
   const drawImage = (x: number, y: number): void =>
     canvas.drawImageOptions(image, x, y, FilterMode.Linear, MipmapMode.None);
   return visitBeads(context, centers, getImageSize(image), drawImage).finally(() => image.dispose());

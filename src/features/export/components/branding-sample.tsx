@@ -7,7 +7,7 @@ import { createDataUri, type MediaFile } from '@/data/media';
 import { INK } from '@/domain/export/drawing/shapes';
 import { RADIUS, SHADOW, SIZE, SPACING } from '@/lib/theme';
 
-import { PreviewStage } from './preview-stage';
+import { PreviewFrame } from './preview-frame';
 
 const LOGO_WIDTH = 190;
 const MIN_PAPER_HEIGHT = 160;
@@ -23,7 +23,7 @@ export function BrandingSample({ signature, link, logo }: BrandingSampleProps): 
   const logoUri = useMemo(() => logo && createDataUri(logo), [logo]);
   const isEmpty = !logo && signature === '' && link === '';
   return (
-    <PreviewStage caption="On the cover and at the foot of every page">
+    <PreviewFrame caption="On the cover and at the foot of every page">
       <View style={styles.paper}>
         {isEmpty && (
           <Text align="center" style={styles.placeholder}>
@@ -50,7 +50,7 @@ export function BrandingSample({ signature, link, logo }: BrandingSampleProps): 
           </Text>
         )}
       </View>
-    </PreviewStage>
+    </PreviewFrame>
   );
 }
 

@@ -13,7 +13,7 @@ import { useViewport } from '@/rendering/viewport/use-viewport';
 import { alignViewport, fitViewport, getClearCenter } from '@/rendering/viewport/viewport';
 import { ZoomableCanvas } from '@/rendering/viewport/zoomable-canvas';
 
-import { PreviewFailure } from './preview-stage';
+import { PreviewFailure } from './preview-frame';
 import { type RenderPage, usePreviewImage } from '../use-preview-image';
 
 /** The longer side of the picture, in pixels. */

@@ -13,7 +13,7 @@ import { PiecePicture } from '@/rendering/piece/piece-picture';
 import { useDatabase } from '@/services/database-context';
 
 import { ExportLayout } from './export-layout';
-import { PreviewStage } from './preview-stage';
+import { PreviewFrame } from './preview-frame';
 import { createBackupText, useMediaFile } from '../api';
 import type { RunExport } from '../use-export-task';
 
@@ -28,9 +28,9 @@ export function JsonExport({ pattern }: { pattern: Pattern }): ReactNode {
   };
 
   const preview = (
-    <PreviewStage caption={fileName}>
+    <PreviewFrame caption={fileName}>
       <PiecePicture pattern={pattern} style={styles.picture} />
-    </PreviewStage>
+    </PreviewFrame>
   );
 
   return (

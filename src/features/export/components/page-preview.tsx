@@ -13,7 +13,7 @@ import { SHADOW, SPACING } from '@/lib/theme';
 import { RenderSpinner } from '@/rendering/piece/render-spinner';
 
 import { EnlargedPage } from './enlarged-page';
-import { PreviewFailure, PreviewStage } from './preview-stage';
+import { PreviewFailure, PreviewFrame } from './preview-frame';
 import { type RenderPage, usePreviewImage } from '../use-preview-image';
 
 /** The longer side of the picture in pixels. Glyphs snap to pixels, so a smaller one would space them unevenly. */
@@ -50,7 +50,7 @@ export function PagePreview({ pageSize, pageCount = 1, caption, renderPage }: Pa
   }
 
   return (
-    <PreviewStage caption={label}>
+    <PreviewFrame caption={label}>
       <View style={styles.row}>
         {pageCount > 1 && (
           <IconButton
@@ -88,7 +88,7 @@ export function PagePreview({ pageSize, pageCount = 1, caption, renderPage }: Pa
           />
         )}
       </View>
-    </PreviewStage>
+    </PreviewFrame>
   );
 }
 

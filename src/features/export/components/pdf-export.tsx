@@ -17,7 +17,7 @@ import { ExportLayout } from './export-layout';
 import { PagePreview } from './page-preview';
 import { listPageRanges, PageRangeCard } from './page-range-card';
 import { PdfOptions } from './pdf-options';
-import { PreviewMessage, PreviewStage } from './preview-stage';
+import { PreviewFrame, PreviewMessage } from './preview-frame';
 import { useBranding, useMediaFile } from '../api';
 import { useExportSettings } from '../store';
 import type { RunExport } from '../use-export-task';
@@ -61,9 +61,9 @@ export function PdfExport({ pattern }: { pattern: Pattern }): ReactNode {
     pageCount > 0 ? (
       <PagePreview pageSize={source.document} pageCount={pageCount} renderPage={renderPage} />
     ) : (
-      <PreviewStage caption="No pages">
+      <PreviewFrame caption="No pages">
         <PreviewMessage message="Turn on at least one part to make a PDF." />
-      </PreviewStage>
+      </PreviewFrame>
     );
 
   return (

@@ -6,11 +6,11 @@ import { Text } from '@/components/text';
 import { createStyles } from '@/components/use-theme';
 import { applyOpacity, RADIUS, SIZE, SPACING } from '@/lib/theme';
 
-/** The tray on which a preview lies. It fills its parent. */
-export function PreviewStage({ caption, children }: { caption: string; children: ReactNode }): ReactNode {
+/** The background and the caption of a preview. It fills its parent. */
+export function PreviewFrame({ caption, children }: { caption: string; children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.stage}>
+    <View style={styles.frame}>
       {children}
       <Text role="status" variant="caption" weight="medium" align="center" numberOfLines={2}>
         {caption}
@@ -34,7 +34,7 @@ export function PreviewFailure(): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  stage: {
+  frame: {
     flexGrow: 1,
     gap: SPACING.gap,
     paddingTop: SPACING.gutter,

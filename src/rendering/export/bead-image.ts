@@ -1,29 +1,21 @@
-import { type SkCanvas, Skia, type SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
 import { getSymbolPath, SYMBOL_BOX_SIZE } from '@/domain/color/symbols';
 import { buildBeadPath, getBeadStrokeWidth, getSymbolSize } from '@/domain/export/drawing/bead-style';
 import type { BeadStyle, Size } from '@/domain/export/drawing/shapes';
 
-import { drawWithPaint } from '../canvas/canvas-layer';
+import { drawPathData } from './draw-path-data';
 import { renderImage } from '../canvas/render-image';
 import { drawPhoto } from '../photo/draw-photo';
 import { createBeadSprite } from '../piece/bead-sprite';
 
-const STAMP_PADDING_PIXELS = 2;
-/** The cost of a large chart follows the pixels of its stamps, and a plain bead has no edge to make room for. */
-const PLAIN_STAMP_PADDING_PIXELS = 0.8;
+const PADDING_PIXELS = 2;
+/** A plain bead has no edge to make room for. */
+const PLAIN_PADDING_PIXELS = 0.8;
 /** On a smaller bead, the edge and the symbol would only darken its color. */
 const MIN_DETAILED_BEAD_PIXELS = 8;
 /** Closes the gaps between plain beads, through which the paper would wash out the picture. */
 const PLAIN_BEAD_GROWTH_PIXELS = 0.6;
-
-/** Fills the path, or strokes it if `strokeWidth` is given. */
-export function drawPathData(canvas: SkCanvas, pathData: string, color: string, strokeWidth?: number): void {
-  const path = Skia.Path.MakeFromSVGString(pathData);
-  if (!path) throw new Error(`Invalid path data: ${pathData}`);
-  drawWithPaint({ color, strokeWidth }, (paint) => canvas.drawPath(path, paint));
-  path.dispose();
-}
 
 function drawPlainBead(canvas: SkCanvas, style: BeadStyle, hex: string, pixelRatio: number): void {
   const growth = PLAIN_BEAD_GROWTH_PIXELS / pixelRatio;
@@ -68,9 +60,9 @@ export function getPlainBeadSize(style: BeadStyle, pixelRatio: number): Size | n
 }
 
 /** Rasterizes one bead with its symbol, centered, so that each of its copies is one image draw. The caller disposes it. */
-export function createBeadStamp(style: BeadStyle, pixelRatio: number, isShaded: boolean): SkImage {
+export function createBeadImage(style: BeadStyle, pixelRatio: number, isShaded: boolean): SkImage {
   const isDetailed = isDetailedBead(style, pixelRatio);
-  const padding = isDetailed ? STAMP_PADDING_PIXELS : PLAIN_STAMP_PADDING_PIXELS;
+  const padding = isDetailed ? PADDING_PIXELS : PLAIN_PADDING_PIXELS;
   const radians = (style.angle * Math.PI) / 180;
   const [cosine, sine] = [Math.abs(Math.cos(radians)), Math.abs(Math.sin(radians))];
   const [width, height] = [
