@@ -1,5 +1,6 @@
 /** A display list, in points. `pdf/svg-writer.ts` writes it as SVG, and `src/rendering/export` draws it with Skia. */
 import type { BeadShape } from '../../pattern/types';
+import { getContainScale } from '../../photo/image';
 
 /** Exports keep these colors in both themes. */
 export const INK = {
@@ -131,6 +132,6 @@ export function createRule(y: number, width: number, color: string = INK.rule): 
 
 /** Scales `size` to the largest one of the same proportions inside `bounds`. */
 export function fitSize(size: Size, bounds: Size): Size {
-  const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
+  const scale = getContainScale(size, bounds);
   return { width: size.width * scale, height: size.height * scale };
 }

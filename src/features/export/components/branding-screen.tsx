@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/empty-state';
+import { ReadErrorState } from '@/components/read-error-state';
 import { LoadingScreen } from '@/components/screen/loading-screen';
 import { Screen } from '@/components/screen/screen';
 import { ScreenHeader } from '@/components/screen/screen-header';
@@ -22,11 +22,7 @@ export function BrandingScreen(): ReactNode {
       {branding ? (
         <BrandingForm branding={branding} />
       ) : (
-        <EmptyState
-          title="Your branding didn’t open"
-          message="Picot couldn’t read it from this device’s storage."
-          action={{ label: 'Try again', onPress: () => void refetch() }}
-        />
+        <ReadErrorState title="Your branding didn’t open" onRetry={refetch} />
       )}
     </Screen>
   );

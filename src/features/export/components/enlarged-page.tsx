@@ -1,4 +1,3 @@
-import type { SkCanvas } from '@shopify/react-native-skia';
 import { toByteArray } from 'base64-js';
 import { type ReactNode, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -6,12 +5,8 @@ import { useWindowDimensions, View } from 'react-native';
 import { Skeleton } from '@/components/skeleton';
 import { createStyles } from '@/components/use-theme';
 import type { Size } from '@/domain/export/drawing/shapes';
-import { applyOpacity, RADIUS, SPACING } from '@/lib/theme';
-import { drawPhoto } from '@/rendering/photo/draw-photo';
-import { usePhotoImage } from '@/rendering/photo/use-photo-image';
-import { useViewport } from '@/rendering/viewport/use-viewport';
-import { alignViewport, fitViewport, getClearCenter } from '@/rendering/viewport/viewport';
-import { ZoomableCanvas } from '@/rendering/viewport/zoomable-canvas';
+import { applyOpacity, RADIUS } from '@/lib/theme';
+import { ZoomablePhoto } from '@/rendering/photo/zoomable-photo';
 
 import { PreviewFailure } from './preview-frame';
 import { type RenderPage, usePreviewImage } from '../use-preview-image';
@@ -22,7 +17,6 @@ const PICTURE_SIZE = 2400;
 const READING_SCALE = 1.1;
 const MAX_SCALE = 3;
 const HEIGHT_RATIO = 0.66;
-const INSETS = { top: SPACING.small, right: SPACING.small, bottom: SPACING.small, left: SPACING.small };
 
 interface EnlargedPageProps {
   pageSize: Size;
@@ -30,46 +24,24 @@ interface EnlargedPageProps {
   renderPage: RenderPage;
 }
 
-function ZoomablePicture({ base64, width, height }: Size & { base64: string }): ReactNode {
-  const image = usePhotoImage(useMemo(() => toByteArray(base64), [base64]));
-  const controller = useViewport({
-    content: { x: 0, y: 0, width, height },
-    insets: INSETS,
-    maxScale: MAX_SCALE,
-    getInitialViewport: (frame) =>
-      alignViewport(
-        frame,
-        { x: width / 2, y: height / 2 },
-        getClearCenter(frame),
-        Math.max(fitViewport(frame).scale, READING_SCALE),
-      ),
-  });
-  const { viewport } = controller;
-  const drawLayer = (canvas: SkCanvas): void => {
-    'worklet';
-    const currentImage = image.get();
-    const { x, y, scale } = viewport.get();
-    if (currentImage) drawPhoto(canvas, currentImage, { x, y, width: width * scale, height: height * scale }, {});
-  };
-  return (
-    <ZoomableCanvas
-      label="Enlarged preview"
-      controller={controller}
-      layers={[{ drawLayer, inputs: [viewport, image] }]}
-    />
-  );
-}
-
 /** The content of a sheet that shows one page, drawn finely enough to zoom into. */
 export function EnlargedPage({ pageSize: { width, height }, pageIndex, renderPage }: EnlargedPageProps): ReactNode {
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
   const { base64, status } = usePreviewImage(renderPage, pageIndex, PICTURE_SIZE / Math.max(width, height));
+  const bytes = useMemo(() => (base64 === null ? null : toByteArray(base64)), [base64]);
   return (
     <View style={[styles.frame, { height: windowHeight * HEIGHT_RATIO }]}>
       {status === 'loading' && <Skeleton style={styles.skeleton} />}
       {status === 'failed' && <PreviewFailure />}
-      {base64 !== null && <ZoomablePicture base64={base64} width={width} height={height} />}
+      {bytes && (
+        <ZoomablePhoto
+          label="Enlarged preview"
+          photo={{ bytes, width, height }}
+          minInitialScale={READING_SCALE}
+          maxScale={MAX_SCALE}
+        />
+      )}
     </View>
   );
 }

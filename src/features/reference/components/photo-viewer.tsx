@@ -6,9 +6,9 @@ import ImageViewing from 'react-native-image-viewing';
 import { openSheet } from '@/components/overlays/overlay-store';
 import { showToast } from '@/components/overlays/toast';
 import { useTheme } from '@/components/use-theme';
+import { ZoomablePhoto } from '@/rendering/photo/zoomable-photo';
 
 import { PhotoViewerHeader, type PhotoViewerProps } from './photo-viewer-header';
-import { ZoomablePhoto } from './zoomable-photo';
 
 /** The library lays out for the screen's size at the time of its import, and for portrait only. */
 const INITIAL_SCREEN = Dimensions.get('screen');
@@ -53,7 +53,7 @@ function SheetPhoto({ photo }: Pick<PhotoViewerProps, 'photo'>): ReactNode {
   const { height } = useWindowDimensions();
   return (
     <View style={{ height, flexShrink: 1 }}>
-      <ZoomablePhoto photo={photo} />
+      <ZoomablePhoto label="Reference photo, full screen" photo={photo} />
     </View>
   );
 }

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '@/components/use-theme';
+import { ZoomablePhoto } from '@/rendering/photo/zoomable-photo';
 
 import { PhotoViewerHeader, type PhotoViewerProps } from './photo-viewer-header';
-import { ZoomablePhoto } from './zoomable-photo';
 
 const DIALOG_STYLE = { width: '100%', height: '100%', maxWidth: 'none', maxHeight: 'none', padding: 0, border: 0 };
 
@@ -18,7 +18,7 @@ export function PhotoViewer({ photo, onClose }: PhotoViewerProps): ReactNode {
   return (
     <dialog ref={openDialog} aria-label="Reference photo" onClose={onClose} style={DIALOG_STYLE}>
       <View style={styles.content}>
-        <ZoomablePhoto photo={photo} />
+        <ZoomablePhoto label="Reference photo, full screen" photo={photo} />
         <View style={styles.header}>
           <PhotoViewerHeader onClose={onClose} />
         </View>
