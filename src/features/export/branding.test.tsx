@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { findMedia } from '@/data/media';
 import { findRecord } from '@/data/records/read-records';
@@ -6,6 +6,7 @@ import { pickPhoto } from '@/lib/pick-photo';
 import { parsePhoto } from '@/rendering/photo/render-photo';
 
 import { saveBranding } from './api';
+import { enterText } from '../../../test/enter-text';
 import { createTestApp, pressControl } from '../../../test/test-app';
 import { createImageBytes, mockPickedFile } from '../../../test/test-files';
 
@@ -24,10 +25,6 @@ async function openBranding({ hasLogo = false } = {}) {
   return app;
 }
 
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 async function chooseLogoFile(content: string | Uint8Array) {
   mockPickedFile(content);
   await pressControl('Add logo');
@@ -42,20 +39,20 @@ async function saveForm(app) {
 
 test('the branding is saved under the user’s id', async () => {
   const app = await openBranding();
-  await typeText('Signature', ' Juniper Studio ');
+  await enterText('Signature', ' Juniper Studio ');
   expect(await saveForm(app)).toEqual({ signature: 'Juniper Studio', link: null, logoKey: null });
 });
 
 test('saving closes the screen without a question', async () => {
   const app = await openBranding();
-  await typeText('Signature', 'Juniper');
+  await enterText('Signature', 'Juniper');
   await saveForm(app);
   expect(screen.queryByText(/^Signature$|Discard/, { includeHiddenElements: true })).toBeNull();
 });
 
 test('a link without http(s) is refused', async () => {
   await openBranding();
-  await typeText('Link', 'example.com');
+  await enterText('Link', 'example.com');
   await pressControl('Save');
   expect(await screen.findByRole('alert')).toHaveTextContent(/starts with https:\/\//);
 });
@@ -89,7 +86,7 @@ test.each([
 
 test('editing the text keeps the logo', async () => {
   const app = await openBranding({ hasLogo: true });
-  await typeText('Signature', 'Juniper');
+  await enterText('Signature', 'Juniper');
   expect((await saveForm(app)).logoKey).toEqual(expect.any(String));
 });
 
@@ -101,7 +98,7 @@ test('the logo can be removed', async () => {
 
 test('leaving with unsaved text asks first', async () => {
   await openBranding();
-  await typeText('Signature', 'Juniper');
+  await enterText('Signature', 'Juniper');
   await pressControl('Back');
   await pressControl('Keep editing');
   expect(screen.getByLabelText('Signature')).toHaveDisplayValue('Juniper');
@@ -109,7 +106,7 @@ test('leaving with unsaved text asks first', async () => {
 
 test('a failed save is shown', async () => {
   const app = await openBranding();
-  await typeText('Signature', 'Juniper');
+  await enterText('Signature', 'Juniper');
   jest.spyOn(app.connection, 'executeStatement').mockRejectedValueOnce(new Error('database or disk is full'));
   await pressControl('Save');
   expect(await screen.findByRole('alert')).toHaveTextContent(/wasn’t saved/);

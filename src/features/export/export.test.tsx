@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
@@ -11,12 +12,11 @@ import { decodeImage } from '@/rendering/photo/draw-photo';
 
 import { saveBranding } from './api';
 import { useExportSettings } from './store';
-import { advanceTime, createTestApp, pressControl } from '../../../test/test-app';
+import { createTestApp, pressControl } from '../../../test/test-app';
 import { createImageBytes, createPrintResult, getSharedFile } from '../../../test/test-files';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('@/rendering/export/encode-image', () => ({ encodeImage: async (image) => image.encodeToBase64() }));
 jest.mock('@/lib/read-asset', () => ({
   readAsset: async () =>
     new Uint8Array(
@@ -139,8 +139,9 @@ describe('long work', () => {
     await pressControl('Export PDF');
     await waitFor(() => expect(printToFileAsync).toHaveBeenCalled());
     await pressControl('Cancel');
-    finishPrinting(createPrintResult('%PDF'));
-    await advanceTime(0);
+    const printResult = createPrintResult('%PDF');
+    finishPrinting(printResult);
+    await waitFor(() => expect(new File(printResult.uri).exists).toBe(false));
     expect(shareAsync).not.toHaveBeenCalled();
   });
 
