@@ -66,13 +66,18 @@ export function createUniqueName(name: string, usedNames: readonly string[]): st
   return uniqueName;
 }
 
+/** Returns `source` with an index, a symbol and a name that `colors` does not use, or null if `colors` is full. */
+export function copyColor(colors: readonly Color[], source: Color): Color | null {
+  const usedNames = colors.map(({ name }) => name);
+  return createColor(colors, { ...source, name: createUniqueName(source.name, usedNames) });
+}
+
 /** Appends a copy of each of `sourceColors` that `colors` lacks, up to `MAX_COLOR_COUNT`. */
 export function appendColors(colors: readonly Color[], sourceColors: readonly Color[]): Color[] {
   const mergedColors = [...colors];
   for (const source of sourceColors) {
     if (findMatchingColor(colors, source)) continue;
-    const usedNames = mergedColors.map(({ name }) => name);
-    const color = createColor(mergedColors, { ...source, name: createUniqueName(source.name, usedNames) });
+    const color = copyColor(mergedColors, source);
     if (color) mergedColors.push(color);
   }
   return mergedColors;

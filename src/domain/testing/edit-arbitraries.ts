@@ -7,7 +7,7 @@ import { createColor } from '../color/color-list';
 import * as colorEdits from '../color/pattern-color-edits';
 import { copySelection, pasteContent } from '../editor/selection/clipboard';
 import { planMirror, reverseSelection } from '../editor/selection/mirror';
-import { repeatSelection } from '../editor/selection/repeat';
+import { planRepeat } from '../editor/selection/repeat';
 import type { Selection } from '../editor/selection/selection';
 import { clearSelectedBeads } from '../editor/selection/selection-commands';
 import type { Editor, Tool, ToolId } from '../editor/types';
@@ -126,12 +126,13 @@ const COMMANDS: Record<string, (chooser: Chooser, editor: Editor) => void> = {
 /** The edits that a screen passes to `Editor.applyEdit`. */
 const PATTERN_EDITS: Record<string, (pattern: Pattern, chooser: Chooser) => Pattern> = {
   repeat: (pattern, chooser) =>
-    repeatSelection(pattern, chooser.editor.store.getState().layout, chooser.pickSelection(), {
+    planRepeat(pattern, chooser.editor.store.getState().layout, chooser.pickSelection(), {
       direction: chooser.pickItem(DIRECTIONS),
       copyCount: chooser.pickItem([1, 3, 'toEdges']),
       gap: chooser.pickIndex(3),
       isAlternating: chooser.pickItem([false, true]),
-    }),
+      isStaggered: chooser.pickItem([false, true]),
+    }).pattern,
   addColor: (pattern) =>
     colorEdits.setColor(pattern, createColor(pattern.colors, { hex: '#123456', name: 'Ink' }) ?? pattern.colors[0]),
   editColor: (pattern, chooser) =>

@@ -68,6 +68,25 @@ test('a repeat of empty cells says that it adds no beads', async () => {
   expect(screen.getByText('Adds no beads')).toBeOnTheScreen();
 });
 
+async function openRepeatOfThreePeyoteColumns() {
+  const pattern = parseRows(['ABC...', 'ABC...'], { stitch: 'peyote' });
+  const editor = await openEditorWithSelection(pattern, [0, 0], [1, 2]);
+  await pressControl('Repeat');
+  return editor;
+}
+
+test('a repeat of three peyote columns says that its copies sit apart', async () => {
+  await openRepeatOfThreePeyoteColumns();
+  expect(screen.getByText('Copies sit apart to stay in line')).toBeOnTheScreen();
+});
+
+test('staggered copies of three peyote columns touch', async () => {
+  const editor = await openRepeatOfThreePeyoteColumns();
+  await pressControl(/^Stagger copies/, 'switch');
+  await pressControl('Apply');
+  expect(await editor.readAutosavedRows()).toEqual(['ABCABC', 'ABCABC']);
+});
+
 test('closing Repeat restores the zoom', async () => {
   const editor = await openEditorWithSelection(parseRows(Array(60).fill('........')), [0, 0], [11, 7]);
   await pressControl('Repeat');

@@ -1,10 +1,11 @@
-import { createColor, findMatchingColor } from '../../color/color-list';
+import { copyColor, findMatchingColor } from '../../color/color-list';
 import type { Color } from '../../color/types';
 import { clampNumber } from '../../math';
 import { createElementId } from '../../pattern/element-id';
 import type { Cell } from '../../pattern/types';
 import type { Editor } from '../types';
-import { type Fragment, listNearestPlacements, type Placement } from './fragment';
+import type { Fragment } from './fragment';
+import { listNearestPlacements, type Placement } from './placement';
 import type { Selection } from './selection';
 import { commitFloating, liftSelection } from './selection-commands';
 
@@ -26,7 +27,7 @@ function mergeColors(targetColors: Color[], sourceColors: Color[]): { colors: Co
   const colors = [...targetColors];
   const indexMap: number[] = [];
   for (const source of sourceColors) {
-    const color = findMatchingColor(targetColors, source) ?? createColor(colors, source);
+    const color = findMatchingColor(targetColors, source) ?? copyColor(colors, source);
     if (!color) return null;
     if (!colors.includes(color)) colors.push(color);
     indexMap[source.index] = color.index;

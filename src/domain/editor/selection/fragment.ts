@@ -1,29 +1,25 @@
-/** Beads lifted off the grid, in half-bead coordinates, and the positions at which they fit back on. */
+/** Beads lifted off the grid, in half-bead coordinates. */
+import { getPlacedBounds, getTransform, type Placement } from './placement';
 import { getSelectionRange, listSelectedSpans, type Selection } from './selection';
 import type { GridLayout } from '../../grid/grid-layout';
 import { getColumnShift, getRowShift, type Lattice } from '../../grid/lattice';
-import { isMeshOpening } from '../../grid/outline';
+import { clampNumber } from '../../math';
 import { EMPTY_CELL, type Pattern } from '../../pattern/types';
 
-/** In half beads. It spans one period of the netting mesh, the largest of any grid. */
-const SEARCH_RADIUS = 4;
+interface FragmentAnchors {
+  /** True for woven netting, which fits only where its nodes lie on nodes. */
+  isMesh: boolean;
+  /** Cells of the first and the last woven row. Any other fragment fits wherever the upper one lies on a cell. */
+  topAnchor: { x: number; y: number };
+  bottomAnchor: { x: number; y: number };
+}
 
 /** Parallel arrays with one entry for each bead. Empty cells are left out, so they cover nothing. */
-export interface Fragment {
+export interface Fragment extends FragmentAnchors {
   bounds: Selection;
   xPositions: Int16Array;
   yPositions: Int16Array;
   colorIndexes: Uint16Array;
-  /** A cell position of the source grid, or a mesh node of netting. The fragment fits wherever this point does. */
-  anchor: { x: number; y: number; isMeshNode: boolean };
-}
-
-/** Flips a fragment within its bounds, then moves it by a number of half beads. */
-export interface Placement {
-  isFlippedX: boolean;
-  isFlippedY: boolean;
-  offsetX: number;
-  offsetY: number;
 }
 
 /** A fragment that is already part of the pattern, but still uncovers the beads below it when it moves. */
@@ -38,12 +34,14 @@ export interface FloatingFragment {
   paste: { mergeKey: string; previousPattern: Pattern } | null;
 }
 
-export const IDENTITY_PLACEMENT: Placement = { isFlippedX: false, isFlippedY: false, offsetX: 0, offsetY: 0 };
-
-function getAnchor(lattice: Lattice, selection: Selection): Fragment['anchor'] {
-  const { startRow: row, startColumn: column } = getSelectionRange(lattice, selection);
-  if (lattice.isMesh && row < lattice.fringeStartRow) return { x: 0, y: 0, isMeshNode: true };
-  return { x: 2 * column + getRowShift(lattice, row), y: 2 * row + getColumnShift(lattice, column), isMeshNode: false };
+function getAnchors(lattice: Lattice, selection: Selection): FragmentAnchors {
+  const { startRow, endRow, startColumn } = getSelectionRange(lattice, selection);
+  const lastWovenRow = clampNumber(lattice.fringeStartRow - 1, startRow, endRow);
+  const [topAnchor, bottomAnchor] = [startRow, lastWovenRow].map((row) => ({
+    x: 2 * startColumn + getRowShift(lattice, row),
+    y: 2 * row + getColumnShift(lattice, startColumn),
+  }));
+  return { isMesh: lattice.isMesh && startRow < lattice.fringeStartRow, topAnchor, bottomAnchor };
 }
 
 /** Returns the selected beads, and a copy of `cells` without them. */
@@ -72,66 +70,31 @@ export function extractFragment(
     }
   }
   const fragment = {
+    ...getAnchors(layout, bounds),
     bounds,
     xPositions: xPositions.slice(0, beadCount),
     yPositions: yPositions.slice(0, beadCount),
     colorIndexes: colorIndexes.slice(0, beadCount),
-    anchor: getAnchor(layout, bounds),
   };
   return { fragment, remainingCells };
 }
 
-export function getPlacedBounds({ bounds }: Fragment, { offsetX, offsetY }: Placement): Selection {
-  return {
-    left: bounds.left + offsetX,
-    right: bounds.right + offsetX,
-    top: bounds.top + offsetY,
-    bottom: bounds.bottom + offsetY,
-  };
+/**
+ * A column of brick zigzags over two half-bead positions, and so does a row of peyote. Tells whether rounding down
+ * would divide each such line between two straight ones, in a fragment that is placed from `start` to `end`.
+ */
+function splitsZigzags(start: number, end: number): boolean {
+  return start % 2 !== 0 && end % 2 === 0;
 }
 
-/** A placed position is `origin + sign × position` on each axis. */
-function getTransform(
-  { bounds }: Fragment,
-  placement: Placement,
-): Record<'originX' | 'originY' | 'signX' | 'signY', number> {
-  return {
-    originX: placement.offsetX + (placement.isFlippedX ? bounds.left + bounds.right : 0),
-    originY: placement.offsetY + (placement.isFlippedY ? bounds.top + bounds.bottom : 0),
-    signX: placement.isFlippedX ? -1 : 1,
-    signY: placement.isFlippedY ? -1 : 1,
-  };
-}
-
-function isFitting(lattice: Lattice, fragment: Fragment, placement: Placement): boolean {
-  const { originX, originY, signX, signY } = getTransform(fragment, placement);
-  const x = originX + signX * fragment.anchor.x;
-  const y = originY + signY * fragment.anchor.y;
-  const row = Math.floor(y / 2);
-  const column = Math.floor(x / 2);
-  if (lattice.isMesh && fragment.anchor.isMeshNode) {
-    return x % 2 === 0 && y % 4 === 0 && !isMeshOpening(Math.abs(row), Math.abs(column));
+/** Returns what to add to a position before rounding it down, so that a zigzag becomes one strand of the fringe. */
+function getRoundingBiases(lattice: Lattice, bounds: Selection): { xBiasByRow: Int8Array; yBias: number } {
+  const xBiasByRow = new Int8Array(lattice.height);
+  if (splitsZigzags(bounds.left, bounds.right)) {
+    const { startRow, endRow } = getSelectionRange(lattice, bounds);
+    for (let row = startRow; row <= endRow; row += 1) xBiasByRow[row] = getRowShift(lattice, row) === 0 ? 1 : -1;
   }
-  return x === 2 * column + getRowShift(lattice, row) && y === 2 * row + getColumnShift(lattice, column);
-}
-
-/** Lists the placements around `target` that keep the fragment's shape: nearest first, then down and right first. */
-export function listNearestPlacements(lattice: Lattice, fragment: Fragment, target: Placement): Placement[] {
-  const placements: Placement[] = [];
-  for (let stepY = SEARCH_RADIUS; stepY >= -SEARCH_RADIUS; stepY -= 1) {
-    for (let stepX = SEARCH_RADIUS; stepX >= -SEARCH_RADIUS; stepX -= 1) {
-      const placement = {
-        isFlippedX: target.isFlippedX,
-        isFlippedY: target.isFlippedY,
-        offsetX: Math.round(target.offsetX) + stepX,
-        offsetY: Math.round(target.offsetY) + stepY,
-      };
-      if (isFitting(lattice, fragment, placement)) placements.push(placement);
-    }
-  }
-  const getSquaredDistance = ({ offsetX, offsetY }: Placement): number =>
-    (offsetX - target.offsetX) ** 2 + (offsetY - target.offsetY) ** 2;
-  return placements.sort((first, second) => getSquaredDistance(first) - getSquaredDistance(second));
+  return { xBiasByRow, yBias: lattice.offsetLines !== 'columns' && splitsZigzags(bounds.top, bounds.bottom) ? 1 : 0 };
 }
 
 /**
@@ -146,14 +109,17 @@ export function stampFragment(
   maxOutsideCount = Infinity,
 ): number {
   const { originX, originY, signX, signY } = getTransform(fragment, placement);
+  const { xBiasByRow, yBias } = getRoundingBiases(layout, getPlacedBounds(fragment, placement));
+  const biasedOriginY = originY + yBias;
   const { xPositions, yPositions, colorIndexes } = fragment;
   const { width, outline } = layout;
   const beadCount = colorIndexes.length;
   let outsideCount = 0;
   for (let beadIndex = 0; beadIndex < beadCount; beadIndex += 1) {
     // Halving and rounding down drops the shift of an offset line.
-    const column = (originX + signX * xPositions[beadIndex]) >> 1;
-    const index = ((originY + signY * yPositions[beadIndex]) >> 1) * width + column;
+    const row = (biasedOriginY + signY * yPositions[beadIndex]) >> 1;
+    const column = (originX + xBiasByRow[row] + signX * xPositions[beadIndex]) >> 1;
+    const index = row * width + column;
     if (column >= 0 && column < width && outline[index] === 1) {
       cells[index] = colorIndexes[beadIndex];
     } else {

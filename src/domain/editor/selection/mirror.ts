@@ -1,5 +1,6 @@
 import type { Editor } from '../types';
-import { type FloatingFragment, listNearestPlacements, type Placement } from './fragment';
+import type { FloatingFragment } from './fragment';
+import { listNearestPlacements, type Placement } from './placement';
 import { type Selection, visitSelectedCells } from './selection';
 import { commitFloating, liftSelection, stampFloating } from './selection-commands';
 

@@ -1,7 +1,8 @@
 import { measureCellRange } from '../../grid/cell-range';
 import { EMPTY_CELL } from '../../pattern/types';
 import type { Editor } from '../types';
-import { extractFragment, type FloatingFragment, getPlacedBounds, IDENTITY_PLACEMENT, stampFragment } from './fragment';
+import { extractFragment, type FloatingFragment, stampFragment } from './fragment';
+import { getPlacedBounds, IDENTITY_PLACEMENT } from './placement';
 import { getSelectionRange, selectCellRange, type Selection, visitSelectedCells } from './selection';
 
 export function selectAll(editor: Editor): void {

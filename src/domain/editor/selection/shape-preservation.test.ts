@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 
 import { copySelection, pasteContent } from './clipboard';
 import { planMirror } from './mirror';
-import { repeatSelection } from './repeat';
+import { planRepeat } from './repeat';
 import { selectCellRange, visitSelectedCells } from './selection';
 import { buildColors } from '../../color/color-list';
 import { buildGridLayout } from '../../grid/grid-layout';
@@ -87,10 +87,11 @@ describe.each(STITCHES)('on %s', (stitch) => {
       copyCount: fc.constant(1),
       gap: fc.integer({ min: 1, max: 2 }),
       isAlternating: fc.boolean(),
+      isStaggered: fc.boolean(),
     });
     const property = fc.property(rangeArbitrary, optionsArbitrary, (range, options) => {
       const { pattern, layout, selection } = createMotif(stitch, range);
-      const repeated = repeatSelection(pattern, layout, selection, options);
+      const repeated = planRepeat(pattern, layout, selection, options).pattern;
       const copyCells = repeated.cells.map((value, index) => (pattern.cells[index] === 0 ? value : 0));
       expect(listAdjacentColorPairs({ ...pattern, cells: copyCells })).toEqual(listAdjacentColorPairs(pattern));
     });

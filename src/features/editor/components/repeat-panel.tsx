@@ -10,7 +10,12 @@ import { Stepper } from '@/components/stepper';
 import { SwitchRow } from '@/components/switch-row';
 import { Text } from '@/components/text';
 import type { Direction } from '@/domain/editor/selection/mirror';
-import { type RepeatOptions, repeatSelection, suggestRepeatDirection } from '@/domain/editor/selection/repeat';
+import {
+  planRepeat,
+  type RepeatAdjustment,
+  type RepeatOptions,
+  suggestRepeatDirection,
+} from '@/domain/editor/selection/repeat';
 import { getSelectionRect, type Selection } from '@/domain/editor/selection/selection';
 import { deselectAll } from '@/domain/editor/selection/selection-commands';
 import type { Editor } from '@/domain/editor/types';
@@ -44,6 +49,15 @@ function getPreviewRect(layout: GridLayout, selection: Selection, direction: Dir
   );
 }
 
+function describeAdjustment(adjustment: RepeatAdjustment, direction: Direction): string {
+  const line = direction === 'horizontal' ? 'column' : 'row';
+  return {
+    overlapped: `Copies share a ${line} to stay in line`,
+    spaced: 'Copies sit apart to stay in line',
+    staggered: 'Every other copy is offset',
+  }[adjustment];
+}
+
 interface RepeatPanelProps {
   editor: Editor;
   controller: ViewportController;
@@ -59,14 +73,17 @@ export function RepeatPanel({ editor, controller, selection, onClose }: RepeatPa
     copyCount: 'toEdges',
     gap: 0,
     isAlternating: false,
+    isStaggered: false,
   });
   const updateOptions = (change: Partial<RepeatOptions>): void => setOptions({ ...options, ...change });
 
-  const result = useMemo(
-    () => repeatSelection(pattern, layout, selection, options),
-    [pattern, layout, selection, options],
-  );
+  const {
+    pattern: result,
+    adjustment,
+    canStagger,
+  } = useMemo(() => planRepeat(pattern, layout, selection, options), [pattern, layout, selection, options]);
   const hasChanges = result.cells.some((colorIndex, index) => colorIndex !== pattern.cells[index]);
+  const status = hasChanges ? adjustment && describeAdjustment(adjustment, options.direction) : 'Adds no beads';
   usePatternPreview(editor, result);
 
   useEffect(() => {
@@ -83,9 +100,9 @@ export function RepeatPanel({ editor, controller, selection, onClose }: RepeatPa
     <CanvasPanel
       title="Repeat"
       status={
-        !hasChanges && (
+        status && (
           <Text variant="caption" color="textMuted">
-            Adds no beads
+            {status}
           </Text>
         )
       }
@@ -138,6 +155,14 @@ export function RepeatPanel({ editor, controller, selection, onClose }: RepeatPa
           value={options.isAlternating}
           onChange={(isAlternating) => updateOptions({ isAlternating })}
         />
+        {canStagger && (
+          <SwitchRow
+            label="Stagger copies"
+            detail="Exact gap, every other copy offset"
+            value={options.isStaggered}
+            onChange={(isStaggered) => updateOptions({ isStaggered })}
+          />
+        )}
       </View>
     </CanvasPanel>
   );
