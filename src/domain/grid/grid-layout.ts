@@ -20,6 +20,8 @@ export interface GridGeometry extends Lattice {
   beadShape: BeadShape;
   /** Along the hole. */
   beadLength: number;
+  /** Differs from `beadLength` in netting only, whose woven beads are drawn longer than they are. */
+  fringeBeadLength: number;
   beadDiameter: number;
   /** Clockwise angle of the hole from the x axis in radians, at index `(row % 4) * 2 + (column % 2)`. */
   holeAngles: number[];
@@ -71,10 +73,11 @@ export function buildGridLayout(pattern: LayoutSource): GridLayout {
     ...lattice,
     columnPitch: footprintWidth * WOVEN_PITCH_RATIO * (lattice.offsetLines === 'columns' ? linePitchRatio : 1),
     rowPitch: footprintHeight * WOVEN_PITCH_RATIO * (lattice.offsetLines === 'rows' ? linePitchRatio : 1),
-    fringePitch: length * WOVEN_PITCH_RATIO,
+    fringePitch: trueLength * WOVEN_PITCH_RATIO,
     linePitchRatio,
     beadShape: pattern.beadShape,
     beadLength: length,
+    fringeBeadLength: trueLength,
     beadDiameter: diameter,
     holeAngles: Array.from({ length: 8 }, (_, index) =>
       computeHoleAngle(pattern.stitch, Math.floor(index / 2), index % 2),

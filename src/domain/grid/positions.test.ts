@@ -4,9 +4,10 @@ import { buildGridLayout } from './grid-layout';
 import { findCellAt, getCellCenter, getFinishedSize } from './positions';
 import { createPattern } from '../pattern/create-pattern';
 import { formatSize } from '../pattern/labels';
+import type { Pattern } from '../pattern/types';
 import { patternArbitrary } from '../testing/arbitraries';
 
-function createLayout(fields) {
+function createLayout(fields: Partial<Pattern>) {
   return buildGridLayout(createPattern({ width: 6, height: 8, ...fields }));
 }
 
@@ -44,4 +45,8 @@ test('a hex grid packs its offset lines closer', () => {
 test('fringe hangs straight below the last woven row', () => {
   const layout = createLayout({ stitch: 'brick', fringeStartRow: 4 });
   expect(new Set([3, 4, 5, 6].map((row) => getCellCenter(layout, row, 2).x)).size).toBe(1);
+});
+
+test('a fringe is as long on netting as on any other stitch', () => {
+  expect(createLayout({ stitch: 'netting' }).fringePitch).toBe(createLayout({ stitch: 'loom' }).fringePitch);
 });

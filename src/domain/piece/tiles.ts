@@ -52,12 +52,13 @@ export function listVisibleTiles({ grid, transforms }: PieceLayout, area: GridRe
 export function visitTileBeads(
   { grid, cells }: PieceLayout,
   tile: PieceTile,
-  visitBead: (pose: BeadPose, colorIndex: number) => void,
+  visitBead: (pose: BeadPose, colorIndex: number, length: number) => void,
 ): void {
   for (let row = tile.startRow; row <= tile.endRow; row += 1) {
+    const length = row < grid.fringeStartRow ? grid.beadLength : grid.fringeBeadLength;
     for (let column = tile.startColumn; column <= tile.endColumn; column += 1) {
       const index = row * grid.width + column;
-      if (grid.outline[index] === 1) visitBead(tile.transform(getCellPose(grid, row, column)), cells[index]);
+      if (grid.outline[index] === 1) visitBead(tile.transform(getCellPose(grid, row, column)), cells[index], length);
     }
   }
 }

@@ -24,6 +24,7 @@ uniform float hasOverlap;
 uniform float fringeStartRow;
 uniform float fringePitch;
 uniform float fringeHoleAngle;
+uniform float fringeLengthRatio;
 uniform float4 upperHoleAngles;
 uniform float4 lowerHoleAngles;
 uniform float4 emptyColor;
@@ -67,6 +68,7 @@ float4 shadeCell(float2 cell, float2 point) {
   float2 offset = point - getCellCenter(cell);
   float2 axis = float2(cos(angle), sin(angle));
   float2 beadPoint = float2(dot(offset, axis), offset.y * axis.x - offset.x * axis.y);
+  if (cell.y >= fringeStartRow) beadPoint.x /= fringeLengthRatio;
   float edgeDistance = getBeadDistance(beadPoint);
   // Beads of a few pixels become flat cells, which avoids moiré.
   float detail = smoothstep(3, 9, 2 * min(beadHalfSize.x, beadHalfSize.y) / pixelSize);
@@ -130,6 +132,7 @@ export function buildGridUniforms(
     offsetLines === 'columns' ? rowPitch / 2 : 0,
     Number(geometry.linePitchRatio < 1),
     ...[Math.min(geometry.fringeStartRow, height + 1), geometry.fringePitch, geometry.fringeHoleAngle],
+    geometry.fringeBeadLength / geometry.beadLength,
     ...geometry.holeAngles,
     ...Skia.Color(emptyCellColor),
     Number(hasSymbols),

@@ -44,7 +44,9 @@ async function groupBeads(
   }
 
   for (const tile of tiles) {
-    visitTileBeads(layout, tile, (pose, colorIndex) => addBead(colorIndex, pose, colorIndex, beadLength, beadDiameter));
+    visitTileBeads(layout, tile, (pose, colorIndex, length) =>
+      addBead(length === beadLength ? colorIndex : `${colorIndex} ${length}`, pose, colorIndex, length, beadDiameter),
+    );
     await checkpoint(0);
   }
   for (const bead of layout.strandBeads) {

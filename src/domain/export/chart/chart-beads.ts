@@ -53,13 +53,13 @@ function groupBeads(
 
 export function drawChartBeads(chart: Chart, view: ChartView, options: BeadOptions): Shape[] {
   const { range = view.range, isFaded = false, stride = 1 } = options;
-  const { beadShape, beadLength, beadDiameter } = chart.layout;
+  const { beadShape, beadLength, beadDiameter, fringeBeadLength, fringeHoleAngle } = chart.layout;
   const colorsByIndex = mapColorsByIndex(chart.pattern.colors);
   return groupBeads(chart, view, range, stride).map(({ colorIndex, holeAngle, centers }) => {
     const ink = getBeadInk(colorsByIndex.get(colorIndex), options);
     const style = {
       shape: beadShape,
-      length: beadLength * view.scale * stride,
+      length: (holeAngle === fringeHoleAngle ? fringeBeadLength : beadLength) * view.scale * stride,
       diameter: beadDiameter * view.scale * stride,
       angle: (holeAngle * 180) / Math.PI,
       ...(isFaded ? fadeBeadInk(ink) : ink),
