@@ -1,19 +1,21 @@
 import * as fc from 'fast-check';
 
 import { createEditor } from './create-editor';
+import type { Editor } from './types';
 import { parsePatternFile } from '../backup/parse-pattern-file';
 import { serializePatternFile } from '../backup/serialize-pattern-file';
+import type { Pattern } from '../pattern/types';
 import { attachToSide } from '../pendant/anchors';
 import { addStrandBead } from '../pendant/strand-edits';
 import { patternArbitrary } from '../testing/arbitraries';
-import { EDIT_KINDS, editArbitrary, performEdit } from '../testing/edit-arbitraries';
+import { EDIT_KINDS, editArbitrary, type GeneratedEdit, performEdit } from '../testing/edit-arbitraries';
 
-function addDangle(pattern) {
+function addDangle(pattern: Pattern) {
   return attachToSide(addStrandBead(addStrandBead(pattern, 'end', 1), 'end', 2), 'start', 'bottom');
 }
 
 /** Performs `edits`, and returns the pattern after each one that changed it, starting with `initialPattern`. */
-function runSession(initialPattern, edits) {
+function runSession(initialPattern: Pattern, edits: GeneratedEdit[]) {
   const editor = createEditor(initialPattern);
   const getPattern = () => editor.store.getState().pattern;
   const patterns = [initialPattern];
@@ -27,7 +29,7 @@ function runSession(initialPattern, edits) {
   return { editor, patterns, effectiveKinds };
 }
 
-function walkHistory(editor, condition, takeStep) {
+function walkHistory(editor: Editor, condition: 'canUndo' | 'canRedo', takeStep: () => void) {
   const patterns = [editor.store.getState().pattern];
   while (editor.store.getState()[condition]) {
     takeStep();
@@ -36,7 +38,7 @@ function walkHistory(editor, condition, takeStep) {
   return patterns;
 }
 
-function checkSessions(checkSession) {
+function checkSessions(checkSession: (session: ReturnType<typeof runSession>) => void) {
   const initialPatternArbitrary = fc.oneof(patternArbitrary, patternArbitrary.map(addDangle));
   const editsArbitrary = fc.array(editArbitrary, { minLength: 1, maxLength: 16, size: 'max' });
   fc.assert(

@@ -4,7 +4,7 @@ import { createPattern } from '../pattern/create-pattern';
 import { dragTool, getRows, pressCells } from '../testing/editor-driver';
 import { parseRows } from '../testing/pattern-rows';
 
-function createEditorWithStrokes(strokeCount, width = 3) {
+function createEditorWithStrokes(strokeCount: number, width = 3) {
   const editor = createEditor(createPattern({ width, height: 1 }));
   for (let column = 0; column < strokeCount; column += 1) dragTool(editor, 'pencil', [0, column]);
   return editor;

@@ -1,10 +1,12 @@
 import { createEditor } from './create-editor';
+import type { SymmetryMode } from './symmetry';
 import { beginAxisDrag } from './tools/axis-tool';
 import { getCellCenter } from '../grid/positions';
+import type { Pattern } from '../pattern/types';
 import { dragTool, getRows } from '../testing/editor-driver';
 import { parseRows } from '../testing/pattern-rows';
 
-function createSymmetricEditor(mode, rows, fields = {}) {
+function createSymmetricEditor(mode: SymmetryMode, rows: string[], fields: Partial<Pattern> = {}) {
   const editor = createEditor(parseRows(rows, fields));
   editor.store.setState(({ symmetry }) => ({ symmetry: { ...symmetry, mode } }));
   return editor;
@@ -14,7 +16,7 @@ test.each([
   ['leftRight', ['A..A', '....', '....']],
   ['topBottom', ['A...', '....', 'A...']],
   ['both', ['A..A', '....', 'A..A']],
-])('%s symmetry reflects the pencil', (mode, expectedRows) => {
+] as const)('%s symmetry reflects the pencil', (mode, expectedRows) => {
   const editor = createSymmetricEditor(mode, ['....', '....', '....']);
   dragTool(editor, 'pencil', [0, 0]);
   expect(getRows(editor)).toEqual(expectedRows);
@@ -25,7 +27,7 @@ test.each([
   ['fill', 'AACAA'],
   ['line', 'AACAA'],
   ['rectangle', 'AACAA'],
-])('symmetry reflects the %s tool', (toolId, expectedRow) => {
+] as const)('symmetry reflects the %s tool', (toolId, expectedRow) => {
   const editor = createSymmetricEditor('leftRight', ['BBCBB']);
   dragTool(editor, toolId, [0, 0], [0, 1]);
   expect(getRows(editor)).toEqual([expectedRow]);

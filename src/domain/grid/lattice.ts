@@ -48,6 +48,10 @@ export function isInsideGrid(lattice: Lattice, { row, column }: Cell): boolean {
   return row >= 0 && row < lattice.height && column >= 0 && column < lattice.width;
 }
 
+export function isSameCell(first: Cell, second: Cell | null): boolean {
+  return first.row === second?.row && first.column === second.column;
+}
+
 export function getCellIndex(lattice: Pick<Lattice, 'width'>, { row, column }: Cell): number {
   return row * lattice.width + column;
 }

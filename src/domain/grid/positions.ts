@@ -1,6 +1,7 @@
 /** Conversions between cells and millimeters. The origin is the top left corner of the grid. */
 import { buildGridLayout, type GridGeometry, type GridLayout, type LayoutSource } from './grid-layout';
 import { getColumnShift, getRowShift } from './lattice';
+import { findRowEnds } from './outline-ends';
 import type { Cell } from '../pattern/types';
 
 /** A position on the grid, in millimeters. */
@@ -53,15 +54,22 @@ export function findCellAt(geometry: GridGeometry, point: GridPoint): Cell {
     : findCellInRow(geometry, Math.floor(getRowAt(geometry, point.y)), point);
 }
 
+/** Returns the size of the full grid in millimeters, whatever its outline. */
+export function getGridBounds(geometry: GridGeometry): { width: number; height: number } {
+  const { width, height, columnPitch, rowPitch, offsetLines } = geometry;
+  return {
+    width: (width + (offsetLines === 'rows' ? 0.5 : 0)) * columnPitch,
+    height: getRowTop(geometry, height) + (offsetLines === 'columns' ? rowPitch / 2 : 0),
+  };
+}
+
 /** Returns the bounds of the cells inside the outline, or of one cell if the outline is empty. */
 export function getOutlineBounds(layout: GridLayout): GridRect {
-  const { width, height, outline, columnPitch, rowPitch } = layout;
+  const { height, columnPitch, rowPitch } = layout;
   let [left, top, right, bottom] = [Infinity, Infinity, 0, 0];
   for (let row = 0; row < height; row += 1) {
-    const rowOutline = outline.subarray(row * width, (row + 1) * width);
-    const firstColumn = rowOutline.indexOf(1);
+    const { firstColumn, lastColumn } = findRowEnds(layout, row);
     if (firstColumn === -1) continue;
-    const lastColumn = rowOutline.lastIndexOf(1);
     const shiftX = getRowShift(layout, row) / 2;
     const shiftY = getColumnShift(layout, firstColumn === lastColumn ? firstColumn : 1) / 2;
     left = Math.min(left, (firstColumn + shiftX) * columnPitch);

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { countBeads, listBeadQuantities } from './count-beads';
+import { countAllBeads, countBeads, listBeadQuantities } from './count-beads';
 import { createPattern } from './create-pattern';
 import { patternArbitrary } from '../testing/arbitraries';
 import { parseRows } from '../testing/pattern-rows';
@@ -10,8 +10,7 @@ const PENDANT = parseRows(['AA.'], { pendantBeads: [{ id: 'bead', position: 0, c
 test('counts sum to the non-empty cells', () => {
   fc.assert(
     fc.property(patternArbitrary, (pattern) => {
-      const total = [...countBeads(pattern).values()].reduce((sum, count) => sum + count, 0);
-      expect(total).toBe(pattern.cells.filter(Boolean).length);
+      expect(countAllBeads(pattern)).toBe(pattern.cells.filter(Boolean).length);
     }),
   );
 });

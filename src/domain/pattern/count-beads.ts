@@ -28,6 +28,10 @@ export function countBeads(pattern: Pattern): Map<number, number> {
   return countsByIndex;
 }
 
+export function countAllBeads(pattern: Pattern): number {
+  return [...countBeads(pattern).values()].reduce((sum, count) => sum + count, 0);
+}
+
 /** Lists the used colors in the order of `pattern.colors`, with one entry for each bead size. */
 export function listBeadQuantities(pattern: Pattern): BeadQuantity[] {
   const cellCounts = countCells(pattern.cells);

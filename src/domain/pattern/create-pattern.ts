@@ -3,6 +3,7 @@ import { resolveGridSettings, resolveWidth } from './grid-settings';
 import type { Pattern, ReferenceTransform } from './types';
 import { DEFAULT_PALETTE } from '../color/default-palette';
 
+export const DEFAULT_REFERENCE_OPACITY = 0.5;
 export const DEFAULT_REFERENCE_TRANSFORM: ReferenceTransform = { x: 0, y: 0, scale: 1 };
 
 /** Builds a consistent pattern from `fields`. Omitted fields are those of a blank free-form loom pattern. */
@@ -23,7 +24,7 @@ export function createPattern(fields: Pick<Pattern, 'width' | 'height'> & Partia
     pendantBeads: [],
     pendantAnchors: { start: null, end: null },
     referenceImageKey: null,
-    referenceOpacity: 0.5,
+    referenceOpacity: DEFAULT_REFERENCE_OPACITY,
     referenceTransform: DEFAULT_REFERENCE_TRANSFORM,
     ...fields,
     ...gridSettings,

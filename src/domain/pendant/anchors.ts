@@ -1,5 +1,7 @@
 /** Where the ends of the strand attach to the body. */
 import { buildGridLayout, type GridLayout, isInsideOutline } from '../grid/grid-layout';
+import { findEdgeRow, findRowEnds } from '../grid/outline-ends';
+import { findNearestPoint } from '../grid/points';
 import { getCellCenter, type GridPoint } from '../grid/positions';
 import type { Cell, Pattern, PendantAnchors } from '../pattern/types';
 
@@ -32,18 +34,6 @@ export function listEdgeBeads(layout: GridLayout): EdgeBead[] {
   return beads;
 }
 
-export function measureDistance(first: GridPoint, second: GridPoint): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
-
-/** Returns undefined if `points` is empty. */
-export function findNearestPoint<Point extends GridPoint>(points: Point[], target: GridPoint): Point | undefined {
-  return points.reduce(
-    (nearest, point) => (measureDistance(point, target) < measureDistance(nearest, target) ? point : nearest),
-    points[0],
-  );
-}
-
 /** Attaches `end` to `cell`, or detaches it if that is null. */
 export function setAnchor(pattern: Pattern, end: StrandEnd, cell: Cell | null): Pattern {
   return { ...pattern, pendantAnchors: { ...pattern.pendantAnchors, [end]: cell } };
@@ -51,10 +41,11 @@ export function setAnchor(pattern: Pattern, end: StrandEnd, cell: Cell | null): 
 
 /** Attaches the start to the first bead of the top or bottom row, and the end to its last. */
 export function attachToSide(pattern: Pattern, end: StrandEnd, side: 'top' | 'bottom'): Pattern {
-  const cells = listEdgeBeads(buildGridLayout(pattern)).map((bead) => bead.cell);
-  const sideRow = cells.at(side === 'top' ? 0 : -1)?.row;
-  const rowCells = cells.filter((cell) => cell.row === sideRow);
-  return setAnchor(pattern, end, rowCells.at(end === 'start' ? 0 : -1) ?? null);
+  const layout = buildGridLayout(pattern);
+  const row = findEdgeRow(layout, side);
+  if (row === -1) return setAnchor(pattern, end, null);
+  const { firstColumn, lastColumn } = findRowEnds(layout, row);
+  return setAnchor(pattern, end, { row, column: end === 'start' ? firstColumn : lastColumn });
 }
 
 /** Moves each anchor whose bead is gone or enclosed to the nearest edge bead. */

@@ -1,9 +1,11 @@
 import * as fc from 'fast-check';
 
-import { listEdgeBeads, measureDistance } from './anchors';
+import { listEdgeBeads } from './anchors';
 import { placeHandles } from './handle-placement';
 import { buildStrandGeometry } from './strand-geometry';
 import { buildGridLayout } from '../grid/grid-layout';
+import { measureDistance } from '../grid/points';
+import type { GridPoint } from '../grid/positions';
 import { createPresetPattern, PRESET_DEFAULTS } from '../presets/presets';
 
 const PENDANT = createPresetPattern(PRESET_DEFAULTS.pendant);
@@ -11,7 +13,9 @@ const LAYOUT = buildGridLayout(PENDANT);
 const EDGE_BEADS = listEdgeBeads(LAYOUT);
 
 /** Calls `checkHandles` for any two anchors and any zoom, which gives the handle's `radius` in millimeters. */
-function checkEveryPlacement(checkHandles) {
+function checkEveryPlacement(
+  checkHandles: (handles: { centers: GridPoint[]; radius: number; beads: GridPoint[] }) => void,
+) {
   const anchorArbitrary = fc.option(fc.constantFrom(...EDGE_BEADS.map((bead) => bead.cell)));
   fc.assert(
     fc.property(anchorArbitrary, anchorArbitrary, fc.constantFrom(0.5, 2, 6), (start, end, radius) => {
@@ -34,6 +38,6 @@ test('no handle covers a bead', () => {
 
 test('neither handle covers the center of the other', () => {
   checkEveryPlacement(({ centers, radius }) => {
-    expect(measureDistance(...centers)).toBeGreaterThan(radius);
+    expect(measureDistance(centers[0], centers[1])).toBeGreaterThan(radius);
   });
 });

@@ -3,6 +3,7 @@ import { listEdgeBeads, type StrandEnd } from './anchors';
 import type { StrandGeometry } from './strand-geometry';
 import type { GridLayout } from '../grid/grid-layout';
 import type { GridPoint } from '../grid/positions';
+import { findMinimum } from '../math';
 
 /** A disc of radius r covers no bead if its center is at `corner` + r × `direction`. */
 export interface HandlePlacement {
@@ -39,7 +40,7 @@ function findExit(
     const cellRadius = (Math.abs(outward.x) * layout.columnPitch + Math.abs(outward.y) * cellHeight) / 2;
     return { outward, centerDistance, distance: Math.max(centerDistance + cellRadius, 0) };
   });
-  return exits.reduce((best, exit) => (exit.centerDistance < best.centerDistance ? exit : best));
+  return findMinimum(exits, (exit) => exit.centerDistance);
 }
 
 export function placeHandles(layout: GridLayout, { beads, tips }: StrandGeometry): Record<StrandEnd, HandlePlacement> {

@@ -1,10 +1,10 @@
 /** The strand on the chart: its bounds, its ends and the bead under a pointer. */
-import { findNearestPoint, measureDistance, type StrandEnd } from './anchors';
+import type { StrandEnd } from './anchors';
 import { type GridLayout, isInsideOutline } from '../grid/grid-layout';
+import { findNearestPoint, getBoundingRect, measureDistance, movePoint } from '../grid/points';
 import { findCellAt, getCellCenter, type GridPoint, type GridRect } from '../grid/positions';
 import type { Pattern } from '../pattern/types';
-import { movePoint } from '../piece/curve';
-import { layoutStrand } from '../piece/strand';
+import { getStrandBeadRect, layoutStrand } from '../piece/strand';
 import type { StrandBead } from '../piece/types';
 
 type StrandSource = Pick<Pattern, 'pendantBeads' | 'pendantAnchors'>;
@@ -30,14 +30,7 @@ export function buildStrandGeometry(pattern: StrandSource, layout: GridLayout): 
 
 /** Returns the smallest rectangle that holds `bodyBounds` and `beads`. */
 export function getBoundsWithStrand(bodyBounds: GridRect, beads: StrandBead[]): GridRect {
-  let { x: left, y: top } = bodyBounds;
-  let [right, bottom] = [left + bodyBounds.width, top + bodyBounds.height];
-  for (const { x, y, length, diameter } of beads) {
-    const radius = Math.hypot(length, diameter) / 2;
-    [left, right] = [Math.min(left, x - radius), Math.max(right, x + radius)];
-    [top, bottom] = [Math.min(top, y - radius), Math.max(bottom, y + radius)];
-  }
-  return { x: left, y: top, width: right - left, height: bottom - top };
+  return getBoundingRect([bodyBounds, ...beads.map(getStrandBeadRect)]);
 }
 
 /** Returns the position of the one of `beads` at `point`, or -1. Off the body, a near miss counts too. */

@@ -1,13 +1,14 @@
 import { changeStrandBeads } from './strand-edits';
 import { beginAnchorDrag, beginStrandStroke, findStrandBead } from './strand-tools';
 import { createEditor } from '../editor/create-editor';
+import type { Editor, Tool } from '../editor/types';
 import { getCellCenter } from '../grid/positions';
 import { layoutStrand } from '../piece/strand';
 import { createPresetPattern, PRESET_DEFAULTS } from '../presets/presets';
 
 const PENDANT = createPresetPattern(PRESET_DEFAULTS.pendant);
 
-function touchStrand(editor, positions, tool) {
+function touchStrand(editor: Editor, positions: number[], tool?: Tool) {
   const { pattern, layout } = editor.store.getState();
   const [firstPoint, ...points] = positions.map((position) => layoutStrand(pattern, layout)[position]);
   editor.beginGesture({ ...firstPoint, hitRadius: 0 }, tool);
@@ -15,7 +16,7 @@ function touchStrand(editor, positions, tool) {
   editor.endGesture();
 }
 
-function paintStrand(editor, ...positions) {
+function paintStrand(editor: Editor, ...positions: number[]) {
   touchStrand(editor, positions, beginStrandStroke);
   return editor.store
     .getState()
@@ -23,7 +24,7 @@ function paintStrand(editor, ...positions) {
     .join('');
 }
 
-function dropEndAt(row, column) {
+function dropEndAt(row: number, column: number) {
   const editor = createEditor(PENDANT);
   const pointer = { ...getCellCenter(editor.store.getState().layout, row, column), hitRadius: 1.5 };
   editor.beginGesture(pointer, () => beginAnchorDrag(editor, pointer, 'end'));

@@ -1,10 +1,11 @@
 /** The gestures on a pendant's strand: painting its beads and dragging its ends. */
-import { findNearestPoint, listEdgeBeads, measureDistance, setAnchor, type StrandEnd } from './anchors';
+import { listEdgeBeads, setAnchor, type StrandEnd } from './anchors';
 import { changeStrandBeads, getStrandKind } from './strand-edits';
 import { findStrandPosition } from './strand-geometry';
 import { isAxisActive } from '../editor/symmetry';
 import type { Editor, EditorState, Pointer, ToolGesture } from '../editor/types';
 import { isInsideOutline } from '../grid/grid-layout';
+import { findNearestPoint, measureDistance } from '../grid/points';
 import { findCellAt, type GridPoint } from '../grid/positions';
 import { EMPTY_CELL, type PendantBead } from '../pattern/types';
 import { layoutStrand } from '../piece/strand';

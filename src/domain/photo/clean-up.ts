@@ -4,7 +4,7 @@ import type { Task } from './task';
 import { MAX_COLOR_COUNT } from '../color/types';
 import { buildLattice, hasDiagonalNeighbor, type Lattice } from '../grid/lattice';
 import { clampNumber } from '../math';
-import { countBeads } from '../pattern/count-beads';
+import { countAllBeads, countBeads } from '../pattern/count-beads';
 import { EMPTY_CELL, type Pattern } from '../pattern/types';
 
 /** A color is barely used below this share of the beads, bounded by the two counts. */
@@ -59,7 +59,7 @@ function recolorIsolatedBeads(lattice: Lattice, cells: Uint16Array, row: number)
 
 function replaceRareColors(pattern: Pattern): Pattern {
   const counts = countBeads(pattern);
-  const beadCount = [...counts.values()].reduce((sum, count) => sum + count, 0);
+  const beadCount = countAllBeads(pattern);
   const minCount = clampNumber(beadCount * MIN_COLOR_SHARE, MIN_COLOR_BEAD_COUNT, SUFFICIENT_COLOR_BEAD_COUNT);
   const commonColors = pattern.colors.filter((color) => (counts.get(color.index) ?? 0) >= minCount);
   if (commonColors.length === 0 || commonColors.length === counts.size) return pattern;

@@ -2,13 +2,12 @@ import * as fc from 'fast-check';
 
 import { type ConversionOptions, convertPhoto, prepareConversion } from './convert-photo';
 import type { RgbaImage } from './image';
-import { getGridBounds } from './reference';
 import { completeTask } from './task';
 import { DEFAULT_PALETTE } from '../color/default-palette';
 import { buildGridLayout } from '../grid/grid-layout';
 import { getCellAtIndex } from '../grid/lattice';
 import { clipToOutline } from '../grid/outline';
-import { getCellCenter } from '../grid/positions';
+import { getCellCenter, getGridBounds } from '../grid/positions';
 import { DEFAULT_BEAD_SIZE_NAMES } from '../pattern/beads';
 import { countBeads } from '../pattern/count-beads';
 import { patternFieldsSchema } from '../pattern/schema';
@@ -88,6 +87,11 @@ test('pixel art at its own width becomes one bead for each pixel', () => {
   const rows = ['CAAC', 'ABCA', 'ACCA'];
   const image = createImage(4, 3, (x, y) => ({ A: BLACK, B: GRAY, C: WHITE })[rows[y][x]]);
   expect(formatRows(convertImage(image, { width: 4 }))).toEqual(rows);
+});
+
+test.each([16, 60])('an antialiased icon of 16 pixels has no blended beads at width %d', (width) => {
+  const pattern = convertImage(createDiscImage(16, [RED, BLACK, WHITE]), { width });
+  expect(listHexColors(pattern)).toEqual(['#000000', '#C81E28', '#FFFFFF']);
 });
 
 test('transparent pixels of a photograph become empty cells', () => {

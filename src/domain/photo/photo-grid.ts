@@ -1,7 +1,7 @@
 /** The size of the grid that a photo becomes. */
 import type { ImageSize } from './image';
-import { getGridBounds } from './reference';
 import { buildGridLayout, type LayoutSource } from '../grid/grid-layout';
+import { getGridBounds } from '../grid/positions';
 import { resolveGridSettings, resolveWidth } from '../pattern/grid-settings';
 import type { Pattern } from '../pattern/types';
 

@@ -3,13 +3,12 @@ import {
   beginReferenceDrag,
   buildFadedOpacities,
   getCoverTransform,
-  getGridBounds,
   getReferenceRect,
   setReferenceImage,
 } from './reference';
 import { createEditor } from '../editor/create-editor';
 import { buildGridLayout } from '../grid/grid-layout';
-import { getCellCenter } from '../grid/positions';
+import { getCellCenter, getGridBounds } from '../grid/positions';
 import { createPattern, DEFAULT_REFERENCE_TRANSFORM } from '../pattern/create-pattern';
 import type { Pattern } from '../pattern/types';
 import { pressCells } from '../testing/editor-driver';

@@ -1,24 +1,13 @@
 /** Where the reference photo lies under the grid, and the edits that change it. */
 import { getContainScale, getCoverScale, type ImageSize } from './image';
 import type { Editor, ToolGesture } from '../editor/types';
-import { buildGridLayout, type GridGeometry } from '../grid/grid-layout';
-import { getRowTop, type GridPoint, type GridRect } from '../grid/positions';
-import { DEFAULT_REFERENCE_TRANSFORM } from '../pattern/create-pattern';
+import { buildGridLayout } from '../grid/grid-layout';
+import { getGridBounds, getRowTop, type GridPoint, type GridRect } from '../grid/positions';
+import { DEFAULT_REFERENCE_OPACITY, DEFAULT_REFERENCE_TRANSFORM } from '../pattern/create-pattern';
 import { type Cell, EMPTY_CELL, type Pattern, type ReferenceTransform } from '../pattern/types';
-
-export const DEFAULT_REFERENCE_OPACITY = 0.5;
 
 /** From 0 to 255. */
 const CELL_OPACITIES = { bead: 90, empty: 255 };
-
-/** Returns the size of the full grid in millimeters. It ignores sections, so that shaping does not move the photo. */
-export function getGridBounds(geometry: GridGeometry): ImageSize {
-  const { width, height, columnPitch, rowPitch, offsetLines } = geometry;
-  return {
-    width: (width + (offsetLines === 'rows' ? 0.5 : 0)) * columnPitch,
-    height: getRowTop(geometry, height) + (offsetLines === 'columns' ? rowPitch / 2 : 0),
-  };
-}
 
 /** Returns the photo's rectangle in millimeters. `bounds` is the result of `getGridBounds`. */
 export function getReferenceRect(bounds: ImageSize, photoSize: ImageSize, transform: ReferenceTransform): GridRect {

@@ -2,10 +2,10 @@
 import { type FlatColors, getLookupKey } from './flat-colors';
 import { getContainScale, MIN_OPAQUE_ALPHA, type RgbaImage } from './image';
 import { packColor } from './packed-color';
-import { getGridBounds } from './reference';
 import type { Task } from './task';
 import type { GridLayout } from '../grid/grid-layout';
 import { getColumnShift, getRowShift } from '../grid/lattice';
+import { getGridBounds } from '../grid/positions';
 import { clampNumber } from '../math';
 
 const TRANSPARENT = -1;

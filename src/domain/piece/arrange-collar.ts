@@ -1,8 +1,9 @@
-import { createCurve, movePoint } from './curve';
+import { createCurve } from './curve';
 import { createChain } from './findings';
 import { getCenterX } from './poses';
 import type { Arrangement, PoseTransform } from './types';
 import type { GridLayout } from '../grid/grid-layout';
+import { movePoint } from '../grid/points';
 import { getRowTop } from '../grid/positions';
 import type { Pattern } from '../pattern/types';
 

@@ -6,6 +6,7 @@ import { layoutStrand, placeBeadsOnCurve } from './strand';
 import type { Arrangement, Finding } from './types';
 import type { GridLayout } from '../grid/grid-layout';
 import { getOutlineBounds, type GridPoint } from '../grid/positions';
+import { findMinimum } from '../math';
 import type { Pattern } from '../pattern/types';
 
 function getLongerSide(grid: GridLayout): number {
@@ -44,9 +45,8 @@ function createCord({ x, y }: GridPoint, height: number, thickness: number): Fin
 /** Hangs from a cord by a ring: on its loop if that is on top, else on the body. */
 export function arrangePendant(pattern: Pattern, grid: GridLayout): Arrangement {
   const strandBeads = layoutStrand(pattern, grid);
-  const top = strandBeads
-    .map(({ x, y, diameter }) => ({ x, y: y - diameter / 4 }))
-    .reduce((highest, point) => (point.y < highest.y ? point : highest), measureEdge(grid, 'top'));
+  const beadTops = strandBeads.map(({ x, y, diameter }) => ({ x, y: y - diameter / 4 }));
+  const top = findMinimum([measureEdge(grid, 'top'), ...beadTops], (point) => point.y);
   const size = Math.max(getLongerSide(grid) / 36, 0.7);
   const cord = createCord({ x: top.x, y: top.y - 1.9 * size }, 12 * size, 0.95 * size);
   return { strandBeads, findings: [cord, ...attachPart(JUMP_RING, top, size)] };
@@ -65,7 +65,7 @@ export function arrangeBag({ cells }: Pattern, grid: GridLayout): Arrangement {
   const topRowColors = cells.subarray(0, grid.width).filter((_, column) => grid.outline[column] === 1);
   const beads = Array.from({ length: beadCount }, (_, index) => ({
     colorIndex: topRowColors[Math.min(index, beadCount - 1 - index) % topRowColors.length] ?? cells[0],
-    length: grid.beadLength,
+    length: grid.fringeBeadLength,
     diameter: grid.beadDiameter,
   }));
   return {

@@ -1,8 +1,9 @@
-import { fitCurve, getCurvePoint, movePoint } from './curve';
+import { fitCurve, getCurvePoint } from './curve';
 import { createChain, createWire, transformFindings } from './findings';
 import { createFringeFlare, createMirror, measureEdge } from './poses';
 import type { Arrangement, PieceView, PoseTransform } from './types';
 import type { GridLayout } from '../grid/grid-layout';
+import { movePoint } from '../grid/points';
 import { getRowTop } from '../grid/positions';
 import type { Pattern } from '../pattern/types';
 

@@ -1,4 +1,5 @@
 /** Curves that are measured by their length, so that beads and chain links can be spaced along them. */
+import { getDirection, interpolatePoints, measureDistance } from '../grid/points';
 import type { GridPoint } from '../grid/positions';
 
 const SEGMENT_COUNT = 64;
@@ -14,18 +15,6 @@ export interface Curve {
 interface CurvePoint extends GridPoint {
   /** The direction of travel. */
   angle: number;
-}
-
-export function movePoint({ x, y }: GridPoint, angle: number, distance: number): GridPoint {
-  return { x: x + Math.cos(angle) * distance, y: y + Math.sin(angle) * distance };
-}
-
-export function getDirection(start: GridPoint, end: GridPoint): number {
-  return Math.atan2(end.y - start.y, end.x - start.x);
-}
-
-export function interpolatePoints(start: GridPoint, end: GridPoint, fraction: number): GridPoint {
-  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 
 /** De Casteljau's algorithm. */
@@ -45,7 +34,7 @@ export function createCurve(controlPoints: GridPoint[]): Curve {
   const distances = [0];
   for (let index = 0; index < SEGMENT_COUNT; index += 1) {
     const point = evaluateBezier(controlPoints, (index + 1) / SEGMENT_COUNT);
-    distances.push(distances[index] + Math.hypot(point.x - points[index].x, point.y - points[index].y));
+    distances.push(distances[index] + measureDistance(points[index], point));
     points.push(point);
   }
   return { points, distances, length: distances[SEGMENT_COUNT] };

@@ -1,6 +1,7 @@
 /** The metal parts of a piece. A `size` of 1 gives the usual dimensions of a part, in millimeters. */
-import { createCurve, type Curve, getCurvePoint, movePoint } from './curve';
+import { createCurve, type Curve, getCurvePoint } from './curve';
 import type { Finding, PoseTransform } from './types';
+import { movePoint } from '../grid/points';
 import type { GridPoint } from '../grid/positions';
 
 const RING_SEGMENT_COUNT = 32;

@@ -4,7 +4,7 @@ import { layoutPiece } from './layout-piece';
 import { listVisibleTiles, visitTileBeads } from './tiles';
 import type { PieceFraming, PieceLayout } from './types';
 import { buildOutline } from '../grid/outline';
-import type { GridPoint, GridRect } from '../grid/positions';
+import { containsPoint } from '../grid/points';
 import { type Pattern, PIECE_TYPES } from '../pattern/types';
 import { createDesignPattern } from '../presets/designs';
 import { createPresetPattern, PRESET_DEFAULTS } from '../presets/presets';
@@ -22,10 +22,6 @@ function listBeads(layout: PieceLayout, area = layout.bounds) {
     visitTileBeads(layout, tile, ({ x, y }, colorIndex) => beads.push({ x, y, colorIndex }));
   }
   return beads;
-}
-
-function containsPoint(area: GridRect, { x, y }: GridPoint) {
-  return x >= area.x && x <= area.x + area.width && y >= area.y && y <= area.y + area.height;
 }
 
 describe.each(PIECE_TYPES)('any %s, with the preset’s outline or another', (pieceType) => {
@@ -91,11 +87,13 @@ test('a collar reads from left to right, as its chart does', () => {
   expect(beads.sort((first, second) => first.x - second.x).map((bead) => bead.colorIndex)).toEqual([1, 2, 3]);
 });
 
-test('short necklace straps end in a chain, and long ones do not', () => {
-  const countFindings = (height: number) =>
-    createLayout(createPresetPattern({ ...PRESET_DEFAULTS.necklace, height })).findings.length;
-  expect(countFindings(100)).toBeGreaterThan(10);
-  expect(countFindings(150)).toBe(0);
+test('short necklace straps end in a chain', () => {
+  const layout = createLayout(createPresetPattern({ ...PRESET_DEFAULTS.necklace, height: 100 }));
+  expect(layout.findings.length).toBeGreaterThan(10);
+});
+
+test('long necklace straps meet without a chain', () => {
+  expect(createLayout(createPresetPattern({ ...PRESET_DEFAULTS.necklace, height: 150 })).findings).toEqual([]);
 });
 
 test.each(['desert-cuff', 'river-gerdan'])('compact framing enlarges the beads of %s', (designId) => {

@@ -3,10 +3,12 @@ import { arrangeCollar } from './arrange-collar';
 import { arrangeBag, arrangeEarrings, arrangePendant } from './arrange-hanging';
 import { arrangeNecklace } from './arrange-necklace';
 import { createFringeFlare, getCellPose } from './poses';
+import { getStrandBeadRect } from './strand';
 import type { Arrangement, BeadPose, PieceLayout, PieceParts, PieceView } from './types';
-import { findLastRows } from '../grid/column-ends';
 import { buildGridLayout, type GridLayout } from '../grid/grid-layout';
-import type { GridPoint, GridRect } from '../grid/positions';
+import { findLastRows, findRowEnds } from '../grid/outline-ends';
+import { createCenteredRect, getBoundingRect } from '../grid/points';
+import type { GridRect } from '../grid/positions';
 import type { Pattern, PieceType } from '../pattern/types';
 
 const ARRANGERS: Record<PieceType, (pattern: Pattern, grid: GridLayout, view: PieceView) => Arrangement> = {
@@ -23,10 +25,8 @@ const ARRANGERS: Record<PieceType, (pattern: Pattern, grid: GridLayout, view: Pi
 function listEdgePoses(grid: GridLayout): BeadPose[] {
   const poses: BeadPose[] = [];
   for (let row = 0; row < grid.height; row += 1) {
-    const rowOutline = grid.outline.subarray(row * grid.width, (row + 1) * grid.width);
-    const firstColumn = rowOutline.indexOf(1);
-    if (firstColumn === -1) continue;
-    poses.push(getCellPose(grid, row, firstColumn), getCellPose(grid, row, rowOutline.lastIndexOf(1)));
+    const { firstColumn, lastColumn } = findRowEnds(grid, row);
+    if (firstColumn !== -1) poses.push(getCellPose(grid, row, firstColumn), getCellPose(grid, row, lastColumn));
   }
   findLastRows(grid).forEach((row, column) => {
     if (row !== -1) poses.push(getCellPose(grid, row, column));
@@ -35,25 +35,16 @@ function listEdgePoses(grid: GridLayout): BeadPose[] {
 }
 
 function measureBounds({ grid, transforms, strandBeads, findings }: PieceParts, cropTop = -Infinity): GridRect {
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  function includeCircle({ x, y }: GridPoint, diameter: number): void {
-    if (y < cropTop) return;
-    left = Math.min(left, x - diameter / 2);
-    right = Math.max(right, x + diameter / 2);
-    top = Math.min(top, y - diameter / 2);
-    bottom = Math.max(bottom, y + diameter / 2);
-  }
-
   const edgePoses = listEdgePoses(grid);
   const beadDiagonal = Math.hypot(grid.beadLength, grid.beadDiameter);
-  for (const transform of transforms) {
-    for (const pose of edgePoses.map(transform)) includeCircle(pose, beadDiagonal * pose.scale);
-  }
-  for (const bead of strandBeads) includeCircle(bead, Math.hypot(bead.length, bead.diameter));
-  for (const { points, thickness } of findings) {
-    for (const point of points) includeCircle(point, thickness);
-  }
-  return { x: left, y: top, width: right - left, height: bottom - top };
+  const rects = [
+    ...transforms
+      .flatMap((transform) => edgePoses.map(transform))
+      .map((pose) => createCenteredRect(pose, beadDiagonal * pose.scale)),
+    ...strandBeads.map(getStrandBeadRect),
+    ...findings.flatMap(({ points, thickness }) => points.map((point) => createCenteredRect(point, thickness))),
+  ];
+  return getBoundingRect(rects.filter((rect) => rect.y + rect.height / 2 >= cropTop));
 }
 
 /** Describes the piece without placing each bead, so that its cost follows the grid's perimeter and not its area. */

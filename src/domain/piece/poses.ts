@@ -1,5 +1,6 @@
 import type { BeadPose, PoseTransform } from './types';
 import { getHoleAngle, type GridLayout } from '../grid/grid-layout';
+import { findEdgeRow, findRowEnds } from '../grid/outline-ends';
 import { getCellCenter, getOutlineBounds, getRowTop, type GridPoint } from '../grid/positions';
 
 /** How far the outermost strand of a fringe swings out, as a fraction of its length. */
@@ -16,11 +17,10 @@ export function getCenterX(grid: GridLayout): number {
 
 /** Returns the middle and the width of the outline's top or bottom edge, where findings attach. */
 export function measureEdge(grid: GridLayout, side: 'top' | 'bottom'): GridPoint & { width: number } {
-  const { outline, width } = grid;
-  const row = Math.floor(Math.max(side === 'top' ? outline.indexOf(1) : outline.lastIndexOf(1), 0) / width);
-  const rowOutline = outline.subarray(row * width, (row + 1) * width);
-  const left = getCellCenter(grid, row, rowOutline.indexOf(1)).x;
-  const right = getCellCenter(grid, row, rowOutline.lastIndexOf(1)).x;
+  const row = findEdgeRow(grid, side);
+  const { firstColumn, lastColumn } = findRowEnds(grid, row);
+  const left = getCellCenter(grid, row, firstColumn).x;
+  const right = getCellCenter(grid, row, lastColumn).x;
   const bounds = getOutlineBounds(grid);
   const y = side === 'top' ? bounds.y : bounds.y + bounds.height;
   return { x: (left + right) / 2, y, width: right - left + grid.columnPitch };

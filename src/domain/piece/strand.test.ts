@@ -1,6 +1,7 @@
 import { layoutStrand } from './strand';
 import { buildGridLayout } from '../grid/grid-layout';
-import { getCellCenter, getOutlineBounds, type GridPoint } from '../grid/positions';
+import { measureDistance } from '../grid/points';
+import { getCellCenter, getOutlineBounds } from '../grid/positions';
 import type { Pattern } from '../pattern/types';
 import { createPresetPattern, PRESET_DEFAULTS } from '../presets/presets';
 
@@ -12,14 +13,10 @@ function layoutChangedStrand(change: Partial<Pattern>) {
   return layoutStrand({ ...pendant, ...change }, grid);
 }
 
-function getDistance(first: GridPoint, second: GridPoint) {
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
-
 test('a loop starts and ends at its anchors', () => {
   const beads = layoutStrand(pendant, grid);
-  expect(getDistance(beads[0], getCellCenter(grid, 0, 5))).toBeLessThan(grid.beadDiameter);
-  expect(getDistance(beads.at(-1), getCellCenter(grid, 0, 7))).toBeLessThan(grid.beadDiameter);
+  expect(measureDistance(beads[0], getCellCenter(grid, 0, 5))).toBeLessThan(grid.beadDiameter);
+  expect(measureDistance(beads.at(-1), getCellCenter(grid, 0, 7))).toBeLessThan(grid.beadDiameter);
 });
 
 test('a loop on the top row stays above the body', () => {
@@ -59,7 +56,7 @@ test('beads of different sizes are spaced by their own lengths', () => {
       { ...pendant.pendantBeads[1], size: '8/0' },
     ],
   });
-  expect(getDistance(small, large)).toBeCloseTo(((1.15 + 2.75) / 2) * 1.1);
+  expect(measureDistance(small, large)).toBeCloseTo(((1.15 + 2.75) / 2) * 1.1);
 });
 
 test('a pendant without strand beads has no strand', () => {

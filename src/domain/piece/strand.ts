@@ -1,9 +1,10 @@
 /** Where the beads of a pendant's strand lie, in the coordinates of its chart. */
-import { createCurve, type Curve, fitCurve, getCurvePoint, getDirection, interpolatePoints, movePoint } from './curve';
+import { createCurve, type Curve, fitCurve, getCurvePoint } from './curve';
 import type { StrandBead } from './types';
-import { findLastRows } from '../grid/column-ends';
 import type { GridLayout } from '../grid/grid-layout';
-import { getCellCenter, getOutlineBounds, type GridPoint } from '../grid/positions';
+import { findLastRows } from '../grid/outline-ends';
+import { createCenteredRect, getDirection, interpolatePoints, measureDistance, movePoint } from '../grid/points';
+import { getCellCenter, getOutlineBounds, type GridPoint, type GridRect } from '../grid/positions';
 import { getBeadSize } from '../pattern/beads';
 import type { Cell, Pattern } from '../pattern/types';
 
@@ -15,6 +16,11 @@ const DOWN = Math.PI / 2;
 const STRAND_PITCH_RATIO = 1.1;
 /** The angle by which each side of a loop leans away from the other. */
 const LOOP_SPREAD = 0.5;
+
+/** Returns a square that holds `bead` at any angle. */
+export function getStrandBeadRect(bead: StrandBead): GridRect {
+  return createCenteredRect(bead, Math.hypot(bead.length, bead.diameter));
+}
 
 function sumLengths(beads: UnplacedBead[]): number {
   return beads.reduce((sum, bead) => sum + bead.length, 0);
@@ -34,7 +40,7 @@ export function placeBeadsOnCurve(beads: UnplacedBead[], curve: Curve): StrandBe
 function getOutwardDirection(grid: GridLayout, point: GridPoint): number {
   const { x, y, width, height } = getOutlineBounds(grid);
   const center = { x: x + width / 2, y: y + height / 2 };
-  const isCentered = Math.hypot(point.x - center.x, point.y - center.y) < grid.rowPitch;
+  const isCentered = measureDistance(point, center) < grid.rowPitch;
   return isCentered ? UP : getDirection(center, point);
 }
 

@@ -76,9 +76,12 @@ test('a bracelet is a full band', () => {
   expect(getRowWidths('bracelet', { width: 8, height: 60 })).toEqual(Array(60).fill(8));
 });
 
+test('a tapered bracelet widens from 3 beads', () => {
+  expect(getRowWidths('bracelet', { hasShapedEdge: true }).slice(0, 9)).toEqual([3, 5, 5, 7, 7, 9, 9, 11, 11]);
+});
+
 test('both tapered ends of a bracelet are alike', () => {
   const widths = getRowWidths('bracelet', { hasShapedEdge: true });
-  expect(widths.slice(0, 9)).toEqual([3, 5, 5, 7, 7, 9, 9, 11, 11]);
   expect(widths).toEqual([...widths].reverse());
 });
 

@@ -1,11 +1,11 @@
 import { measureNecklace, OUTLINE_BUILDERS, type OutlineSettings } from './outlines';
 import { buildGridLayout } from '../grid/grid-layout';
-import { buildOutline } from '../grid/outline';
 import { clampNumber } from '../math';
 import { createPattern } from '../pattern/create-pattern';
-import { createElementId } from '../pattern/element-id';
 import { resolveGridSettings, resolveWidth } from '../pattern/grid-settings';
 import { type BeadShape, EMPTY_CELL, MAX_GRID_SIZE, type Pattern, type PieceType, type Stitch } from '../pattern/types';
+import { attachToSide } from '../pendant/anchors';
+import { addStrandBead } from '../pendant/strand-edits';
 
 export type PresetSettings = OutlineSettings &
   Pick<Pattern, 'pieceType' | 'gridType' | 'rowOffset' | 'beadShape' | 'defaultBeadSize'>;
@@ -40,20 +40,9 @@ export const PRESET_DEFAULTS: Record<PieceType, PresetSettings> = {
 
 /** Attaches a loop of unpainted beads to both ends of the top row. */
 function addPendantLoop(pattern: Pattern): Pattern {
-  const { width } = pattern;
-  const outline = buildOutline(pattern);
-  const row = Math.floor(outline.indexOf(1) / width);
-  const topRow = outline.subarray(row * width, (row + 1) * width);
-  return {
-    ...pattern,
-    pendantAnchors: { start: { row, column: topRow.indexOf(1) }, end: { row, column: topRow.lastIndexOf(1) } },
-    pendantBeads: Array.from({ length: LOOP_BEAD_COUNT }, (_, position) => ({
-      id: createElementId(),
-      position,
-      colorIndex: EMPTY_CELL,
-      size: pattern.defaultBeadSize,
-    })),
-  };
+  let pendant = attachToSide(attachToSide(pattern, 'start', 'top'), 'end', 'top');
+  while (pendant.pendantBeads.length < LOOP_BEAD_COUNT) pendant = addStrandBead(pendant, 'end', EMPTY_CELL);
+  return pendant;
 }
 
 /** Returns a blank pattern with the preset's outline and the default palette. */

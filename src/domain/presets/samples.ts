@@ -1,11 +1,10 @@
 /** Small swatches that illustrate a stitch or a bead shape. */
-import { BEAD_COLORS } from './designs/bead-colors';
-import { buildColors } from '../color/color-list';
+import { buildDesignColors } from './designs/design-colors';
 import { clipToOutline } from '../grid/outline';
 import { createPattern } from '../pattern/create-pattern';
 import type { BeadShape, Pattern, Stitch } from '../pattern/types';
 
-const SAMPLE_COLORS = buildColors([BEAD_COLORS.teal, BEAD_COLORS.marigold]);
+const SAMPLE_COLORS = buildDesignColors(['Teal', 'Marigold']);
 
 interface Sample {
   fields: Parameters<typeof createPattern>[0];

@@ -1,17 +1,19 @@
 import * as fc from 'fast-check';
 
 import { editLines, snapLineEdit } from './edit-lines';
+import type { Axis } from './lines';
 import { createPattern } from '../pattern/create-pattern';
+import type { Pattern } from '../pattern/types';
 import { listAdjacentColorPairs } from '../testing/adjacency';
 import { patternArbitrary } from '../testing/arbitraries';
 import { parseRows } from '../testing/pattern-rows';
 import { createCustomSection, createTaper, formatShape } from '../testing/shape-rows';
 
-function insertLines(pattern, axis, index, count = 1) {
+function insertLines(pattern: Pattern, axis: Axis, index: number, count = 1) {
   return editLines(pattern, { action: 'insert', axis, index, count });
 }
 
-function deleteLines(pattern, axis, index, count = 1) {
+function deleteLines(pattern: Pattern, axis: Axis, index: number, count = 1) {
   return editLines(pattern, { action: 'delete', axis, index, count });
 }
 
@@ -30,7 +32,7 @@ test.each([
   ['netting', 'column', 2],
   ['netting', 'row', 4],
   ['loom', 'row', 1],
-])('%s takes each new %s in a group of %i', (stitch, axis, expectedCount) => {
+] as const)('%s takes each new %s in a group of %i', (stitch, axis, expectedCount) => {
   const pattern = createPattern({ stitch, width: 8, height: 8 });
   expect(snapLineEdit(pattern, { action: 'insert', axis, index: 2, count: 1 }).count).toBe(expectedCount);
 });
@@ -57,7 +59,8 @@ test('the beads after an insertion keep their neighbors on every grid and outlin
   fc.assert(
     fc.property(patternArbitrary, editArbitrary, (painted, requestedEdit) => {
       const edit = snapLineEdit(painted, { ...requestedEdit, action: 'insert' });
-      const getLine = (index) => (edit.axis === 'row' ? Math.floor(index / painted.width) : index % painted.width);
+      const getLine = (index: number) =>
+        edit.axis === 'row' ? Math.floor(index / painted.width) : index % painted.width;
       const cells = painted.cells.map((value, index) => (value > 0 && getLine(index) >= edit.index ? index + 1 : 0));
       const pattern = { ...painted, cells };
       expect(listAdjacentColorPairs(editLines(pattern, edit))).toEqual(listAdjacentColorPairs(pattern));

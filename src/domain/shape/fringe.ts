@@ -2,9 +2,9 @@
 import { fitSection } from './mask';
 import { normalizeShape } from './normalize-shape';
 import { createSection, excludeRows } from './sections';
-import { findLastRows } from '../grid/column-ends';
 import { buildGridLayout } from '../grid/grid-layout';
 import { buildOutline } from '../grid/outline';
+import { findLastRows } from '../grid/outline-ends';
 import { MAX_GRID_SIZE, type Pattern, type Section } from '../pattern/types';
 
 export type FringeEnds = 'straight' | 'v' | 'invertedV';

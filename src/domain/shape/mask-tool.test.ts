@@ -1,19 +1,21 @@
-import { beginMaskStroke } from './mask-tool';
+import { beginMaskStroke, type MaskBrush } from './mask-tool';
 import { setSection } from './sections';
 import { createEditor } from '../editor/create-editor';
-import { pressCells } from '../testing/editor-driver';
+import type { Editor } from '../editor/types';
+import type { Pattern, Section } from '../pattern/types';
+import { type Position, pressCells } from '../testing/editor-driver';
 import { parseRows } from '../testing/pattern-rows';
 import { createCustomSection, formatShape } from '../testing/shape-rows';
 
-function createMaskEditor(pattern, section, brush) {
+function createMaskEditor(pattern: Pattern, section: Section, brush: MaskBrush) {
   const editor = createEditor(pattern);
-  const previewSection = (painted) => editor.showPreview(setSection(pattern, painted));
+  const previewSection = (painted: Section) => editor.showPreview(setSection(pattern, painted));
   previewSection(section);
   editor.store.setState({ overrideTool: () => beginMaskStroke(editor, section, brush, previewSection) });
   return editor;
 }
 
-function paintMask(editor, ...positions) {
+function paintMask(editor: Editor, ...positions: Position[]) {
   pressCells(editor, ...positions);
   editor.endGesture();
   return formatShape(editor.store.getState().visiblePattern);

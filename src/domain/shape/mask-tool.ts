@@ -2,12 +2,11 @@
 import { buildMask, convertToCustom } from './mask';
 import { containsRow, type RowRange } from './sections';
 import { listSymmetricCells } from '../editor/symmetry';
-import { isSameCell, traceLine } from '../editor/tools/trace-line';
+import { createStrokeTracer } from '../editor/tools/trace-line';
 import type { Editor, ToolGesture } from '../editor/types';
 import type { GridLayout } from '../grid/grid-layout';
 import { getCellIndex, isInsideGrid } from '../grid/lattice';
 import { isMeshOpening } from '../grid/outline';
-import { findCellAt } from '../grid/positions';
 import { type Cell, EMPTY_CELL, type Pattern, type Section } from '../pattern/types';
 
 export type MaskBrush = 'cut' | 'restore';
@@ -56,31 +55,28 @@ export function beginMaskStroke(
     outline: layout.outline.slice(),
     cutOutline: buildCutOutline(pattern, layout, section),
   };
-  const value = brush === 'restore' ? 1 : 0;
-  let lastCell: Cell | null = null;
+  const maskValue = brush === 'restore' ? 1 : 0;
+  const traceStroke = createStrokeTracer(layout);
   let hasChanged = false;
 
   function paintCell({ row: touchedRow, column }: Cell): void {
     if (!containsRow(section, touchedRow) || !isInsideGrid(layout, { row: touchedRow, column })) return;
     const { startRow, endRow } = getAffectedRows(layout, section, brush, touchedRow);
     for (let row = startRow; row <= endRow; row += 1) {
-      if (mask[row][column] === value || !canHoldBead(layout, row, column)) continue;
+      if (mask[row][column] === maskValue || !canHoldBead(layout, row, column)) continue;
       const index = getCellIndex(layout, { row, column });
-      mask[row][column] = value;
-      draft.outline[index] = value;
-      draft.cutOutline[index] = 1 - value;
+      mask[row][column] = maskValue;
+      draft.outline[index] = maskValue;
+      draft.cutOutline[index] = 1 - maskValue;
       hasChanged = true;
     }
   }
 
   return {
     movePointer(point) {
-      const cell = findCellAt(layout, point);
-      if (isSameCell(cell, lastCell)) return null;
-      for (const tracedCell of traceLine(layout, lastCell ?? cell, cell)) {
-        listSymmetricCells(layout, symmetry, tracedCell).forEach(paintCell);
-      }
-      lastCell = cell;
+      const cells = traceStroke(point);
+      if (cells.length === 0) return null;
+      for (const cell of cells) listSymmetricCells(layout, symmetry, cell).forEach(paintCell);
       return { ...draft };
     },
     commitGesture() {

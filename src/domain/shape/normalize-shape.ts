@@ -1,5 +1,5 @@
 import { clipToOutline } from '../grid/outline';
-import { countBeads } from '../pattern/count-beads';
+import { countAllBeads } from '../pattern/count-beads';
 import type { Pattern, Section } from '../pattern/types';
 import { moveAnchorsToEdge } from '../pendant/anchors';
 
@@ -10,10 +10,6 @@ export function sortSections(sections: readonly Section[]): Section[] {
 /** The last step of every shape edit: no bead lies outside the outline, and each anchor is on an edge bead. */
 export function normalizeShape(pattern: Pattern): Pattern {
   return moveAnchorsToEdge(clipToOutline({ ...pattern, sections: sortSections(pattern.sections) }));
-}
-
-function countAllBeads(pattern: Pattern): number {
-  return [...countBeads(pattern).values()].reduce((sum, count) => sum + count, 0);
 }
 
 /** `after` must result from a shape edit, which paints no new beads. */

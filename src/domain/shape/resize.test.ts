@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 
 import { countRemovedBeads } from './normalize-shape';
-import { resizePattern } from './resize';
+import { type ResizeEdge, resizePattern } from './resize';
 import { createEditor } from '../editor/create-editor';
 import { createPattern } from '../pattern/create-pattern';
+import type { Pattern } from '../pattern/types';
 import { listAdjacentColorPairs } from '../testing/adjacency';
 import { patternArbitrary } from '../testing/arbitraries';
 import { parseRows } from '../testing/pattern-rows';
@@ -11,7 +12,7 @@ import { createCustomSection, createTaper, formatShape } from '../testing/shape-
 
 const edgeArbitrary = fc.constantFrom('start', 'both', 'end');
 
-function resizeBy(pattern, edge, { columns = 0, rows = 0 }) {
+function resizeBy(pattern: Pattern, edge: ResizeEdge, { columns = 0, rows = 0 }) {
   return resizePattern(pattern, {
     column: { lineCount: Math.max(pattern.width + columns, 1), edge },
     row: { lineCount: Math.max(pattern.height + rows, 1), edge },
@@ -22,7 +23,7 @@ test.each([
   ['start', ['..AB']],
   ['both', ['.AB.']],
   ['end', ['AB..']],
-])('new columns go to the %s edge', (edge, expectedRows) => {
+] as const)('new columns go to the %s edge', (edge, expectedRows) => {
   expect(formatShape(resizeBy(parseRows(['AB']), edge, { columns: 2 }))).toEqual(expectedRows);
 });
 
@@ -30,7 +31,7 @@ test.each([
   ['start', ['C']],
   ['both', ['B']],
   ['end', ['A']],
-])('rows are cut from the %s edge', (edge, expectedRows) => {
+] as const)('rows are cut from the %s edge', (edge, expectedRows) => {
   expect(formatShape(resizeBy(parseRows(['A', 'B', 'C']), edge, { rows: -2 }))).toEqual(expectedRows);
 });
 

@@ -1,5 +1,6 @@
-import { applyStitchSettings } from './stitch-settings';
+import { applyStitchSettings, type StitchSettings } from './stitch-settings';
 import { resolveGridSettings } from '../pattern/grid-settings';
+import type { Stitch } from '../pattern/types';
 import { addStrandBead, changeStrandBeads } from '../pendant/strand-edits';
 import { parseRows } from '../testing/pattern-rows';
 import { formatShape } from '../testing/shape-rows';
@@ -7,11 +8,11 @@ import { formatShape } from '../testing/shape-rows';
 const BODY = parseRows(['ABC']);
 const PENDANT = changeStrandBeads(addStrandBead(addStrandBead(BODY, 'end', 1), 'end', 1), [1], { size: '8/0' });
 
-function changeStitch(stitch) {
+function changeStitch(stitch: Stitch) {
   return applyStitchSettings(BODY, { ...BODY, ...resolveGridSettings(BODY, { stitch }) });
 }
 
-function listStrandSizes(change) {
+function listStrandSizes(change: Partial<StitchSettings>) {
   return applyStitchSettings(PENDANT, { ...PENDANT, ...change }).pendantBeads.map((bead) => bead.size);
 }
 

@@ -1,6 +1,7 @@
 /** Changes the stitch and the beads of an existing pattern. */
 import { insertColumns } from './columns';
 import { normalizeShape } from './normalize-shape';
+import { findMinimum } from '../math';
 import { BEAD_SIZES, getBeadSize } from '../pattern/beads';
 import { type GridSettings, resolveWidth } from '../pattern/grid-settings';
 import type { Pattern } from '../pattern/types';
@@ -13,9 +14,8 @@ function convertStrandSize(pattern: Pattern, settings: StitchSettings, sizeName:
   if (settings.beadShape === pattern.beadShape) return sizeName;
   const getRatio = ({ beadShape, defaultBeadSize }: StitchSettings, name: string): number =>
     getBeadSize(beadShape, name).length / getBeadSize(beadShape, defaultBeadSize).length;
-  const getRatioError = (name: string): number => Math.abs(getRatio(settings, name) - getRatio(pattern, sizeName));
-  const sizeNames = BEAD_SIZES[settings.beadShape].map((size) => size.name);
-  return sizeNames.sort((first, second) => getRatioError(first) - getRatioError(second))[0];
+  const ratio = getRatio(pattern, sizeName);
+  return findMinimum(BEAD_SIZES[settings.beadShape], ({ name }) => Math.abs(getRatio(settings, name) - ratio)).name;
 }
 
 /** `settings` must be consistent: see `resolveGridSettings` and `findBeadSize`. */

@@ -202,7 +202,7 @@ const PATTERN_EDITS: Record<string, (pattern: Pattern, chooser: Chooser) => Patt
     attachToSide(pattern, chooser.pickItem(STRAND_ENDS), chooser.pickItem(['top', 'bottom'])),
 };
 
-interface GeneratedEdit {
+export interface GeneratedEdit {
   kind: string;
   numbers: number[];
 }

@@ -2,6 +2,7 @@
 import type { WeaveStep } from './types';
 import type { GridGeometry } from '../grid/grid-layout';
 import { getCellAtIndex } from '../grid/lattice';
+import { createCenteredRect, getBoundingRect } from '../grid/points';
 import { getCellCenter, getRowTop, type GridPoint, type GridRect } from '../grid/positions';
 
 /** From 0 to 255. */
@@ -24,21 +25,12 @@ function getRunStart(step: WeaveStep, runIndex: number): number {
 
 function getCellRect(geometry: GridGeometry, cellIndex: number): GridRect {
   const { row, column } = getCellAtIndex(geometry, cellIndex);
-  const { x, y } = getCellCenter(geometry, row, column);
   const { offsetLines, linePitchRatio, columnPitch, rowPitch } = geometry;
   // On a hex grid a bead is larger than the pitch of the offset lines.
   const width = offsetLines === 'columns' ? columnPitch / linePitchRatio : columnPitch;
   const wovenHeight = offsetLines === 'rows' ? rowPitch / linePitchRatio : rowPitch;
   const height = row < geometry.fringeStartRow ? wovenHeight : geometry.fringePitch;
-  return { x: x - width / 2, y: y - height / 2, width, height };
-}
-
-function getBoundingRect(rects: GridRect[]): GridRect {
-  const x = Math.min(...rects.map((rect) => rect.x));
-  const y = Math.min(...rects.map((rect) => rect.y));
-  const width = Math.max(...rects.map((rect) => rect.x + rect.width)) - x;
-  const height = Math.max(...rects.map((rect) => rect.y + rect.height)) - y;
-  return { x, y, width, height };
+  return createCenteredRect(getCellCenter(geometry, row, column), width, height);
 }
 
 /** A step without beads is marked by a line across the chart. */

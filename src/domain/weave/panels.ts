@@ -1,6 +1,7 @@
 /** Splits the woven body into panels: the parts between the rows where its outline divides or joins. */
 import { buildLattice, hasDiagonalNeighbor, type Lattice } from '../grid/lattice';
 import { buildOutline, type OutlineSource } from '../grid/outline';
+import { visitRuns } from '../grid/runs';
 
 /** Adjacent columns of one line. A line is one grid row or, in netting, the grid rows of one step. */
 export interface Span {
@@ -39,13 +40,7 @@ function mergeRows(outline: Uint8Array, width: number, startRow: number, endRow:
 
 function findColumnRanges(columns: Uint8Array): [startColumn: number, endColumn: number][] {
   const ranges: [number, number][] = [];
-  let startColumn = columns.indexOf(1);
-  while (startColumn !== -1) {
-    const gapColumn = columns.indexOf(0, startColumn);
-    const endColumn = (gapColumn === -1 ? columns.length : gapColumn) - 1;
-    ranges.push([startColumn, endColumn]);
-    startColumn = columns.indexOf(1, endColumn + 1);
-  }
+  visitRuns(columns, 1, 0, (start, end) => ranges.push([start, end - 1]));
   return ranges.length > 0 ? ranges : [[0, -1]];
 }
 

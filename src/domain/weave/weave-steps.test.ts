@@ -9,16 +9,16 @@ import { getCellCenter } from '../grid/positions';
 import { countBeads } from '../pattern/count-beads';
 import type { Pattern } from '../pattern/types';
 import { createBlankPatternArbitrary, patternArbitrary } from '../testing/arbitraries';
+import { createStrand } from '../testing/colors';
 import { parseRows } from '../testing/pattern-rows';
+import { createCustomSection } from '../testing/shape-rows';
 
 const ARROWS = { leftToRight: '→', rightToLeft: '←', topToTip: '↓', startToEnd: '→' };
 
 /** Like `parseRows`. A space is a cell outside the outline. */
 function parseShape(rows: string[], fields: Partial<Pattern> = {}) {
-  const mask = [...rows.join('')].map((letter) => letter !== ' ');
-  const section = { id: 'shape', startRow: 0, endRow: rows.length - 1, width: rows[0].length, endWidth: null, mask };
   const paintedRows = rows.map((row) => row.replaceAll(' ', '.'));
-  return clipToOutline(parseRows(paintedRows, { sections: [{ ...section, shape: 'custom' }], ...fields }));
+  return clipToOutline(parseRows(paintedRows, { sections: [createCustomSection(0, rows)], ...fields }));
 }
 
 function formatWordChart(rows: string[], fields: Partial<Pattern> = {}) {
@@ -26,10 +26,6 @@ function formatWordChart(rows: string[], fields: Partial<Pattern> = {}) {
     const runs = step.runs.map((run) => formatRun(run, (colorIndex) => '.ABCD'[colorIndex]));
     return `${formatStepLabel(step)} ${ARROWS[step.direction]} ${runs.join(', ')}`.trim();
   });
-}
-
-function createPendantBeads(beads: [colorIndex: number, size: string][]) {
-  return beads.map(([colorIndex, size], position) => ({ id: String(position), position, colorIndex, size }));
 }
 
 describe('straight rows', () => {
@@ -193,11 +189,7 @@ describe('strands', () => {
   });
 
   test('the pendant strand is last, in position order, with a run for each size', () => {
-    const pendantBeads = createPendantBeads([
-      [2, '11/0'],
-      [2, '11/0'],
-      [2, '8/0'],
-    ]).reverse();
+    const pendantBeads = createStrand([2, '11/0'], [2, '11/0'], [2, '8/0']).reverse();
     expect(formatWordChart(['A', 'A'], { fringeStartRow: 1, pendantBeads }).at(-1)).toBe(
       'Pendant strand → 2 × B (11/0), 1 × B (8/0)',
     );
@@ -205,7 +197,9 @@ describe('strands', () => {
 });
 
 describe('for every stitch and outline', () => {
-  const pendantBeadsArbitrary = fc.array(fc.tuple(fc.nat(3), fc.constantFrom('11/0', '8/0'))).map(createPendantBeads);
+  const pendantBeadsArbitrary = fc
+    .array(fc.tuple(fc.nat(3), fc.constantFrom('11/0', '8/0')))
+    .map((beads) => createStrand(...beads));
   const arbitrary = fc
     .tuple(patternArbitrary, pendantBeadsArbitrary)
     .map(([pattern, pendantBeads]) => ({ ...pattern, pendantBeads }));

@@ -1,7 +1,8 @@
 import type { UserDatabase } from '@/data/database/user-database';
 import { buildGridLayout } from '@/domain/grid/grid-layout';
+import { getGridBounds } from '@/domain/grid/positions';
 import type { Pattern } from '@/domain/pattern/types';
-import { getCoverTransform, getGridBounds } from '@/domain/photo/reference';
+import { getCoverTransform } from '@/domain/photo/reference';
 import { normalizeText } from '@/domain/text';
 import { addPattern } from '@/features/patterns';
 import { checkNewPattern } from '@/features/plans';

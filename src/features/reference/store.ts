@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Editor } from '@/domain/editor/types';
-import { DEFAULT_REFERENCE_OPACITY } from '@/domain/photo/reference';
+import { DEFAULT_REFERENCE_OPACITY } from '@/domain/pattern/create-pattern';
 import { createPersistedStore } from '@/stores/create-persisted-store';
 
 const referenceStore = createPersistedStore(

@@ -4,8 +4,9 @@ import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import type { Editor } from '@/domain/editor/types';
+import { getGridBounds } from '@/domain/grid/positions';
 import type { ReferenceTransform } from '@/domain/pattern/types';
-import { getGridBounds, getReferenceRect } from '@/domain/photo/reference';
+import { getReferenceRect } from '@/domain/photo/reference';
 import type { CanvasLayer } from '@/rendering/canvas/canvas-layer';
 import { convertToScreenRect, drawPhoto, getImageSize } from '@/rendering/photo/draw-photo';
 import { usePhotoImage } from '@/rendering/photo/use-photo-image';

@@ -5,15 +5,16 @@ import { copySelection, pasteContent } from './clipboard';
 import { planMirror } from './mirror';
 import { planRepeat } from './repeat';
 import { selectCellRange, visitSelectedCells } from './selection';
-import { buildColors } from '../../color/color-list';
+import type { CellRange } from '../../grid/cell-range';
 import { buildGridLayout } from '../../grid/grid-layout';
 import { createPattern } from '../../pattern/create-pattern';
-import { STITCHES } from '../../pattern/types';
+import { type Stitch, STITCHES } from '../../pattern/types';
 import { listAdjacentColorPairs } from '../../testing/adjacency';
+import { createRainbowColors } from '../../testing/colors';
 import { dragTool, getSelection } from '../../testing/editor-driver';
 import { createEditor } from '../create-editor';
 
-const COLORS = buildColors(Array.from({ length: 25 }, (_, index) => [`Gray ${index}`, `#0000${index + 10}`]));
+const COLORS = createRainbowColors(25);
 const RUN_OPTIONS = { numRuns: 40 };
 
 const startArbitrary = fc.integer({ min: 5, max: 8 });
@@ -28,7 +29,7 @@ const rangeArbitrary = fc
     endColumn: startColumn + columnSpan,
   }));
 
-function createMotif(stitch, range) {
+function createMotif(stitch: Stitch, range: CellRange) {
   const pattern = createPattern({ stitch, width: 24, height: 24, colors: COLORS });
   const layout = buildGridLayout(pattern);
   const selection = selectCellRange(layout, range);

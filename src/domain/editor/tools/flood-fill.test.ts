@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { buildGridLayout, isInsideOutline } from '../../grid/grid-layout';
 import { getCellAtIndex, getCellIndex, listNeighbors } from '../../grid/lattice';
 import { createPattern } from '../../pattern/create-pattern';
-import { GRID_TYPES, STITCHES } from '../../pattern/types';
+import { type Cell, GRID_TYPES, type Pattern, STITCHES } from '../../pattern/types';
 import { patternArbitrary } from '../../testing/arbitraries';
 import { dragTool, getRows } from '../../testing/editor-driver';
 import { parseRows } from '../../testing/pattern-rows';
@@ -11,7 +11,7 @@ import { createEditor } from '../create-editor';
 
 const FILL_INDEX = 9;
 
-function fillByNeighbors(pattern, start) {
+function fillByNeighbors(pattern: Pattern, start: Cell) {
   const layout = buildGridLayout(pattern);
   const cells = pattern.cells.slice();
   const targetIndex = cells[getCellIndex(layout, start)];
@@ -28,7 +28,7 @@ test.each([
   ['loom', ['.A', 'B.']],
   ['brick', ['.A', 'A.']],
   ['peyote', ['.A', 'A.']],
-])('a fill on %s follows its neighbor rule', (stitch, expectedRows) => {
+] as const)('a fill on %s follows its neighbor rule', (stitch, expectedRows) => {
   const editor = createEditor(parseRows(['.B', 'B.'], { stitch }));
   dragTool(editor, 'fill', [0, 1]);
   expect(getRows(editor)).toEqual(expectedRows);

@@ -2,24 +2,23 @@
 import { isInsideOutline } from '../../grid/grid-layout';
 import { getCellIndex } from '../../grid/lattice';
 import { findCellAt, type GridPoint } from '../../grid/positions';
-import { type Cell, EMPTY_CELL } from '../../pattern/types';
+import { EMPTY_CELL } from '../../pattern/types';
 import { findStrandBead } from '../../pendant/strand-tools';
 import { listSymmetricCells } from '../symmetry';
 import type { Editor, Pointer, ToolGesture } from '../types';
 import { fillRegion } from './flood-fill';
 import { createPaintBuffer } from './paint-buffer';
-import { isSameCell, traceLine } from './trace-line';
+import { createStrokeTracer } from './trace-line';
 
 export function beginStroke(editor: Editor, colorIndex: number): ToolGesture {
   const { layout } = editor.store.getState();
   const buffer = createPaintBuffer(editor, colorIndex);
-  let lastCell: Cell | null = null;
+  const traceStroke = createStrokeTracer(layout);
   return {
     movePointer(point) {
-      const cell = findCellAt(layout, point);
-      if (isSameCell(cell, lastCell)) return null;
-      traceLine(layout, lastCell ?? cell, cell).forEach(buffer.paintCell);
-      lastCell = cell;
+      const cells = traceStroke(point);
+      if (cells.length === 0) return null;
+      cells.forEach(buffer.paintCell);
       return { cells: buffer.cells };
     },
     commitGesture: buffer.commitCells,

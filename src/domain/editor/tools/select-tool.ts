@@ -1,8 +1,9 @@
 /** A press on a corner handle adjusts the selection, one inside moves it, and any other starts a new one. */
 import { createCellRange, findClampedCell, measureCellRange } from '../../grid/cell-range';
 import type { GridLayout } from '../../grid/grid-layout';
-import { isInsideGrid } from '../../grid/lattice';
-import { findCellAt, getRowAt, type GridPoint, type GridRect } from '../../grid/positions';
+import { isInsideGrid, isSameCell } from '../../grid/lattice';
+import { containsPoint } from '../../grid/points';
+import { findCellAt, getRowAt } from '../../grid/positions';
 import { clampNumber } from '../../math';
 import type { Cell } from '../../pattern/types';
 import { stampFragment } from '../selection/fragment';
@@ -10,11 +11,6 @@ import { getPlacedBounds, listNearestPlacements } from '../selection/placement';
 import { getSelectionRange, getSelectionRect, selectCellRange, type Selection } from '../selection/selection';
 import { commitFloating, liftSelection } from '../selection/selection-commands';
 import type { Editor, Pointer, ToolGesture } from '../types';
-import { isSameCell } from './trace-line';
-
-function containsPoint(rect: GridRect, { x, y }: GridPoint): boolean {
-  return x >= rect.x && x <= rect.x + rect.width && y >= rect.y && y <= rect.y + rect.height;
-}
 
 /** Returns the corner cell that is opposite the grabbed handle, or null if `pointer` is on no handle. */
 function findFixedCorner(layout: GridLayout, selection: Selection, pointer: Pointer): Cell | null {

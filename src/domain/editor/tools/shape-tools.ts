@@ -1,12 +1,12 @@
 /** Line and rectangle: each move redraws the shape between the first and the current cell. */
 import { createCellRange, findClampedCell, measureCellRange } from '../../grid/cell-range';
 import { isInsideOutline } from '../../grid/grid-layout';
-import { isInsideGrid } from '../../grid/lattice';
+import { isInsideGrid, isSameCell } from '../../grid/lattice';
 import { findCellAt } from '../../grid/positions';
 import type { Cell } from '../../pattern/types';
 import type { Draft, Editor, Pointer, ToolGesture } from '../types';
 import { createPaintBuffer, type PaintBuffer } from './paint-buffer';
-import { isSameCell, traceLine } from './trace-line';
+import { traceLine } from './trace-line';
 
 type PaintShape = (buffer: PaintBuffer, start: Cell, end: Cell) => Draft['measurement'];
 

@@ -1,16 +1,12 @@
 import { createCellRange } from '../../grid/cell-range';
 import type { GridGeometry } from '../../grid/grid-layout';
-import { hasDiagonalNeighbor } from '../../grid/lattice';
-import { findCellAt, getCellCenter } from '../../grid/positions';
+import { hasDiagonalNeighbor, isSameCell } from '../../grid/lattice';
+import { findCellAt, getCellCenter, type GridPoint } from '../../grid/positions';
 import { clampNumber } from '../../math';
 import type { Cell } from '../../pattern/types';
 
 /** Millimeters. Resolves samples that fall on a cell border to the same side. */
 const BORDER_BIAS = 1e-6;
-
-export function isSameCell(first: Cell, second: Cell | null): boolean {
-  return first.row === second?.row && first.column === second.column;
-}
 
 /** Returns the length of the shortest path. Crossing an offset line also advances half a bead along it. */
 function countSteps(geometry: GridGeometry, start: Cell, end: Cell, deltaX: number, deltaY: number): number {
@@ -60,4 +56,15 @@ export function traceLine(geometry: GridGeometry, start: Cell, end: Cell): Cell[
     }
   }
   return cells;
+}
+
+/** Returns a function that lists the cells from its previous `point` to the next. It lists none within one cell. */
+export function createStrokeTracer(geometry: GridGeometry): (point: GridPoint) => Cell[] {
+  let lastCell: Cell | null = null;
+  return (point) => {
+    const cell = findCellAt(geometry, point);
+    const cells = isSameCell(cell, lastCell) ? [] : traceLine(geometry, lastCell ?? cell, cell);
+    lastCell = cell;
+    return cells;
+  };
 }

@@ -1,9 +1,5 @@
-import { BEAD_COLORS } from './bead-colors';
 import { getRepeatDistance, pickColor, pickRepeatingColor } from './motifs';
 import type { Design } from './types';
-
-const { blush, coral, garnet, gold, ivory, lilac, marigold, midnight, seaGlass, teal, terracotta, violet } =
-  BEAD_COLORS;
 
 /** Fractions of the panel's width and height. */
 const STAR_POSITIONS = [
@@ -26,7 +22,7 @@ export const BAG_DESIGNS: Design[] = [
     id: 'amulet-bag',
     name: 'Amulet bag',
     pieceType: 'bag',
-    colors: { N: midnight, S: seaGlass, I: ivory, M: marigold, C: coral, T: teal },
+    colors: { N: 'Midnight', S: 'Sea glass', I: 'Ivory', M: 'Marigold', C: 'Coral', T: 'Teal' },
     createPainter:
       ({ wovenRowCount, magnification }) =>
       ({ row, tipDistance, stepsAcross, stepsDown }) =>
@@ -38,7 +34,7 @@ export const BAG_DESIGNS: Design[] = [
     id: 'moon-pouch',
     name: 'Moon pouch',
     pieceType: 'bag',
-    colors: { N: midnight, V: violet, L: lilac, B: blush, G: gold, I: ivory },
+    colors: { N: 'Midnight', V: 'Violet', L: 'Lilac', B: 'Blush', G: 'Gold', I: 'Ivory' },
     createPainter: ({ width, wovenRowCount, wovenHeight, magnification }) => {
       const starCells = new Set(
         STAR_POSITIONS.map(
@@ -63,7 +59,7 @@ export const BAG_DESIGNS: Design[] = [
     id: 'kilim-purse',
     name: 'Kilim purse',
     pieceType: 'bag',
-    colors: { D: garnet, R: terracotta, I: ivory, M: marigold, T: teal, N: midnight },
+    colors: { D: 'Garnet', R: 'Terracotta', I: 'Ivory', M: 'Marigold', T: 'Teal', N: 'Midnight' },
     createPainter: ({ wovenRowCount, stepsPerRow, magnification }) => {
       const center = Math.floor(wovenRowCount / 2) * stepsPerRow;
       return ({ row, tipDistance, stepsAcross, stepsDown }) => {

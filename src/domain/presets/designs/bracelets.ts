@@ -1,24 +1,5 @@
-import { BEAD_COLORS } from './bead-colors';
 import { getRepeatDistance, isInsideStar, pickColor, pickRepeatingColor, readChart } from './motifs';
 import type { Design } from './types';
-
-const {
-  blush,
-  coral,
-  emerald,
-  garnet,
-  gold,
-  ivory,
-  jade,
-  jet,
-  leaf,
-  marigold,
-  midnight,
-  rose,
-  seaGlass,
-  teal,
-  cornflower,
-} = BEAD_COLORS;
 
 /** Each repeat is the mirror image of the one before, so that the stem winds. */
 const ROSE_CHART = [
@@ -44,7 +25,7 @@ export const BRACELET_DESIGNS: Design[] = [
     name: 'Desert cuff',
     pieceType: 'bracelet',
     settings: { stitch: 'peyote', width: 17, height: 97 },
-    colors: { N: midnight, I: ivory, C: coral, M: marigold, T: teal, S: seaGlass },
+    colors: { N: 'Midnight', I: 'Ivory', C: 'Coral', M: 'Marigold', T: 'Teal', S: 'Sea glass' },
     createPainter: ({ height, stepsPerRow }) => {
       const firstCenter = Math.floor(height / 2) * stepsPerRow + 8;
       return ({ stepsAcross, stepsDown }) =>
@@ -56,7 +37,7 @@ export const BRACELET_DESIGNS: Design[] = [
     name: 'Wild rose',
     pieceType: 'bracelet',
     settings: { width: 15, height: 98 },
-    colors: { I: ivory, R: rose, B: blush, D: garnet, L: leaf, E: emerald, G: gold },
+    colors: { I: 'Ivory', R: 'Rose', B: 'Blush', D: 'Garnet', L: 'Leaf green', E: 'Emerald', G: 'Gold' },
     createPainter:
       ({ width, magnification }) =>
       ({ row, x, edgeDistance }) => {
@@ -72,7 +53,7 @@ export const BRACELET_DESIGNS: Design[] = [
     name: 'North star',
     pieceType: 'bracelet',
     settings: { width: 17, height: 97 },
-    colors: { N: midnight, I: ivory, C: cornflower, G: gold },
+    colors: { N: 'Midnight', I: 'Ivory', C: 'Cornflower', G: 'Gold' },
     createPainter:
       ({ height, magnification }) =>
       ({ row, centerDistance, edgeDistance }) => {
@@ -88,7 +69,7 @@ export const BRACELET_DESIGNS: Design[] = [
     name: 'Jade arrow',
     pieceType: 'bracelet',
     settings: { hasShapedEdge: true },
-    colors: { J: jet, G: gold, E: emerald, A: jade, S: seaGlass, I: ivory },
+    colors: { J: 'Jet', G: 'Gold', E: 'Emerald', A: 'Jade', S: 'Sea glass', I: 'Ivory' },
     createPainter: ({ height, stepsPerRow }) => {
       const middle = ((height - 1) / 2) * stepsPerRow;
       return ({ stepsAcross, stepsDown, edgeDistance }) =>

@@ -1,10 +1,6 @@
-import { BEAD_COLORS } from './bead-colors';
 import { pickColor } from './motifs';
 import type { CellPainter, Design, DesignGrid } from './types';
 import { createCollarLocator } from '../outlines';
-
-const { cobalt, coral, gold, ivory, jet, lilac, marigold, midnight, pearl, plum, poppy, turquoise, violet } =
-  BEAD_COLORS;
 
 /** Scales each repeat to 4 units from its point to its side, and 8 from its point to the neck. */
 function createCollarPainter(
@@ -26,7 +22,7 @@ export const COLLAR_DESIGNS: Design[] = [
     name: 'Poppy collar',
     pieceType: 'collar',
     settings: { width: 89, height: 17, hasShapedEdge: true },
-    colors: { P: poppy, J: jet, I: ivory, M: marigold },
+    colors: { P: 'Poppy', J: 'Jet', I: 'Ivory', M: 'Marigold' },
     createPainter: (grid) =>
       createCollarPainter(grid, 'J', (across, above) => pickColor('MMPIJIPP', across + Math.abs(above - 4))),
   },
@@ -35,7 +31,7 @@ export const COLLAR_DESIGNS: Design[] = [
     name: 'Nile collar',
     pieceType: 'collar',
     settings: { height: 17 },
-    colors: { T: turquoise, B: cobalt, G: gold, C: coral, N: midnight },
+    colors: { T: 'Turquoise', B: 'Cobalt', G: 'Gold', C: 'Coral', N: 'Midnight' },
     createPainter: (grid) =>
       createCollarPainter(grid, 'G', (across, above) =>
         above >= 5
@@ -48,7 +44,7 @@ export const COLLAR_DESIGNS: Design[] = [
     name: 'Wisteria lace',
     pieceType: 'collar',
     settings: { hasShapedEdge: true },
-    colors: { W: pearl, L: lilac, V: violet, P: plum, G: gold },
+    colors: { W: 'Pearl', L: 'Lilac', V: 'Violet', P: 'Plum', G: 'Gold' },
     createPainter: (grid) =>
       createCollarPainter(grid, 'G', (across, above) => (above < 0.5 ? 'G' : pickColor('PVVLLW', above - across))),
   },

@@ -1,33 +1,12 @@
-import { BEAD_COLORS } from './bead-colors';
 import { pickColor, pickRepeatingColor } from './motifs';
 import type { Design } from './types';
-
-const {
-  apricot,
-  blush,
-  cobalt,
-  coral,
-  emerald,
-  gold,
-  ivory,
-  jade,
-  jet,
-  marigold,
-  midnight,
-  pearl,
-  plum,
-  seaGlass,
-  teal,
-  terracotta,
-  turquoise,
-} = BEAD_COLORS;
 
 export const EARRING_DESIGNS: Design[] = [
   {
     id: 'plum-fringe',
     name: 'Plum fringe',
     pieceType: 'earrings',
-    colors: { P: plum, B: blush, I: ivory, C: coral, G: gold },
+    colors: { P: 'Plum', B: 'Blush', I: 'Ivory', C: 'Coral', G: 'Gold' },
     createPainter: ({ wovenRowCount, stepsPerRow, magnification }) => {
       const center = (wovenRowCount + 1) * stepsPerRow;
       return ({ row, stepsAcross, stepsDown, edgeDistance, tipDistance }) => {
@@ -42,7 +21,7 @@ export const EARRING_DESIGNS: Design[] = [
     name: 'Peacock eye',
     pieceType: 'earrings',
     settings: { width: 13, height: 40 },
-    colors: { E: emerald, J: jade, T: turquoise, C: cobalt, N: midnight, G: gold },
+    colors: { E: 'Emerald', J: 'Jade', T: 'Turquoise', C: 'Cobalt', N: 'Midnight', G: 'Gold' },
     createPainter:
       ({ totalHeight, magnification }) =>
       ({ x, y, stepsAcross, stepsDown, tipDistance }) => {
@@ -59,7 +38,16 @@ export const EARRING_DESIGNS: Design[] = [
     name: 'Sea sunset',
     pieceType: 'earrings',
     settings: { width: 13, height: 38 },
-    colors: { I: ivory, A: apricot, C: coral, R: terracotta, G: gold, S: seaGlass, T: teal, N: midnight },
+    colors: {
+      I: 'Ivory',
+      A: 'Apricot',
+      C: 'Coral',
+      R: 'Terracotta',
+      G: 'Gold',
+      S: 'Sea glass',
+      T: 'Teal',
+      N: 'Midnight',
+    },
     createPainter: ({ totalHeight, magnification }) => {
       const horizon = totalHeight * 0.47;
       return ({ row, x, y, tipDistance }) => {
@@ -76,7 +64,7 @@ export const EARRING_DESIGNS: Design[] = [
     name: 'Monarch',
     pieceType: 'earrings',
     settings: { width: 13, height: 38 },
-    colors: { J: jet, C: coral, M: marigold, P: pearl },
+    colors: { J: 'Jet', C: 'Coral', M: 'Marigold', P: 'Pearl' },
     createPainter: ({ height, magnification, stepsPerRow }) => {
       const center = 2 * Math.round(height * 0.16) * stepsPerRow;
       return ({ row, centerDistance, edgeDistance, tipDistance, stepsAcross, stepsDown }) => {

@@ -1,9 +1,6 @@
-import { BEAD_COLORS } from './bead-colors';
 import { getRepeatDistance, isInsideStar, pickColor, pickRepeatingColor } from './motifs';
 import type { CellPainter, Design, DesignGrid } from './types';
 import { measureNecklace } from '../outlines';
-
-const { chestnut, coral, gold, ivory, jet, leaf, lemon, marigold, midnight, poppy, seaGlass, teal } = BEAD_COLORS;
 
 /** Offsets are in beads of the default size: a strap spans ±3, and the medallion ±10 across and ±12 along. */
 interface GerdanMotifs {
@@ -30,7 +27,7 @@ export const NECKLACE_DESIGNS: Design[] = [
     id: 'river-gerdan',
     name: 'River gerdan',
     pieceType: 'necklace',
-    colors: { T: teal, I: ivory, C: coral, M: marigold, N: midnight, S: seaGlass },
+    colors: { T: 'Teal', I: 'Ivory', C: 'Coral', M: 'Marigold', N: 'Midnight', S: 'Sea glass' },
     createPainter: (grid) =>
       createGerdanPainter(grid, {
         paintStrap: (across, above) => pickColor('MCCITTNSS', across + getRepeatDistance(above - 5, 10)),
@@ -42,7 +39,7 @@ export const NECKLACE_DESIGNS: Design[] = [
     id: 'mountain-star',
     name: 'Mountain star',
     pieceType: 'necklace',
-    colors: { I: ivory, P: poppy, J: jet, G: gold },
+    colors: { I: 'Ivory', P: 'Poppy', J: 'Jet', G: 'Gold' },
     createPainter: (grid) =>
       createGerdanPainter(grid, {
         paintStrap: (across, above) =>
@@ -61,7 +58,7 @@ export const NECKLACE_DESIGNS: Design[] = [
     id: 'sunflower',
     name: 'Sunflower',
     pieceType: 'necklace',
-    colors: { N: midnight, Y: lemon, M: marigold, C: chestnut, L: leaf, J: jet },
+    colors: { N: 'Midnight', Y: 'Lemon', M: 'Marigold', C: 'Chestnut', L: 'Leaf green', J: 'Jet' },
     createPainter: (grid) =>
       createGerdanPainter(grid, {
         paintStrap: (across, above) => {

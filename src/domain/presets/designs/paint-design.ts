@@ -1,8 +1,8 @@
+import { buildDesignColors } from './design-colors';
 import type { Design, DesignGrid } from './types';
-import { buildColors } from '../../color/color-list';
-import { findLastRows } from '../../grid/column-ends';
 import { buildGridLayout, type GridLayout } from '../../grid/grid-layout';
 import { getColumnShift, getRowShift } from '../../grid/lattice';
+import { findLastRows, findRowEnds } from '../../grid/outline-ends';
 import { getRowTop } from '../../grid/positions';
 import { resolveGridSettings } from '../../pattern/grid-settings';
 import type { Pattern } from '../../pattern/types';
@@ -45,13 +45,11 @@ function createRowPainter(
   const centerShift = columnShifts[Math.floor(width / 2)];
   const trueWidth = width * layout.columnPitch;
   return (row) => {
-    const rowOutline = outline.subarray(row * width, (row + 1) * width);
-    const firstColumn = rowOutline.indexOf(1);
-    const lastColumn = rowOutline.lastIndexOf(1);
+    const { firstColumn, lastColumn } = findRowEnds(layout, row);
     const centerColumn = (width - 1 - getRowShift(layout, row)) / 2;
     const rowCenter = getRowTop(layout, row + 0.5);
     for (let column = 0; column <= lastColumn; column += 1) {
-      if (rowOutline[column] === 0) continue;
+      if (outline[row * width + column] === 0) continue;
       const centerDistance = Math.abs(column - centerColumn);
       const key = paintCell({
         row,
@@ -79,7 +77,7 @@ interface DesignPainting {
 export function startPainting(design: Design, settings: PresetSettings): DesignPainting {
   const blank = createPresetPattern(settings);
   const layout = buildGridLayout(blank);
-  const colors = buildColors(Object.values(design.colors));
+  const colors = buildDesignColors(Object.values(design.colors));
   const pendantBeads = blank.pendantBeads.map((bead) => ({ ...bead, colorIndex: colors[0].index }));
   return {
     pattern: { ...blank, name: design.name, paletteId: null, colors, pendantBeads },

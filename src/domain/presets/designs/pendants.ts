@@ -1,31 +1,12 @@
-import { BEAD_COLORS } from './bead-colors';
 import { pickColor } from './motifs';
 import type { Design } from './types';
-
-const {
-  cobalt,
-  coral,
-  emerald,
-  garnet,
-  gold,
-
-  ivory,
-  jade,
-  jet,
-  lemon,
-  marigold,
-  pearl,
-  poppy,
-  seaGlass,
-  turquoise,
-} = BEAD_COLORS;
 
 export const PENDANT_DESIGNS: Design[] = [
   {
     id: 'jade-diamond',
     name: 'Jade diamond',
     pieceType: 'pendant',
-    colors: { G: gold, E: emerald, J: jade, S: seaGlass, I: ivory, C: coral },
+    colors: { G: 'Gold', E: 'Emerald', J: 'Jade', S: 'Sea glass', I: 'Ivory', C: 'Coral' },
     createPainter:
       ({ width }) =>
       ({ row, edgeDistance }) =>
@@ -36,7 +17,7 @@ export const PENDANT_DESIGNS: Design[] = [
     name: 'Lucky eye',
     pieceType: 'pendant',
     settings: { width: 17, height: 31 },
-    colors: { G: gold, C: cobalt, P: pearl, T: turquoise, J: jet },
+    colors: { G: 'Gold', C: 'Cobalt', P: 'Pearl', T: 'Turquoise', J: 'Jet' },
     createPainter:
       ({ totalHeight, magnification }) =>
       ({ row, x, y, edgeDistance }) => {
@@ -49,7 +30,7 @@ export const PENDANT_DESIGNS: Design[] = [
     name: 'Ember',
     pieceType: 'pendant',
     settings: { width: 15, height: 27 },
-    colors: { J: jet, D: garnet, P: poppy, C: coral, M: marigold, Y: lemon, I: ivory },
+    colors: { J: 'Jet', D: 'Garnet', P: 'Poppy', C: 'Coral', M: 'Marigold', Y: 'Lemon', I: 'Ivory' },
     createPainter:
       ({ totalHeight, magnification }) =>
       ({ row, x, y, edgeDistance }) => {

@@ -1,25 +1,5 @@
-import { BEAD_COLORS } from './bead-colors';
 import { pickColor } from './motifs';
 import type { CellPainter, Design, DesignGrid } from './types';
-
-const {
-  apricot,
-  blush,
-  chestnut,
-  cobalt,
-  coral,
-  cornflower,
-  emerald,
-  ice,
-  ivory,
-  leaf,
-  lemon,
-  marigold,
-  midnight,
-  pearl,
-  seaGlass,
-  teal,
-} = BEAD_COLORS;
 
 /** A shape with two pointed ends. `colors` run across it, and a lower `sharpness` makes it rounder. */
 interface Lens {
@@ -75,7 +55,16 @@ export const TAPESTRY_DESIGNS: Design[] = [
     name: 'Low sun',
     pieceType: 'freeform',
     settings: { stitch: 'peyote', width: 44, height: 36 },
-    colors: { I: ivory, B: blush, A: apricot, M: marigold, C: coral, S: seaGlass, T: teal, N: midnight },
+    colors: {
+      I: 'Ivory',
+      B: 'Blush',
+      A: 'Apricot',
+      M: 'Marigold',
+      C: 'Coral',
+      S: 'Sea glass',
+      T: 'Teal',
+      N: 'Midnight',
+    },
     createPainter: (grid) =>
       centerPicture(grid, (x, y) => {
         if (y > 0.34 - 0.07 * Math.sin(x * 6 + 0.6)) return 'N';
@@ -90,7 +79,7 @@ export const TAPESTRY_DESIGNS: Design[] = [
     name: 'Lemon branch',
     pieceType: 'freeform',
     settings: { width: 50 },
-    colors: { I: ice, Y: lemon, M: marigold, P: pearl, L: leaf, E: emerald, C: chestnut },
+    colors: { I: 'Ice blue', Y: 'Lemon', M: 'Marigold', P: 'Pearl', L: 'Leaf green', E: 'Emerald', C: 'Chestnut' },
     createPainter: (grid) => {
       const lensPainters = LEMON_BRANCH.map(createLensPainter);
       return centerPicture(grid, (x, y) => {
@@ -107,7 +96,7 @@ export const TAPESTRY_DESIGNS: Design[] = [
     name: 'Lisbon tile',
     pieceType: 'freeform',
     settings: { width: 51, height: 41 },
-    colors: { P: pearl, B: cobalt, C: cornflower, M: marigold, N: midnight },
+    colors: { P: 'Pearl', B: 'Cobalt', C: 'Cornflower', M: 'Marigold', N: 'Midnight' },
     createPainter: (grid) =>
       centerPicture(grid, (x, y) => {
         const tileX = Math.abs(x - Math.round(x));

@@ -1,3 +1,4 @@
+import type { DesignColorName } from './design-colors';
 import type { PieceType } from '../../pattern/types';
 import type { PresetSettings } from '../presets';
 
@@ -44,6 +45,6 @@ export interface Design {
   /** Where the design looks best with other settings than those of its preset. */
   settings?: Partial<PresetSettings>;
   /** Keyed by one letter, so that a string spells a sequence of colors. */
-  colors: Record<string, readonly [name: string, hex: string]>;
+  colors: Record<string, DesignColorName>;
   createPainter: (grid: DesignGrid) => CellPainter;
 }

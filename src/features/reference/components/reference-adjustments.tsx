@@ -6,10 +6,11 @@ import { Chip } from '@/components/chip';
 import { Slider } from '@/components/slider';
 import { Text } from '@/components/text';
 import type { Editor } from '@/domain/editor/types';
+import { getGridBounds } from '@/domain/grid/positions';
 import { DEFAULT_REFERENCE_TRANSFORM } from '@/domain/pattern/create-pattern';
 import type { Pattern, ReferenceTransform } from '@/domain/pattern/types';
 import type { ImageSize } from '@/domain/photo/image';
-import { getCoverTransform, getGridBounds } from '@/domain/photo/reference';
+import { getCoverTransform } from '@/domain/photo/reference';
 import { formatNumber } from '@/domain/text';
 import { SPACING } from '@/lib/theme';
 
