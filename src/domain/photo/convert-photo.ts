@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { cleanUpPattern } from './clean-up';
 import { findFlatColors, type FlatColors } from './flat-colors';
+import { removeAntialiasing } from './icon/antialiasing';
 import type { RgbaImage } from './image';
 import { matchPaletteColors, nameOwnColors } from './match-colors';
 import { type PhotoGridOptions, planPhotoGrid } from './photo-grid';
@@ -38,7 +39,8 @@ export interface ConversionSource {
   flatColors: FlatColors | null;
 }
 
-export function prepareConversion(image: RgbaImage): ConversionSource {
+export function prepareConversion(originalImage: RgbaImage): ConversionSource {
+  const image = removeAntialiasing(originalImage);
   return { image, flatColors: findFlatColors(image) };
 }
 
