@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { colorSchema } from '../color/schema';
 import { MAX_COLOR_COUNT } from '../color/types';
-import { DEFAULT_REFERENCE_TRANSFORM } from '../pattern/create-pattern';
+import { DEFAULT_REFERENCE_OPACITY, DEFAULT_REFERENCE_TRANSFORM } from '../pattern/create-pattern';
 import { createElementId } from '../pattern/element-id';
 import { nameSchema, patternFieldsSchema, pendantBeadSchema, sectionSchema } from '../pattern/schema';
 import { MAX_GRID_SIZE, MAX_PENDANT_BEAD_COUNT } from '../pattern/types';
@@ -20,8 +20,9 @@ const anchorSchema = fields.pendantAnchors.shape.start.default(null);
 const uncheckedListSchema = z.custom<unknown[]>(Array.isArray, 'Expected a list.');
 const elementIdSchema = z
   .string()
-  .regex(/^[ -~]{1,64}$/, 'Expected 1 to 64 letters, digits or dashes.')
-  .default(createElementId);
+  .regex(/^[ -~]{1,64}$/, 'Expected 1 to 64 ASCII characters.')
+  .nullish()
+  .transform((id) => id ?? createElementId());
 
 /** Checks the length first, so that a huge list fails at once and not once for each item. */
 function createListSchema<Item>(itemSchema: z.ZodType<Item>, maxLength: number): z.ZodType<Item[]> {
@@ -78,12 +79,12 @@ export const patternFileSchema = z.object({
       start: null,
       end: null,
     }),
-    referenceOpacity: createOptionalSchema(fields.referenceOpacity, 0.5),
+    referenceOpacity: createOptionalSchema(fields.referenceOpacity, DEFAULT_REFERENCE_OPACITY),
     referenceTransform: createOptionalSchema(
       z.object({ x: coordinateSchema, y: coordinateSchema, scale: coordinateSchema.positive() }),
       DEFAULT_REFERENCE_TRANSFORM,
     ),
   }),
-  palette: z.object({ name: nameSchema.optional(), colors: createListSchema(fileColorSchema, MAX_COLOR_COUNT) }),
+  palette: z.object({ colors: createListSchema(fileColorSchema, MAX_COLOR_COUNT) }),
   referencePhoto: z.string().nullish(),
 });

@@ -7,7 +7,7 @@ import { pendantPatternArbitrary } from '../export/testing/pendant-arbitrary';
 import { buildGridLayout } from '../grid/grid-layout';
 import { resolveGridSettings } from '../pattern/grid-settings';
 import { patternFieldsSchema } from '../pattern/schema';
-import { PIECE_TYPES, STITCHES } from '../pattern/types';
+import { type Pattern, PIECE_TYPES, STITCHES } from '../pattern/types';
 import { createDesignPattern, DESIGNS } from '../presets/designs';
 import { createPresetPattern, PRESET_DEFAULTS } from '../presets/presets';
 import { formatRows, parseRows } from '../testing/pattern-rows';
@@ -18,7 +18,7 @@ const SECTION = { startRow: 0, endRow: 0, shape: 'rect', width: 2 };
 const PENDANT_BEAD = { position: 0, colorIndex: 1, size: '8/0' };
 const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 7);
 
-function createFile({ colors = [RED], ...patternFields } = {}, fileFields = {}) {
+function createFile({ colors = [RED], ...patternFields }: Record<string, unknown> = {}, fileFields = {}) {
   const pattern = {
     name: 'Sample',
     pieceType: 'freeform',
@@ -46,6 +46,7 @@ describe('a valid file', () => {
     ['lowercase hex', createFile({ colors: [{ ...RED, hex: '#b5121b' }] })],
     ['unknown keys', createFile({ ownerId: 'someone' }, { exportedAt: 1 })],
     ['null in optional fields', createFile({ sections: null, pendantBeads: null }, { referencePhoto: null })],
+    ['a palette without a name', createFile({}, { palette: { name: null, colors: [RED] } })],
     ['spaces around the name', createFile({ name: ' Sample\n' })],
     ['the media key of another account', createFile({ referenceImageKey: '00000000-0000-4000-8000-000000000009' })],
   ])('gives the same pattern with %s', (_, text) => {
@@ -62,6 +63,11 @@ describe('a valid file', () => {
       }),
     );
     expect(pattern.colors.map((color) => color.symbol)).toEqual(['B', 'A']);
+  });
+
+  test('gets a new id for a section whose id is null', () => {
+    const { pattern } = parsePatternFile(createFile({ sections: [{ ...SECTION, id: null }] }));
+    expect(pattern.sections[0].id).toEqual(expect.any(String));
   });
 
   test('gets its pendant beads in position order, numbered from 0', () => {
@@ -126,6 +132,7 @@ describe('an invalid file', () => {
     ['a photo that is not JPEG', createFile({}, { referencePhoto: 'R0lGODlh' }), 'referencePhoto: Expected a JPEG'],
     ['an empty file', '\n', 'empty'],
     ['truncated text', createFile().slice(0, -9), 'cut short'],
+    ['text around the JSON, on one line', `json\n${createFile()}`, /^This isn’t a JSON file.*$/],
     ['bytes that are not UTF-8', createFile({ name: 'Caf\uFFFD' }), 'UTF-8'],
     ['more than 10 MB', createFile().padEnd(10 * 1024 * 1024 + 1), 'too large'],
   ])('names the cause of %s', (_, text, message) => {
@@ -134,7 +141,7 @@ describe('an invalid file', () => {
 });
 
 describe('export then import', () => {
-  function expectRoundTrip(pattern) {
+  function expectRoundTrip(pattern: Pattern) {
     expect(parsePatternFile(serializePatternFile(pattern)).pattern).toEqual(pattern);
   }
 

@@ -9,6 +9,7 @@ import { findUnusedSymbol, getSymbolPath } from '../color/symbols';
 import type { Color } from '../color/types';
 import { detectImageType } from '../export/image-type';
 import type { Pattern } from '../pattern/types';
+import { normalizeText } from '../text';
 
 const MAX_FILE_MEGABYTES = 10;
 
@@ -34,7 +35,8 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(json);
   } catch (error) {
-    const detail = error instanceof SyntaxError ? ` (${error.message})` : '';
+    // The engine's message can quote several lines of the file.
+    const detail = error instanceof SyntaxError ? ` (${normalizeText(error.message)})` : '';
     throw new PatternFileError(null, `This isn’t a JSON file, or it is damaged or cut short${detail}.`);
   }
 }
