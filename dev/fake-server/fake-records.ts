@@ -23,7 +23,7 @@ function canReplaceRecord(change: Change, record: SyncRecord | null): boolean {
 export class FakeRecords {
   /** In sequence order. */
   private entries: { sequence: number; record: SyncRecord }[] = [];
-  private readonly versionsByChangeId = new Map<string, number>();
+  private versionsByChangeId = new Map<string, number>();
   private sequence = 0;
   private purgedSequence = 0;
 
@@ -80,10 +80,19 @@ export class FakeRecords {
     this.entries = this.entries.filter(({ record }) => record.deletedAt === null);
   }
 
+  /** Returns the function that restores the current state. */
+  createBackup(): () => void {
+    const { entries, sequence, purgedSequence } = this;
+    const versionsByChangeId = new Map(this.versionsByChangeId);
+    return () => Object.assign(this, { entries, sequence, purgedSequence, versionsByChangeId });
+  }
+
   /** A cursor holds the last sequence number received, and the one at which the last full pull began. */
   loadPage(cursor: string, pageSize: number): ApiSchemas['PullPage'] {
     const [receivedSequence, fullPullSequence = 0] = cursor.split('-').map(Number);
-    const isFullPull = receivedSequence === 0 || Math.max(receivedSequence, fullPullSequence) < this.purgedSequence;
+    const knownSequence = Math.max(receivedSequence, fullPullSequence);
+    const isRolledBack = knownSequence > this.sequence;
+    const isFullPull = receivedSequence === 0 || knownSequence < this.purgedSequence || isRolledBack;
     const newerEntries = this.entries.filter(({ sequence }) => isFullPull || sequence > receivedSequence);
     const hasMore = newerEntries.length > pageSize;
     const lastSequence = hasMore ? newerEntries[pageSize - 1].sequence : this.sequence;
@@ -92,6 +101,7 @@ export class FakeRecords {
       cursor: `${lastSequence}-${isFullPull ? this.sequence : fullPullSequence}`,
       hasMore,
       isFullPull,
+      isRolledBack,
     };
   }
 

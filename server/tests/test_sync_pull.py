@@ -18,6 +18,7 @@ async def test_pull_without_changes_is_empty_and_keeps_the_cursor(user, pattern_
         "cursor": cursor,
         "hasMore": False,
         "isFullPull": False,
+        "isRolledBack": False,
     }
 
 
@@ -68,6 +69,11 @@ async def test_cursor_ahead_of_the_server_triggers_a_full_pull(user, pattern_id)
     page = await user.pull_page("999")
 
     assert (page["isFullPull"], len(page["records"])) == (True, 1)
+
+
+@pytest.mark.parametrize(("cursor", "is_rolled_back"), [("0", False), ("2", True), ("1-2", True)])
+async def test_only_a_cursor_ahead_of_the_server_reports_a_rollback(user, pattern_id, cursor, is_rolled_back):
+    assert (await user.pull_page(cursor))["isRolledBack"] is is_rolled_back
 
 
 @pytest.mark.parametrize("cursor", ["-1", "1.5", "yesterday", "9" * 30])

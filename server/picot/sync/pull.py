@@ -9,7 +9,6 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from picot.accounts.models import UserRow
 from picot.accounts.service import lock_user
 from picot.auth.sessions import Caller
 from picot.context import AppContext
@@ -37,16 +36,14 @@ class Cursor:
         sequence, _, full_pull_sequence = text.partition("-")
         return cls(int(sequence or 0), int(full_pull_sequence or 0))
 
+    @property
+    def known_sequence(self) -> int:
+        return max(self.sequence, self.full_pull_sequence)
+
     def __str__(self) -> str:
         if self.full_pull_sequence > self.sequence:
             return f"{self.sequence}-{self.full_pull_sequence}"
         return str(self.sequence)
-
-
-def needs_full_pull(cursor: Cursor, user: UserRow) -> bool:
-    """True for a first pull, a `cursor` older than the purge, and one that this database never issued."""
-    known_sequence = max(cursor.sequence, cursor.full_pull_sequence)
-    return cursor.sequence == 0 or not user.purged_sequence <= known_sequence <= user.sync_sequence
 
 
 def count_page_records(byte_counts: Sequence[int]) -> int:
@@ -60,7 +57,9 @@ def count_page_records(byte_counts: Sequence[int]) -> int:
 async def pull_page(context: AppContext, caller: Caller, cursor: Cursor) -> PullPage:
     # Most pulls find nothing new, which the authentication query has already established.
     if cursor.sequence > 0 and cursor == Cursor(caller.sync_sequence):
-        return PullPage(records=[], cursor=str(cursor), has_more=False, is_full_pull=False)
+        return PullPage(
+            records=[], cursor=str(cursor), has_more=False, is_full_pull=False, is_rolled_back=False
+        )
     async with context.create_session() as session:
         return await load_page(session, caller.user_id, cursor)
 
@@ -68,7 +67,8 @@ async def pull_page(context: AppContext, caller: Caller, cursor: Cursor) -> Pull
 async def load_page(session: AsyncSession, user_id: UUID, cursor: Cursor) -> PullPage:
     # The lock keeps a push or a purge from committing between the queries below.
     user = await lock_user(session, user_id)
-    is_full_pull = needs_full_pull(cursor, user)
+    is_rolled_back = cursor.known_sequence > user.sync_sequence
+    is_full_pull = cursor.sequence == 0 or cursor.known_sequence < user.purged_sequence or is_rolled_back
     if is_full_pull:
         cursor = Cursor(0, user.sync_sequence)
 
@@ -89,4 +89,5 @@ async def load_page(session: AsyncSession, user_id: UUID, cursor: Cursor) -> Pul
         cursor=str(Cursor(next_sequence, cursor.full_pull_sequence)),
         has_more=has_more,
         is_full_pull=is_full_pull,
+        is_rolled_back=is_rolled_back,
     )

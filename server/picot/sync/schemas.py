@@ -127,6 +127,10 @@ class PullPage(ApiModel):
         description="True on the first page of a full pull only. That page and the following ones, up to "
         "`hasMore: false`, list every record that the server holds; any other record was purged."
     )
+    is_rolled_back: bool = Field(
+        description="True if `since` is ahead of the database, which was therefore restored from an older "
+        "backup. The page starts a full pull, and the device must push what the server lacks."
+    )
 
 
 class LiveCredentials(ApiModel):

@@ -1,4 +1,5 @@
 import { decodeRemoteRecord, reconcileRecord } from './reconcile';
+import { requeueSyncedData } from './server-rollback';
 import { callApi, emitSyncChanges, type SyncContext } from './sync-context';
 import { type ApiSchemas, unwrapResponse } from '../api/api-error';
 import type { UserDatabase } from '../database/user-database';
@@ -17,6 +18,7 @@ async function readCursor(database: UserDatabase): Promise<string> {
 async function applyPage(database: UserDatabase, page: ApiSchemas['PullPage']): Promise<void> {
   const { userId } = database;
   const changedRecords = await database.runTransaction(async (connection) => {
+    if (page.isRolledBack) await requeueSyncedData(database, connection);
     if (page.isFullPull) {
       await connection.executeStatement('UPDATE records SET is_unlisted = 1 WHERE user_id = ? AND version > 0', [
         userId,

@@ -8,6 +8,7 @@ import {
   updateBase,
   writeContent,
 } from './record-updates';
+import { requeueRecord } from './server-rollback';
 import type { ApiSchemas } from '../api/api-error';
 import type { SqlConnection } from '../database/connection';
 import type { UserDatabase } from '../database/user-database';
@@ -61,7 +62,8 @@ async function reconcileConcurrentEdits(
   } else if (remote && localFields && remoteFields && areDocumentsEqual(local, remote)) {
     await discardLocalChange(connection, key);
   } else if (isMergedEntity(entity)) {
-    const fields = mergeFields(entity, { base: local.baseFields, local: localFields, remote: remoteFields });
+    // A record that the server lacks has removed nothing from the base.
+    const fields = mergeFields(entity, { base: remote && local.baseFields, local: localFields, remote: remoteFields });
     await writeContent(connection, key, { updatedAt: local.updatedAt, deletedAt: null, fields, cells: null });
     await enqueueChange(database, connection, key);
   } else if (!remote && local.isRestored) {
@@ -97,7 +99,11 @@ export async function reconcileRecord(
     return;
   }
 
-  if (local?.isPending) await reconcileConcurrentEdits(database, connection, key, remote);
+  // Versions only increase, so the server was restored from a backup and `local` may hold work that it lost.
+  const isRolledBack = remote && local && remote.version < local.version;
+  if (isRolledBack) await requeueRecord(database, connection, key);
+
+  if (local?.isPending || isRolledBack) await reconcileConcurrentEdits(database, connection, key, remote);
   else if (remote) await writeContent(connection, key, remote);
   else await purgeRecord(connection, key);
   await updateBase(connection, key, remote?.version ?? 0, getActiveFields(remote));
