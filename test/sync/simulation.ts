@@ -1,7 +1,7 @@
 import { findMedia } from '@/data/media';
 import { convertPayloadToColumns, decodeDocument } from '@/data/records/documents';
 import { listRecords } from '@/data/records/read-records';
-import { countUnsyncedChanges } from '@/data/sync/user-data';
+import { countUnsyncedChanges } from '@/data/sync/sync-summary';
 
 import { createSeededRandom } from './seeded-random';
 import { createSimulatedDevice, type SimulatedDevice } from './simulated-device';

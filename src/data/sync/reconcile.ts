@@ -12,7 +12,8 @@ import { requeueRecord } from './server-rollback';
 import type { ApiSchemas } from '../api/api-error';
 import type { SqlConnection } from '../database/connection';
 import type { UserDatabase } from '../database/user-database';
-import { areDocumentsEqual, convertPayloadToColumns, isMergedEntity } from '../records/documents';
+import { areDocumentsEqual } from '../records/compare-documents';
+import { convertPayloadToColumns, isMergedEntity } from '../records/documents';
 import { BY_KEY, HAS_PENDING_CHANGE, HAS_SNAPSHOT, type RecordKey } from '../records/record-sql';
 import { enqueueChange } from '../records/write-records';
 

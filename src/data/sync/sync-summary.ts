@@ -48,3 +48,7 @@ export function readSyncSummary(database: UserDatabase): Promise<SyncSummary> {
     return { lastPulledAt: syncState?.pulledAt || null, unsyncedRecords, missingMediaCount };
   });
 }
+
+export async function countUnsyncedChanges(database: UserDatabase): Promise<number> {
+  return (await readSyncSummary(database)).unsyncedRecords.length;
+}

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { countRecords } from '@/data/records/read-records';
-import { countUnsyncedChanges } from '@/data/sync/user-data';
+import { countUnsyncedChanges } from '@/data/sync/sync-summary';
 import { createPattern } from '@/domain/pattern/create-pattern';
 import { THEMES } from '@/lib/theme';
 import { usePreferences } from '@/stores/preferences';

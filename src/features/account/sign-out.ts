@@ -1,6 +1,6 @@
 import { requestConfirmation } from '@/components/overlays/dialog';
 import type { UserDatabase } from '@/data/database/user-database';
-import { countUnsyncedChanges } from '@/data/sync/user-data';
+import { countUnsyncedChanges } from '@/data/sync/sync-summary';
 import { formatCount } from '@/domain/text';
 import type { Services } from '@/services/services';
 import { endSession, getSessionToken } from '@/stores/session';

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 
 import { showAlert } from '@/components/overlays/dialog';
 import type { Database } from '@/data/database/database';
+import { eraseUserData } from '@/data/database/erase-user-data';
 import { createUserDatabase, type UserDatabase } from '@/data/database/user-database';
-import { eraseUserData } from '@/data/sync/user-data';
 import { removeUserValues } from '@/lib/device-storage';
 import { useServices } from '@/services/services';
 import { useSessionStore } from '@/stores/session';

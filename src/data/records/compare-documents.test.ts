@@ -1,6 +1,7 @@
 import { parseRows } from '@/domain/testing/pattern-rows';
 
-import { areDocumentsEqual, encodeDocument } from './documents';
+import { areDocumentsEqual } from './compare-documents';
+import { encodeDocument } from './documents';
 
 const PATTERN = parseRows(['AB']);
 

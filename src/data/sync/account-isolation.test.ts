@@ -1,7 +1,8 @@
-import { countUnsyncedChanges, eraseUserData } from './user-data';
+import { countUnsyncedChanges } from './sync-summary';
 import { createSyncedDevices, syncInOrder } from '../../../test/sync/test-device';
 import { createTestDatabase } from '../../../test/test-database';
 import { writeCacheEntry } from '../cache';
+import { eraseUserData } from '../database/erase-user-data';
 import { saveMedia } from '../media';
 import { listPatternSummaries } from '../records/read-records';
 import { saveRecord } from '../records/write-records';
