@@ -128,6 +128,18 @@ test('sync: offline, then refused for the plan', async ({ page, context, signIn 
   await captureScreen(page, 'sync-plan-limit');
 });
 
+test('sync: a photo that has not arrived', async ({ page, signIn }) => {
+  const session = await signIn();
+  await seedPattern(session, EARRINGS);
+  await seedPattern(session, { ...CUFF, referenceImageKey: randomUUID() });
+  await page.goto('/');
+  await expectSyncState(page, CUFF.name, 'awaiting photo');
+  await captureScreen(page, 'sync-awaiting-photo');
+  await tapControl(page, 'Account', 'tab');
+  await page.getByText('Waiting for 1 picture').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'sync-awaiting-photo-account');
+});
+
 test('sync: second tab', async ({ page, context, signIn }) => {
   await seedPattern(await signIn(), CUFF);
   await page.goto('/');
