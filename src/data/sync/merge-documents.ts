@@ -1,5 +1,5 @@
 /** Three-way merges. `base` is the last state that both sides had. */
-import type { PdfBranding } from '@/domain/export/branding-schema';
+import { EMPTY_BRANDING, type PdfBranding } from '@/domain/export/branding-schema';
 import { alignProgress } from '@/domain/weave/align-progress';
 import { INITIAL_PROGRESS } from '@/domain/weave/progress';
 import type { WeaveProgress } from '@/domain/weave/progress-schema';
@@ -58,7 +58,7 @@ const MERGE_RULES: {
   };
 } = {
   weaveProgress: { emptyDocument: INITIAL_PROGRESS, mergeDocuments: mergeWeaveProgress },
-  pdfBranding: { emptyDocument: { signature: null, link: null, logoKey: null }, mergeDocuments: mergePdfBranding },
+  pdfBranding: { emptyDocument: EMPTY_BRANDING, mergeDocuments: mergePdfBranding },
 };
 
 /** Merges three `fields` columns. Null stands for a missing or deleted record. */

@@ -15,6 +15,8 @@ export const pdfBrandingSchema = z.object({
 
 export type PdfBranding = z.infer<typeof pdfBrandingSchema>;
 
+export const EMPTY_BRANDING: PdfBranding = { signature: null, link: null, logoKey: null };
+
 export function isWebLink(text: string): boolean {
   return /^https?:\/\/[^\s/]\S*$/i.test(text);
 }

@@ -6,11 +6,9 @@ import { findRecord } from '@/data/records/read-records';
 import { saveRecord } from '@/data/records/write-records';
 import { serializePatternFile } from '@/domain/backup/serialize-pattern-file';
 import { findBuiltInPalette } from '@/domain/color/built-in-palettes';
-import type { PdfBranding } from '@/domain/export/branding-schema';
+import { EMPTY_BRANDING, type PdfBranding } from '@/domain/export/branding-schema';
 import type { Pattern } from '@/domain/pattern/types';
-import { useDatabaseQuery } from '@/services/database-context';
-
-const EMPTY_BRANDING: PdfBranding = { signature: null, link: null, logoKey: null };
+import { useDatabaseQuery } from '@/services/database-query';
 
 export function useBranding(): UseQueryResult<PdfBranding> {
   return useDatabaseQuery('branding', { entity: 'pdfBranding' }, async (database) => {

@@ -6,7 +6,7 @@ import { listRecords, type StoredRecord } from '@/data/records/read-records';
 import { saveRecord } from '@/data/records/write-records';
 import type { Palette } from '@/domain/color/types';
 import { checkPaletteCount } from '@/features/plans';
-import { useDatabaseQuery } from '@/services/database-context';
+import { useDatabaseQuery } from '@/services/database-query';
 
 export function usePaletteRecords(): UseQueryResult<StoredRecord<Palette>[]> {
   return useDatabaseQuery('records', { entity: 'palette' }, (database) => listRecords(database, 'palette'));

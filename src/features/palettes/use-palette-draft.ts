@@ -10,7 +10,8 @@ import { saveRecord } from '@/data/records/write-records';
 import { applyPaletteChange } from '@/domain/color/palette-changes';
 import { paletteSchema } from '@/domain/color/schema';
 import type { Palette } from '@/domain/color/types';
-import { useDatabase, useDatabaseQuery } from '@/services/database-context';
+import { useDatabase } from '@/services/database-context';
+import { useDatabaseQuery } from '@/services/database-query';
 
 import { showSaveFailure } from './api';
 import { offerPatternUpdate } from './update-patterns';

@@ -6,7 +6,7 @@ import { findRecord, listPatternSummaries, type PatternSummary, type StoredRecor
 import { saveRecord } from '@/data/records/write-records';
 import type { Pattern } from '@/domain/pattern/types';
 import { checkNewPattern } from '@/features/plans';
-import { useDatabaseQuery } from '@/services/database-context';
+import { useDatabaseQuery } from '@/services/database-query';
 
 export function usePatternSummaries(): UseQueryResult<PatternSummary[]> {
   return useDatabaseQuery('summaries', { entity: 'pattern' }, listPatternSummaries);

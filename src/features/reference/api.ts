@@ -5,7 +5,7 @@ import { findMedia, saveMedia } from '@/data/media';
 import { createCrop, type Crop } from '@/domain/photo/crop';
 import type { Photo } from '@/lib/photo';
 import { encodeCropAsJpeg, parsePhoto } from '@/rendering/photo/render-photo';
-import { useDatabaseQuery } from '@/services/database-context';
+import { useDatabaseQuery } from '@/services/database-query';
 
 /** Copies `photo` into the app's storage and resolves to its media key. */
 export async function saveReferencePhoto(

@@ -13,7 +13,8 @@ import {
   type SharedPattern,
 } from '@/data/shares/saved-shares';
 import { shareCodeSchema } from '@/domain/sharing/share-code';
-import { DatabaseContext, getDatabaseQueryKey, useOptionalDatabase } from '@/services/database-context';
+import { DatabaseContext, useOptionalDatabase } from '@/services/database-context';
+import { getDatabaseQueryKey } from '@/services/database-query';
 import { useServices } from '@/services/services';
 import { useUser } from '@/stores/session';
 

@@ -10,7 +10,8 @@ import type { UserDatabase } from '@/data/database/user-database';
 import { findRecord } from '@/data/records/read-records';
 import { generateShareCode } from '@/domain/sharing/share-code';
 import { useSyncNow } from '@/features/sync';
-import { useDatabase, useDatabaseQuery } from '@/services/database-context';
+import { useDatabase } from '@/services/database-context';
+import { useDatabaseQuery } from '@/services/database-query';
 import { useServices } from '@/services/services';
 import { saveUnsavedWork } from '@/stores/unsaved-work';
 

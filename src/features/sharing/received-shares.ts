@@ -13,7 +13,8 @@ import type { ApiClient } from '@/data/api/api-client';
 import type { UserDatabase } from '@/data/database/user-database';
 import { type LibraryContext, refreshLibrary, removeFromLibrary } from '@/data/shares/library';
 import { listSavedShares, SAVED_SHARES_SCOPE, type SavedShareSummary } from '@/data/shares/saved-shares';
-import { useDatabase, useDatabaseQuery, useOptionalDatabase } from '@/services/database-context';
+import { useDatabase, useOptionalDatabase } from '@/services/database-context';
+import { useDatabaseQuery } from '@/services/database-query';
 import { useServices } from '@/services/services';
 import { isUserSignedIn } from '@/stores/session';
 

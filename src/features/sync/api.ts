@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import type { SyncEngine } from '@/data/sync/sync-engine';
 import { readSyncSummary, type SyncSummary } from '@/data/sync/sync-summary';
-import { EVERY_ENTITY, useDatabaseQuery } from '@/services/database-context';
+import { EVERY_ENTITY, useDatabaseQuery } from '@/services/database-query';
 import { useIsOnline } from '@/services/services';
 
 /** Null while no database is open. */

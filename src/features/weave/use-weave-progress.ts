@@ -3,7 +3,8 @@ import { use, useEffect, useMemo } from 'react';
 
 import type { WeaveProgress } from '@/domain/weave/progress-schema';
 import { subscribeToSuspension } from '@/lib/app-suspension';
-import { DatabaseContext, getDatabaseQueryKey, useOptionalDatabase } from '@/services/database-context';
+import { DatabaseContext, useOptionalDatabase } from '@/services/database-context';
+import { getDatabaseQueryKey } from '@/services/database-query';
 import { useUser } from '@/stores/session';
 
 import { loadProgress } from './progress-storage';

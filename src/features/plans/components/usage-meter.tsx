@@ -7,7 +7,7 @@ import { createStyles, useTheme } from '@/components/use-theme';
 import { countRecords } from '@/data/records/read-records';
 import { formatNumber } from '@/domain/text';
 import { SPACING } from '@/lib/theme';
-import { useDatabaseQuery } from '@/services/database-context';
+import { useDatabaseQuery } from '@/services/database-query';
 
 const BEAD_SIZE = 25;
 

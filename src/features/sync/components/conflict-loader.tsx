@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { RecordLoader } from '@/components/screen/record-loader';
 import { type Conflict, type ConflictEntity, findConflict } from '@/data/sync/conflicts';
-import { useDatabaseQuery } from '@/services/database-context';
+import { useDatabaseQuery } from '@/services/database-query';
 
 interface ConflictLoaderProps<E extends ConflictEntity> {
   entity: E;

@@ -12,7 +12,7 @@ import { Text } from '@/components/text';
 import { DELETION_RETENTION_DAYS, listDeletedRecords } from '@/data/records/deleted-records';
 import { navigateBack } from '@/lib/navigation';
 import { SPACING } from '@/lib/theme';
-import { EVERY_ENTITY, useDatabaseQuery } from '@/services/database-context';
+import { EVERY_ENTITY, useDatabaseQuery } from '@/services/database-query';
 
 import { DeletedRecordCard } from './deleted-record-card';
 
