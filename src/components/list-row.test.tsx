@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { AccessibilityInfo, Dimensions } from 'react-native';
 
 import { ListRow } from './list-row';
 
@@ -16,4 +16,14 @@ test('with large text, a control can wrap below its label', () => {
 test('at the default text size, a control stays beside its label', () => {
   renderRow(1);
   expect(screen.root).not.toHaveStyle({ flexWrap: 'wrap' });
+});
+
+test('a screen reader reads the detail of a pressable row', () => {
+  render(<ListRow label="Cover" detail="With the finished piece" onPress={jest.fn()} />);
+  expect(screen.getByRole('button')).toHaveProp('accessibilityHint', 'With the finished piece');
+});
+
+test('an error is announced', () => {
+  render(<ListRow label="Width" error="Enter a whole number." />);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter a whole number.');
 });

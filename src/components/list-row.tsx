@@ -74,7 +74,13 @@ export function ListRow({
   );
   if (!onPress) return <View style={[styles.row, canWrap && styles.wrapping]}>{content}</View>;
   return (
-    <Touchable {...props} label={value ? `${label}: ${value}` : label} onPress={onPress} style={styles.row}>
+    <Touchable
+      {...props}
+      label={value ? `${label}: ${value}` : label}
+      accessibilityHint={error ?? detail}
+      onPress={onPress}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   );

@@ -30,13 +30,15 @@ export function Slider({ label, valueText, value, min, max, step = 1, onChange, 
   });
   return (
     <View>
-      <View aria-hidden style={styles.labels}>
+      {/* On iOS the slider's label stays on a wrapper that VoiceOver skips, so it reads this row instead. */}
+      <View accessible style={styles.labels}>
         <Text weight="medium">{label}</Text>
         <Text color="textMuted">{valueText}</Text>
       </View>
       <NativeSlider
         {...focusProps}
         accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}

@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, Platform, type TextStyle } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  Platform,
+  type TextStyle,
+} from 'react-native';
 
 import { scaleTextStyle } from '@/lib/font-scale';
 import { type ColorToken, FONT_FAMILY, TYPOGRAPHY } from '@/lib/theme';
@@ -40,6 +46,13 @@ export function Text({
   const { colors } = useTheme();
   const colorToken = color ?? (variant === 'label' ? 'textMuted' : 'text');
   const textStyle = [getTextStyle(variant, weight), { color: colors[colorToken], textAlign: align }, style];
+  const alertText = props.role === 'alert' ? props.children : null;
+
+  // Only a browser announces the alert role by itself.
+  useEffect(() => {
+    if (typeof alertText === 'string') AccessibilityInfo.announceForAccessibility(alertText);
+  }, [alertText]);
+
   return (
     <NativeText
       {...props}

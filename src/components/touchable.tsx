@@ -8,7 +8,7 @@ import { DISABLED_OPACITY } from '@/lib/theme';
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_OPACITY = 0.8;
 
-export interface TouchableProps extends Pick<PressableProps, 'onLayout' | 'hitSlop' | 'testID'> {
+export interface TouchableProps extends Pick<PressableProps, 'accessibilityHint' | 'onLayout' | 'hitSlop' | 'testID'> {
   /** The accessible name. */
   label: string;
   /** Every role but `button` and `link` announces `isSelected`. */

@@ -25,7 +25,7 @@ async function openForm(name = 'Red') {
 }
 
 function getSlider(name: string) {
-  return screen.getByRole('slider', { name });
+  return screen.getByRole('adjustable', { name });
 }
 
 async function dragSlider(name: string, x: number, y: number) {

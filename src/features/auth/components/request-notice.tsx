@@ -1,6 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/notice';
 import { useIsOnline } from '@/services/services';
@@ -16,12 +15,6 @@ interface RequestNoticeProps {
 /** Says why a form cannot be sent, or why it failed. Renders nothing otherwise. */
 export function RequestNotice({ purpose, error }: RequestNoticeProps): ReactNode {
   const isOnline = useIsOnline();
-
-  // The alert role is announced in a browser only.
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(describeAuthFailure(error));
-  }, [error]);
-
   if (!isOnline) return <Notice icon={WifiOff} message={`You’re offline. Connect to the internet to ${purpose}.`} />;
   return error && <Notice tone="danger" message={describeAuthFailure(error)} />;
 }

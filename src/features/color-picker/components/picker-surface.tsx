@@ -73,7 +73,8 @@ export function PickerSurface({
         {...focusProps}
         ref={surfaceRef}
         accessible
-        role="slider"
+        // iOS gives `role="slider"` no adjustable trait, without which VoiceOver cannot change the value.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}
