@@ -36,7 +36,7 @@ export function PageRangeCard({ ranges, selectedRange, onSelect }: PageRangeCard
         label="Pages"
         detail={
           CAN_PRINT_ALL_PAGES
-            ? 'On a phone or tablet, print a few at a time'
+            ? 'On a phone, print 30 at a time'
             : `This PDF comes in ${ranges.length} files. Export each in turn.`
         }
         value={formatRange(selectedRange)}
