@@ -88,7 +88,7 @@ test('sharing: the Library @main', async ({ page, context, signIn }) => {
   await waitForImages(page, 1);
   await captureScreen(page, 'shared-pattern-saved');
   await tapControl(page, 'Back');
-  await waitForImages(page, 4);
+  await waitForImages(page, 4, 'thumbnail-image');
   await captureScreen(page, 'library');
   await tapControl(page, 'Shared by me', 'radio');
   await waitForImages(page, 2, 'thumbnail-image');

@@ -14,7 +14,7 @@ export function getPatternCard(page: Page, name: string) {
 }
 
 export function getPatternCards(page: Page) {
-  return page.getByRole('button', { name: /, (synced|pending|conflict)$/ });
+  return page.getByRole('button', { name: /, (synced|awaiting photo|pending|conflict)$/ });
 }
 
 /** Stores ready-made designs on the server, so that Patterns lists them in the order of `designIds`. */
