@@ -75,9 +75,9 @@ async function openRepeatOfThreePeyoteColumns() {
   return editor;
 }
 
-test('a repeat of three peyote columns says that its copies sit apart', async () => {
+test('a repeat of three peyote columns says that it widens the gap', async () => {
   await openRepeatOfThreePeyoteColumns();
-  expect(screen.getByText('Copies sit apart to stay in line')).toBeOnTheScreen();
+  expect(screen.getByText('Gap widened to line up')).toBeOnTheScreen();
 });
 
 test('staggered copies of three peyote columns touch', async () => {

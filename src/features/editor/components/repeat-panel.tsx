@@ -52,8 +52,8 @@ function getPreviewRect(layout: GridLayout, selection: Selection, direction: Dir
 function describeAdjustment(adjustment: RepeatAdjustment, direction: Direction): string {
   const line = direction === 'horizontal' ? 'column' : 'row';
   return {
-    overlapped: `Copies share a ${line} to stay in line`,
-    spaced: 'Copies sit apart to stay in line',
+    overlapped: `Copies share a ${line}`,
+    spaced: 'Gap widened to line up',
     staggered: 'Every other copy is offset',
   }[adjustment];
 }
@@ -84,6 +84,7 @@ export function RepeatPanel({ editor, controller, selection, onClose }: RepeatPa
   } = useMemo(() => planRepeat(pattern, layout, selection, options), [pattern, layout, selection, options]);
   const hasChanges = result.cells.some((colorIndex, index) => colorIndex !== pattern.cells[index]);
   const status = hasChanges ? adjustment && describeAdjustment(adjustment, options.direction) : 'Adds no beads';
+  const crossesOffsetLines = layout.offsetLines === (options.direction === 'horizontal' ? 'columns' : 'rows');
   usePatternPreview(editor, result);
 
   useEffect(() => {
@@ -155,10 +156,11 @@ export function RepeatPanel({ editor, controller, selection, onClose }: RepeatPa
           value={options.isAlternating}
           onChange={(isAlternating) => updateOptions({ isAlternating })}
         />
-        {canStagger && (
+        {crossesOffsetLines && (
           <SwitchRow
             label="Stagger copies"
-            detail="Exact gap, every other copy offset"
+            detail={canStagger ? 'Exact gap, every other copy offset' : 'These copies already line up'}
+            isDisabled={!canStagger}
             value={options.isStaggered}
             onChange={(isStaggered) => updateOptions({ isStaggered })}
           />
