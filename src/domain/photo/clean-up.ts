@@ -19,12 +19,10 @@ function resolveBeadColor(lattice: Lattice, cells: Uint16Array, row: number, col
   const neighborColors: number[] = [];
   for (let rowStep = row > 0 ? -1 : 0; rowStep <= 1 && row + rowStep < height; rowStep += 1) {
     for (let columnStep = column > 0 ? -1 : 0; columnStep <= 1 && column + columnStep < width; columnStep += 1) {
-      // Corners count on straight grids too, so that a thin diagonal line survives.
-      const isNeighbor =
-        rowStep === 0 || columnStep === 0
-          ? rowStep !== columnStep
-          : lattice.offsetLines === 'none' || hasDiagonalNeighbor(lattice, row, column, rowStep, columnStep);
-      if (!isNeighbor) continue;
+      if (rowStep === 0 && columnStep === 0) continue;
+      // Every corner counts on a straight grid, so that a thin diagonal line survives.
+      const isOffsetCorner = rowStep !== 0 && columnStep !== 0 && lattice.offsetLines !== 'none';
+      if (isOffsetCorner && !hasDiagonalNeighbor(lattice, row, column, rowStep, columnStep)) continue;
       const neighborColor = cells[(row + rowStep) * width + column + columnStep];
       if (neighborColor === colorIndex) return colorIndex;
       if (neighborColor !== EMPTY_CELL) neighborColors.push(neighborColor);

@@ -37,20 +37,20 @@ async function groupBeads(
   const { beadShape: shape, beadLength, beadDiameter } = layout.grid;
   const colorsByIndex = mapColorsByIndex(colors);
   const groups = new Map<number | string, BeadGroup>();
-  function addBead(key: number | string, pose: BeadPose, colorIndex: number, length: number, diameter: number): void {
+  function addBead(pose: BeadPose, colorIndex: number, length: number, diameter = beadDiameter): void {
+    // Nearly every bead has the grid's size, and a numeric key saves building a string for each.
+    const key = length === beadLength && diameter === beadDiameter ? colorIndex : `${colorIndex} ${length}`;
     const group = groups.get(key);
     if (group) group.poses.push(pose);
     else groups.set(key, { shape, length, diameter, hex: colorsByIndex.get(colorIndex)?.hex, poses: [pose] });
   }
 
   for (const tile of tiles) {
-    visitTileBeads(layout, tile, (pose, colorIndex, length) =>
-      addBead(length === beadLength ? colorIndex : `${colorIndex} ${length}`, pose, colorIndex, length, beadDiameter),
-    );
+    visitTileBeads(layout, tile, addBead);
     await checkpoint(0);
   }
   for (const bead of layout.strandBeads) {
-    addBead(`${bead.colorIndex} ${bead.length}`, bead, bead.colorIndex, bead.length, bead.diameter);
+    addBead(bead, bead.colorIndex, bead.length, bead.diameter);
   }
   return [...groups.values()];
 }

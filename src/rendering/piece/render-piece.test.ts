@@ -22,6 +22,12 @@ async function renderPixels(pattern: Pattern, backgroundColor?: string) {
   );
 }
 
+/** Returns the middle pixel of the piece's left half and that of its right half. */
+async function sampleHalves(pattern: Pattern) {
+  const middleRow = (await renderPixels(pattern))[50];
+  return [middleRow[27], middleRow[73]];
+}
+
 /** Makes every slice of a render run out of time. */
 function installSlowClock() {
   let time = 0;
@@ -33,13 +39,13 @@ afterEach(() => jest.restoreAllMocks());
 test.each([2, 500])('a grid %i wide has its red half on the left and its blue half on the right', async (width) => {
   const pattern = createPattern({ width, height: width / 2 });
   const cells = pattern.cells.map((_, index) => (index % width < width / 2 ? 1 : 2));
-  const { 27: left, 73: right } = (await renderPixels({ ...pattern, cells }))[50];
+  const [left, right] = await sampleHalves({ ...pattern, cells });
   expect(left.red).toBeGreaterThan(2 * left.blue);
   expect(right.blue).toBeGreaterThan(2 * right.red);
 });
 
 test('an unpainted bead is translucent, unlike a white one', async () => {
-  const { 27: unpainted, 73: white } = (await renderPixels(parseRows(['.C'])))[50];
+  const [unpainted, white] = await sampleHalves(parseRows(['.C']));
   expect(unpainted.alpha).toBeLessThan(160);
   expect(white.alpha).toBe(255);
 });
