@@ -6,7 +6,11 @@ export function usePreventFling(viewRef: RefObject<View | null>): void {
   useEffect(() => {
     const element: unknown = viewRef.current;
     if (!(element instanceof HTMLElement)) return undefined;
-    const listener = (event: TouchEvent): void => event.preventDefault();
+    const listener = (event: TouchEvent): void => {
+      event.preventDefault();
+      // Gesture Handler reads pointer events, so the responder system need not process each move again.
+      event.stopPropagation();
+    };
     element.addEventListener('touchmove', listener, { passive: false });
     return () => element.removeEventListener('touchmove', listener);
   }, [viewRef]);

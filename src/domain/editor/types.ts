@@ -1,11 +1,12 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { Symmetry } from './symmetry';
 import type { GridLayout } from '../grid/grid-layout';
 import type { GridPoint } from '../grid/positions';
 import type { Pattern, ReferenceTransform } from '../pattern/types';
+import type { RowRange } from '../shape/sections';
 import type { FloatingFragment } from './selection/fragment';
 import type { Selection } from './selection/selection';
-import type { Symmetry } from './symmetry';
 
 export type ToolId = 'pencil' | 'eraser' | 'fill' | 'eyedropper' | 'line' | 'rectangle' | 'select';
 
@@ -36,6 +37,8 @@ export interface EditorState {
 /** The effect of an unfinished gesture. It changes with each pointer move, so the canvas reads it outside React. */
 export interface Draft {
   cells?: Uint16Array;
+  /** Outside these rows, `cells` equals the pattern's cells. */
+  paintedRows?: RowRange;
   outline?: Uint8Array;
   /** 1 for each cell that a mask stroke shows as cut away. */
   cutOutline?: Uint8Array;

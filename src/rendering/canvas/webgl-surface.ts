@@ -23,14 +23,14 @@ interface WebGlSurface {
 /** Reusing a context saves compiling its shaders, which is most of the time that a chart takes to open. */
 let idleSurface: WebGlSurface | null = null;
 
+const recorder = Skia.PictureRecorder();
+
 function recordLayers(layers: CanvasLayer[]): CanvasKitPicture {
-  const recorder = Skia.PictureRecorder();
   const canvas = recorder.beginRecording();
   canvas.scale(devicePixelRatio, devicePixelRatio);
   for (const layer of layers) layer.drawLayer(canvas);
   // In a browser, each Skia object wraps a CanvasKit object.
   const picture = recorder.finishRecordingAsPicture() as SkPicture & { ref: CanvasKitPicture };
-  recorder.dispose();
   return picture.ref;
 }
 
@@ -59,8 +59,9 @@ function createWebGlSurface(): WebGlSurface {
       if (width === 0 || height === 0) return;
       if (!surface || element.width !== width || element.height !== height) resizeSurface(width, height);
       const picture = recordLayers(layers);
-      surface?.getCanvas().clear(CanvasKit.TRANSPARENT);
-      surface?.getCanvas().drawPicture(picture);
+      const canvas = surface?.getCanvas();
+      canvas?.clear(CanvasKit.TRANSPARENT);
+      canvas?.drawPicture(picture);
       surface?.flush();
       picture.delete();
     },

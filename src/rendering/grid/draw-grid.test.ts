@@ -23,10 +23,12 @@ const COLORS = buildColors([
 ]).map((color, position) => ({ ...color, index: COLOR_INDEXES[position] }));
 
 /** Returns a function that reads the RGBA pixel at a grid point. */
-function renderChart(pattern) {
+function renderChart(pattern, paintedRows = { startRow: 0, endRow: -1 }, paintedCells = pattern.cells) {
   const layout = buildGridLayout(pattern);
   const textures = {
     cells: createCellTexture(pattern.cells, pattern.width),
+    paintedCells: createCellTexture(paintedCells, pattern.width),
+    paintedRows,
     outline: createByteTexture(layout.outline, pattern.width),
     opacities: createByteTexture(Uint8Array.of(255), 1),
     colors: createColorTexture(pattern.colors),
@@ -81,4 +83,11 @@ test.each([
 ])('at its center, %s', (_title, colorIndex, expectedPixel) => {
   const pattern = createPattern({ width: 1, height: 1, colors: COLORS, cells: Uint16Array.of(colorIndex) });
   expect(renderChart(pattern)(getCellCenter(buildGridLayout(pattern), 0, 0))).toEqual(expectedPixel);
+});
+
+test('the painted rows of a gesture replace only those rows', () => {
+  const pattern = createPattern({ width: 1, height: 4, colors: COLORS, cells: Uint16Array.of(1, 1, 1, 1) });
+  const readPixel = renderChart(pattern, { startRow: 1, endRow: 2 }, Uint16Array.of(34, 0));
+  const centers = [0, 1, 2, 3].map((row) => getCellCenter(buildGridLayout(pattern), row, 0));
+  expect(centers.map((center) => getShownColorIndex(readPixel(center)))).toEqual([1, 34, 0, 1]);
 });

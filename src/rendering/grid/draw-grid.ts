@@ -3,6 +3,7 @@ import { type SkCanvas, Skia, type SkShader } from '@shopify/react-native-skia';
 
 import type { GridGeometry } from '@/domain/grid/grid-layout';
 import { getRowTop } from '@/domain/grid/positions';
+import type { RowRange } from '@/domain/shape/sections';
 
 import { BEAD_SHADING_SOURCE, compileShader, getBeadUniforms } from '../bead-shading';
 import { SYMBOL_COLUMN_COUNT, SYMBOL_TILE_SIZE } from './grid-textures';
@@ -12,6 +13,7 @@ import type { Viewport } from '../viewport/viewport';
 /** A cell is (column, row). `getCellCenter` and `findCell` match their namesakes in `positions.ts`. */
 const gridEffect = compileShader(`
 uniform shader cells;
+uniform shader paintedCells;
 uniform shader outline;
 uniform shader opacities;
 uniform shader colors;
@@ -30,6 +32,7 @@ uniform float4 lowerHoleAngles;
 uniform float4 emptyColor;
 uniform float hasSymbols;
 uniform float pixelSize;
+uniform float2 paintedRows;
 
 float getShiftX(float row) {
   return oddLineShift.x * mod(min(row, max(fringeStartRow - 1, 0)), 2);
@@ -46,6 +49,13 @@ float2 findCell(float2 point) {
   float fringeTop = fringeStartRow * pitch.y;
   float row = y < fringeTop ? floor(y / pitch.y) : fringeStartRow + floor((y - fringeTop) / fringePitch);
   return float2(floor((point.x - getShiftX(row)) / pitch.x), row);
+}
+
+float getColorIndex(float2 cell) {
+  bool isPainted = cell.y >= paintedRows.x && cell.y <= paintedRows.y;
+  half4 texel = isPainted ? paintedCells.eval(cell + float2(0.5, 0.5 - paintedRows.x)) : cells.eval(cell + 0.5);
+  float2 indexBits = floor(float2(texel.bg) * float2(31, 63) + 0.5);
+  return indexBits.x + 32 * indexBits.y;
 }
 
 float getSymbolCoverage(float colorIndex, float2 offset) {
@@ -73,8 +83,7 @@ float4 shadeCell(float2 cell, float2 point) {
   // Beads of a few pixels become flat cells, which avoids moiré.
   float detail = smoothstep(3, 9, 2 * min(beadHalfSize.x, beadHalfSize.y) / pixelSize);
 
-  float2 indexBits = floor(float2(cells.eval(cell + 0.5).bg) * float2(31, 63) + 0.5);
-  float colorIndex = indexBits.x + 32 * indexBits.y;
+  float colorIndex = getColorIndex(cell);
   if (colorIndex == 0) {
     float lineWidth = max(0.06 * min(beadHalfSize.x, beadHalfSize.y), 0.8 * pixelSize);
     float line = getCoverage(edgeDistance, pixelSize) - getCoverage(edgeDistance + lineWidth, pixelSize);
@@ -101,6 +110,9 @@ half4 main(float2 point) {
 
 export interface GridTextures {
   cells: SkShader;
+  /** Holds only `paintedRows`, and replaces them in `cells`. */
+  paintedCells: SkShader;
+  paintedRows: RowRange;
   outline: SkShader;
   /** 255 is opaque. A texture of one pixel applies to every cell. */
   opacities: SkShader;
@@ -156,8 +168,8 @@ export function drawGrid(
 ): void {
   'worklet';
   const shader = gridEffect.makeShaderWithChildren(
-    [...uniforms.values, 1 / (viewport.scale * pixelRatio)],
-    [textures.cells, textures.outline, textures.opacities, textures.colors, textures.symbols],
+    [...uniforms.values, 1 / (viewport.scale * pixelRatio), textures.paintedRows.startRow, textures.paintedRows.endRow],
+    [textures.cells, textures.paintedCells, textures.outline, textures.opacities, textures.colors, textures.symbols],
   );
   canvas.save();
   canvas.translate(viewport.x, viewport.y);

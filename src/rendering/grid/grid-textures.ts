@@ -34,8 +34,8 @@ export function createTexture(
   filter = FilterMode.Nearest,
 ): SkShader {
   // On a phone, `fromBytes` copies the whole buffer and ignores the offset of a view.
-  const { buffer, byteLength } = pixels.byteOffset === 0 ? pixels : pixels.slice();
-  const data = Skia.Data.fromBytes(new Uint8Array(buffer, 0, byteLength));
+  const { buffer, byteLength } = pixels.byteLength === pixels.buffer.byteLength ? pixels : pixels.slice();
+  const data = Skia.Data.fromBytes(new Uint8Array(buffer));
   const image = Skia.Image.MakeImage(
     { width, height, colorType, alphaType: AlphaType.Premul },
     data,

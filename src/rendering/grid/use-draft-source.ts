@@ -12,6 +12,7 @@ export function useDraftSource<Field extends 'cells' | 'outline' | 'cutOutline'>
   return useMemo(
     () => ({
       getCells: () => draftStore.getState()[field] ?? undefined,
+      getPaintedRows: () => draftStore.getState().paintedRows,
       // A gesture mutates its array in place, so every draft that has one counts as a change.
       subscribe: (listener) =>
         draftStore.subscribe((draft, previousDraft) => {

@@ -1,11 +1,12 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { useCallback, useMemo } from 'react';
 import { PixelRatio } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
 import { useTheme } from '@/components/use-theme';
 import type { GridLayout } from '@/domain/grid/grid-layout';
 import type { Pattern } from '@/domain/pattern/types';
+import type { RowRange } from '@/domain/shape/sections';
 import { applyOpacity } from '@/lib/theme';
 
 import { buildGridUniforms, drawGrid } from './draw-grid';
@@ -15,12 +16,14 @@ import { useSkiaResource } from '../canvas/use-skia-resource';
 import type { Viewport } from '../viewport/viewport';
 
 const OPAQUE = Uint8Array.of(255);
+const NO_ROWS = { startRow: 0, endRow: -1 };
 const EMPTY_CELL_OPACITY = 0.9;
 const EMPTY_CELL_OPACITY_OVER_PHOTO = 0.5;
 
 /** Cells that replace those of the pattern during a gesture. */
 export interface DraftCellSource<Cells = Uint16Array> {
   getCells(): Cells | undefined;
+  getPaintedRows(): RowRange | undefined;
   subscribe(listener: () => void): () => void;
 }
 
@@ -52,11 +55,16 @@ export function useGridLayer({
     ? applyOpacity(theme.colors.text, EMPTY_CELL_OPACITY_OVER_PHOTO)
     : applyOpacity(theme.colors.borderStrong, EMPTY_CELL_OPACITY);
   const { width } = layout;
-  const cells = useSkiaResource(
-    useCallback(
-      () => createCellTexture(draftCells?.getCells() ?? pattern.cells, width),
-      [draftCells, pattern.cells, width],
-    ),
+  const cells = useSkiaResource(useCallback(() => createCellTexture(pattern.cells, width), [pattern.cells, width]));
+  // Each move of a gesture uploads only the rows that it has painted, whatever the pattern's height.
+  const paintedRows = useSharedValue(NO_ROWS);
+  const paintedCells = useSkiaResource(
+    useCallback(() => {
+      const rows = draftCells?.getPaintedRows();
+      const rowCells = rows && draftCells?.getCells()?.subarray(rows.startRow * width, (rows.endRow + 1) * width);
+      paintedRows.set(rows ? { ...rows } : NO_ROWS);
+      return rowCells ? createCellTexture(rowCells, width) : null;
+    }, [draftCells, paintedRows, width]),
     draftCells?.subscribe,
   );
   const outline = useSkiaResource(
@@ -87,6 +95,8 @@ export function useGridLayer({
       if (!cellTexture || !outlineTexture || !opacityTexture || !colorTexture || !symbolTexture) return;
       const textures = {
         cells: cellTexture,
+        paintedCells: paintedCells.get() ?? cellTexture,
+        paintedRows: paintedRows.get(),
         outline: outlineTexture,
         opacities: opacityTexture,
         colors: colorTexture,
@@ -94,6 +104,18 @@ export function useGridLayer({
       };
       drawGrid(canvas, uniforms, textures, viewport.get(), pixelRatio);
     };
-    return { drawLayer, inputs: [viewport, cells, outline, opacities, colors, symbols] };
-  }, [layout, emptyCellColor, hasSymbols, viewport, cells, outline, opacities, colors, symbols]);
+    return { drawLayer, inputs: [viewport, cells, paintedCells, paintedRows, outline, opacities, colors, symbols] };
+  }, [
+    layout,
+    emptyCellColor,
+    hasSymbols,
+    viewport,
+    cells,
+    paintedCells,
+    paintedRows,
+    outline,
+    opacities,
+    colors,
+    symbols,
+  ]);
 }

@@ -19,7 +19,7 @@ export function beginStroke(editor: Editor, colorIndex: number): ToolGesture {
       const cells = traceStroke(point);
       if (cells.length === 0) return null;
       cells.forEach(buffer.paintCell);
-      return { cells: buffer.cells };
+      return buffer.getDraft();
     },
     commitGesture: buffer.commitCells,
   };

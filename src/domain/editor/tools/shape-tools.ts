@@ -22,7 +22,8 @@ function beginShape(editor: Editor, pointer: Pointer, paintShape: PaintShape): T
       if (!hasEnteredGrid || isSameCell(end, lastEnd)) return null;
       lastEnd = end;
       buffer.resetCells();
-      return { measurement: paintShape(buffer, start, end), cells: buffer.cells };
+      const measurement = paintShape(buffer, start, end);
+      return { ...buffer.getDraft(), measurement };
     },
     commitGesture: buffer.commitCells,
   };

@@ -92,6 +92,20 @@ test('a rectangle is previewed while it is dragged', () => {
   ]);
 });
 
+test('the painted rows of a stroke include its mirror image', () => {
+  const editor = createBlankEditor();
+  editor.store.setState(({ symmetry }) => ({ symmetry: { ...symmetry, mode: 'both' } }));
+  pressCells(editor, [0, 0]);
+  expect(editor.draftStore.getState().paintedRows).toEqual({ startRow: 0, endRow: 2 });
+});
+
+test('the painted rows of a rectangle shrink with it', () => {
+  const editor = createBlankEditor();
+  editor.store.setState({ toolId: 'rectangle', isRectangleFilled: true });
+  pressCells(editor, [2, 0], [0, 2], [1, 2]);
+  expect(editor.draftStore.getState().paintedRows).toEqual({ startRow: 1, endRow: 2 });
+});
+
 test('a line reports its size while it is dragged', () => {
   const editor = createBlankEditor();
   editor.selectTool('line');
