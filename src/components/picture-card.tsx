@@ -2,17 +2,18 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFontScale } from '@/lib/font-scale';
 import { playHaptic } from '@/lib/haptics';
-import { type ColorToken, RADIUS, SIZE, SPACING, TYPOGRAPHY } from '@/lib/theme';
+import { type ColorToken, RADIUS, SIZE, SPACING } from '@/lib/theme';
 
 import { Card } from './card';
+import { getTitleFormat } from './card-title-format';
 import { Icon, type IconComponent } from './icon';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
 const PICTURE_ASPECT_RATIO = 1.16;
-const LONG_TITLE_LENGTH = 20;
 const STATUS_ICON_SIZE = 13;
 
 interface PictureCardProps {
@@ -41,6 +42,8 @@ export function PictureCard({
   onOpenMenu,
   children,
 }: PictureCardProps): ReactNode {
+  const fontScale = useFontScale();
+
   function handleLongPress(): void {
     playHaptic('selection');
     onOpenMenu?.();
@@ -58,12 +61,7 @@ export function PictureCard({
           <View style={styles.picture}>{children}</View>
           <View style={styles.badge}>{badge}</View>
           <View style={styles.caption}>
-            <Text
-              variant="subheading"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.3}
-              style={[onOpenMenu && styles.titleBesideMenu, title.length > LONG_TITLE_LENGTH && styles.longTitle]}
-            >
+            <Text {...getTitleFormat(title, fontScale)} style={onOpenMenu && styles.titleBesideMenu}>
               {title}
             </Text>
             <View style={styles.details}>
@@ -112,7 +110,6 @@ const styles = StyleSheet.create({
   },
   badge: { position: 'absolute', top: SPACING.gap, left: SPACING.gap },
   caption: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: 14, paddingVertical: 10 },
-  longTitle: { fontSize: TYPOGRAPHY.body.fontSize, lineHeight: TYPOGRAPHY.body.lineHeight },
   titleBesideMenu: { marginRight: SIZE.icon },
   details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
   detail: { flex: 1 },
