@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { applyOpacity, RADIUS, SIZE, SPACING } from '@/lib/theme';
+import { RADIUS, SIZE, SPACING } from '@/lib/theme';
 
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
@@ -39,5 +39,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  selected: { backgroundColor: colors.accentMuted, borderColor: applyOpacity(colors.accent, 0.55) },
+  selected: { backgroundColor: colors.accentMuted, borderColor: colors.accentBorder },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { applyOpacity, type ColorToken, RADIUS, SHADOW, SIZE } from '@/lib/theme';
+import { type ColorToken, RADIUS, SHADOW, SIZE } from '@/lib/theme';
 
 import { Icon, type IconComponent } from './icon';
 import { Touchable, type TouchableProps } from './touchable';
@@ -34,5 +34,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.round,
   },
   raised: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.border, boxShadow: SHADOW.resting },
-  selected: { backgroundColor: colors.accentMuted, borderWidth: 1, borderColor: applyOpacity(colors.accent, 0.55) },
+  selected: { backgroundColor: colors.accentMuted, borderWidth: 1, borderColor: colors.accentBorder },
 }));

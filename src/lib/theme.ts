@@ -17,7 +17,9 @@ const LIGHT_COLORS = {
   borderStrong: '#B9B1A8',
   accent: '#EA6A2A',
   accentText: '#B8440F',
+  /** Fill and outline of a selected control. */
   accentMuted: '#FCEBE1',
+  accentBorder: '#F2A47C',
   success: '#2F6F4F',
   warning: '#8A5A00',
   danger: '#B53A26',
@@ -40,6 +42,7 @@ const DARK_COLORS: Record<ColorToken, string> = {
   accent: '#EE844F',
   accentText: '#EE844F',
   accentMuted: '#3D2B21',
+  accentBorder: '#9E5C3A',
   success: '#6DBA91',
   warning: '#ECB851',
   danger: '#E58A78',

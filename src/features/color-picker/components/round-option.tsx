@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Touchable, type TouchableProps } from '@/components/touchable';
 import { createStyles } from '@/components/use-theme';
-import { applyOpacity, RADIUS, SIZE } from '@/lib/theme';
+import { RADIUS, SIZE } from '@/lib/theme';
 
 /** A radio that draws a ring around its bead or symbol while it is selected. */
 export function RoundOption({ style, ...props }: Omit<TouchableProps, 'role'>): ReactNode {
@@ -18,5 +18,5 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     borderRadius: RADIUS.round,
   },
-  selected: { backgroundColor: colors.accentMuted, borderWidth: 1, borderColor: applyOpacity(colors.accent, 0.55) },
+  selected: { backgroundColor: colors.accentMuted, borderWidth: 1, borderColor: colors.accentBorder },
 }));
