@@ -27,6 +27,9 @@
         scrollbar-width: thin;
         scrollbar-color: #8886 transparent;
       }
+      ::selection {
+        background: #ea6a2a55;
+      }
       #root {
         display: flex;
       }

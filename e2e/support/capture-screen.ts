@@ -6,7 +6,8 @@ import { waitForFrames } from './touch';
 /** Saves `screenshots/<name>.<project>.png`, and fails on a serious accessibility violation. */
 export async function captureScreen(page: Page, name: string, { isLoading = false } = {}) {
   const variant = test.info().project.name.replace('screenshots-', '');
-  if (!isLoading) await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  const pendingPictures = page.locator('[data-testid="piece-picture"][aria-busy="true"]:visible');
+  if (!isLoading) await expect(page.getByRole('progressbar', { name: 'Loading' }).or(pendingPictures)).toHaveCount(0);
   await page.waitForFunction(() => [...document.images].every((image) => image.complete || !image.checkVisibility()));
   await waitForFrames(page);
   await page.screenshot({ path: `screenshots/${name}.${variant}.png` });

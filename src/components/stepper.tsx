@@ -113,6 +113,7 @@ const useStyles = createStyles(({ colors }) => ({
     width: SIZE.target + 4,
     height: SIZE.target,
     padding: 0,
+    borderRadius: RADIUS.control,
     textAlign: 'center',
     color: colors.text,
     outlineColor: colors.accent,

@@ -10,11 +10,15 @@ export interface WindowClass {
   isWide: boolean;
   /** A phone in landscape. */
   isShort: boolean;
+  /** A tablet or a desktop window. */
+  isLarge: boolean;
   isLandscape: boolean;
 }
 
 export function useWindowClass(): WindowClass {
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height && width >= MIN_LANDSCAPE_WIDTH;
-  return { isWide: width >= MIN_WIDE_WIDTH, isShort: isLandscape && height < MIN_TALL_HEIGHT, isLandscape };
+  const isWide = width >= MIN_WIDE_WIDTH;
+  const isShort = isLandscape && height < MIN_TALL_HEIGHT;
+  return { isWide, isShort, isLarge: isWide && !isShort, isLandscape };
 }

@@ -52,7 +52,8 @@ export function OverlayPanel({ overlay, isTopmost }: { overlay: Overlay; isTopmo
     transform: [{ translateY: (1 - entryProgress.get()) * ENTRY_DISTANCE + dragDistance.get() }],
   }));
 
-  const sheetWidth = isShort && overlay.isWideWhenShort ? SIZE.maxContentWidth : WIDE_SHEET_WIDTH;
+  const isFullWidth = overlay.isFullWidth || (isShort && overlay.isWideWhenShort);
+  const sheetWidth = isFullWidth ? SIZE.maxContentWidth : WIDE_SHEET_WIDTH;
   const panelStyle = isDocked
     ? styles.docked
     : { maxWidth: presentation === 'sheet' ? sheetWidth : SIZE.maxDialogWidth };
@@ -64,7 +65,11 @@ export function OverlayPanel({ overlay, isTopmost }: { overlay: Overlay; isTopmo
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Pressable accessible={false} tabIndex={-1} onPress={dismissPanel} style={StyleSheet.absoluteFill} />
         <View
-          style={[isDocked ? styles.dockedFrame : styles.centeredFrame, { paddingTop: insets.top + SPACING.gutter }]}
+          style={[
+            isDocked ? styles.dockedFrame : styles.centeredFrame,
+            !hasScrim && styles.cornerFrame,
+            { paddingTop: insets.top + SPACING.gutter },
+          ]}
         >
           <Animated.View
             role="dialog"
@@ -126,6 +131,7 @@ const useStyles = createStyles(({ colors }) => ({
     padding: SPACING.gutter,
     pointerEvents: 'box-none',
   },
+  cornerFrame: { alignItems: 'flex-end', justifyContent: 'flex-end' },
   panel: {
     width: '100%',
     flexShrink: 1,

@@ -12,8 +12,10 @@ export interface OverlayOptions {
   renderContent: (close: () => void) => ReactNode;
   /** Set to false if the content has its own list or scroll view. It then needs `flexShrink: 1`. */
   isScrollable?: boolean;
-  /** Set to false to show the screen behind in its true colors. */
+  /** Set to false to show the screen behind in its true colors. In a wide window the sheet then moves to a corner. */
   hasScrim?: boolean;
+  /** Set if the content is a picture, which gains from the whole width of a wide window. */
+  isFullWidth?: boolean;
   /** Set if the content lays out in two columns on a phone in landscape. */
   isWideWhenShort?: boolean;
   /** Runs when the user dismisses the overlay, which stays open unless it resolves to true. `close` skips it. */

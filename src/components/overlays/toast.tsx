@@ -10,11 +10,10 @@ import { RADIUS, SHADOW, SIZE, SPACING } from '@/lib/theme';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { createStyles } from '../use-theme';
+import { useWindowClass } from '../use-window-class';
 
 const MESSAGE_TIMEOUT_MS = 3000;
 const ACTION_TIMEOUT_MS = 7000;
-/** Clears the editor's two bars, and so any tab bar or footer. */
-const BOTTOM_CLEARANCE = 2 * SIZE.floatingBar + 2 * SPACING.gutter;
 
 interface Toast {
   message: string;
@@ -72,7 +71,9 @@ function CurrentToast({ marginBottom }: { marginBottom: number }): ReactNode {
 /** It stays mounted without a toast, because `KeyboardAvoidingView` misses a keyboard that opened before it mounted. */
 export function ToastHost(): ReactNode {
   const styles = useStyles();
-  const clearance = useSafeAreaInsets().bottom + BOTTOM_CLEARANCE;
+  // A toast clears the editor's rows of bars, and so any tab bar or footer.
+  const barRowCount = useWindowClass().isLandscape ? 1 : 2;
+  const clearance = useSafeAreaInsets().bottom + barRowCount * SIZE.floatingBar + 2 * SPACING.gutter;
   return (
     <KeyboardAvoidingView
       testID="toast-host"

@@ -18,7 +18,11 @@ export function PictureLayout({ picture, children }: { picture: ReactNode; child
       <ScrollView
         alwaysBounceVertical={false}
         style={isLandscape ? styles.sidePane : styles.bottomPane}
-        contentContainerStyle={[styles.details, !isLandscape && styles.belowPicture, { paddingBottom }]}
+        contentContainerStyle={[
+          styles.details,
+          isLandscape ? styles.besidePicture : styles.belowPicture,
+          { paddingBottom },
+        ]}
       >
         {children}
       </ScrollView>
@@ -33,5 +37,6 @@ const styles = StyleSheet.create({
   bottomPane: { flexGrow: 0 },
   sidePane: { flex: 1, maxWidth: SIZE.maxDialogWidth },
   details: { gap: SPACING.gap, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.tiny },
+  besidePicture: { flexGrow: 1, justifyContent: 'center' },
   belowPicture: { paddingTop: SPACING.gap },
 });

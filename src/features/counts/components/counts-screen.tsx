@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
-import { Card } from '@/components/card';
 import { showToast } from '@/components/overlays/toast';
 import { Screen } from '@/components/screen/screen';
 import { ScreenFooter } from '@/components/screen/screen-footer';
@@ -15,13 +14,12 @@ import { formatShoppingList } from '@/domain/color/shopping-list';
 import type { Pattern } from '@/domain/pattern/types';
 import { shareText } from '@/lib/share-text';
 import { SPACING } from '@/lib/theme';
-import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
-import { PiecePicture } from '@/rendering/piece/piece-picture';
+import { PiecePictureCard } from '@/rendering/piece/piece-picture-card';
 
 import { CountsSummary, type PatternEdit } from './counts-summary';
 import { CountsTable } from './counts-table';
 
-const MIN_PICTURE_HEIGHT = 200;
+const MIN_PICTURE_HEIGHT = 88;
 
 interface CountsScreenProps {
   pattern: Pattern;
@@ -38,17 +36,8 @@ async function shareShoppingList(pattern: Pattern, pieceCount: PieceCount): Prom
   }
 }
 
-function PieceCard({ pattern }: { pattern: Pattern }): ReactNode {
-  const backgroundColor = usePieceBackdrop(pattern.pieceType);
-  return (
-    <Card style={[styles.pieceCard, { backgroundColor }]}>
-      <PiecePicture pattern={pattern} framing="whole" style={StyleSheet.absoluteFill} />
-    </Card>
-  );
-}
-
 export function CountsScreen({ pattern, onEdit, onBack }: CountsScreenProps): ReactNode {
-  const { isWide, isShort } = useWindowClass();
+  const { isWide } = useWindowClass();
   const [pieceCount, setPieceCount] = useState<PieceCount>(1);
   const totals = listColorTotals(pattern, pieceCount).filter((total) => total.beadCount > 0);
 
@@ -57,7 +46,7 @@ export function CountsScreen({ pattern, onEdit, onBack }: CountsScreenProps): Re
   );
   const table = <CountsTable totals={totals} defaultBeadSize={pattern.defaultBeadSize} header={!isWide && summary} />;
   const footer = (
-    <ScreenFooter hasDivider={false}>
+    <ScreenFooter hasDivider={!isWide}>
       <Button
         label="Share shopping list"
         icon={Share2}
@@ -74,7 +63,7 @@ export function CountsScreen({ pattern, onEdit, onBack }: CountsScreenProps): Re
         <View style={styles.columns}>
           <View style={styles.summaryColumn}>
             <ScreenScroll contentContainerStyle={styles.summaryContent}>
-              {!isShort && <PieceCard pattern={pattern} />}
+              <PiecePictureCard pattern={pattern} style={styles.picture} />
               {summary}
             </ScreenScroll>
             {footer}
@@ -95,6 +84,6 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   summaryColumn: { flex: 4 },
   summaryContent: { paddingBottom: SPACING.small },
-  pieceCard: { flexGrow: 1, minHeight: MIN_PICTURE_HEIGHT },
+  picture: { minHeight: MIN_PICTURE_HEIGHT },
   tableColumn: { flex: 5, marginLeft: -SPACING.gutter },
 });

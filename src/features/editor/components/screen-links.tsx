@@ -9,10 +9,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useFontScale } from '@/lib/font-scale';
 import { SIZE, SPACING } from '@/lib/theme';
 
 /** The window width that five labels with icons need at the default text size. */
-const MIN_WIDTH_WITH_ICONS = 355;
+const MIN_WIDTH_WITH_ICONS = 375;
 
 const LINKS = [
   { screen: 'preview', label: 'Preview', icon: Eye },
@@ -30,8 +31,7 @@ interface ScreenLinksProps {
 }
 
 export function ScreenLinks({ onOpen, isPadded = false }: ScreenLinksProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const hasIcons = width / fontScale >= MIN_WIDTH_WITH_ICONS;
+  const hasIcons = useWindowDimensions().width / useFontScale() >= MIN_WIDTH_WITH_ICONS;
   return (
     <View style={styles.row}>
       {LINKS.map(({ screen, label, icon }) => (

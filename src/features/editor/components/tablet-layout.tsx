@@ -10,8 +10,7 @@ import { isPendant } from '@/domain/pendant/strand-edits';
 import { ColorPanel } from '@/features/pattern-colors';
 import { BeadSettings, PendantMenu, PendantOverview, usePendantPreferences, useSelectedBead } from '@/features/pendant';
 import { SIZE, SPACING } from '@/lib/theme';
-import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
-import { PiecePicture } from '@/rendering/piece/piece-picture';
+import { PiecePictureCard } from '@/rendering/piece/piece-picture-card';
 
 import { CanvasArea } from './canvas-area';
 import { EditorHeader } from './editor-header';
@@ -25,16 +24,8 @@ const PORTRAIT_SIDE_WIDTH = 250;
 
 function LivePreview({ editor }: { editor: Editor }): ReactNode {
   const pattern = useStore(editor.store, (state) => state.visiblePattern);
-  const backgroundColor = usePieceBackdrop(pattern.pieceType);
   return (
-    <Card style={[styles.preview, { backgroundColor }]}>
-      <PiecePicture
-        pattern={pattern}
-        framing="whole"
-        subscribeToActivity={editor.draftStore.subscribe}
-        style={styles.fill}
-      />
-    </Card>
+    <PiecePictureCard pattern={pattern} subscribeToActivity={editor.draftStore.subscribe} style={styles.preview} />
   );
 }
 
@@ -86,7 +77,7 @@ export function TabletLayout(props: EditorLayoutProps): ReactNode {
           ) : (
             <LivePreview editor={context.editor} />
           )}
-          <View style={styles.fill}>{panel ?? <ColorPanel editor={context.editor} />}</View>
+          <View style={panel ? styles.panel : styles.colors}>{panel ?? <ColorPanel editor={context.editor} />}</View>
         </View>
       </View>
     </View>
@@ -94,7 +85,6 @@ export function TabletLayout(props: EditorLayoutProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   root: { flex: 1, gap: SPACING.gap, padding: SPACING.gutter },
   links: { paddingVertical: 0, paddingHorizontal: SPACING.small },
   body: { flex: 1, flexDirection: 'row', gap: SPACING.gap },
@@ -104,6 +94,8 @@ const styles = StyleSheet.create({
   pendantMenu: { gap: SPACING.small, pointerEvents: 'box-none' },
   topPendantMenu: { paddingHorizontal: SPACING.gap, paddingTop: SPACING.small },
   side: { gap: SPACING.gap },
-  overview: { height: '44%' },
-  preview: { height: '34%', padding: SPACING.gap, overflow: 'hidden' },
+  overview: { flexGrow: 1, minHeight: '44%' },
+  preview: { minHeight: '34%' },
+  panel: { flexShrink: 1 },
+  colors: { flexShrink: 1, height: '100%' },
 });

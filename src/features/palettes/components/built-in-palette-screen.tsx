@@ -7,7 +7,6 @@ import { Button } from '@/components/button';
 import { Divider } from '@/components/card';
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen/screen';
-import { ScreenFooter } from '@/components/screen/screen-footer';
 import { ScreenHeader } from '@/components/screen/screen-header';
 import { WEB_TAB_INDEX } from '@/components/tab-index';
 import { Text } from '@/components/text';
@@ -18,7 +17,7 @@ import { useDatabase } from '@/services/database-context';
 
 import { showSaveFailure } from '../api';
 import { duplicatePalette } from '../palette-actions';
-import { PaletteCardFrame } from './palette-card-frame';
+import { PaletteLayout } from './palette-layout';
 
 export function BuiltInPaletteScreen({ palette }: { palette: Palette }): ReactNode {
   const database = useDatabase();
@@ -31,9 +30,12 @@ export function BuiltInPaletteScreen({ palette }: { palette: Palette }): ReactNo
   }
 
   return (
-    <Screen>
+    <Screen width="wide">
       <ScreenHeader title={palette.name} subtitle={`Built in · ${formatCount(palette.colors.length, 'color')}`} />
-      <PaletteCardFrame colors={palette.colors}>
+      <PaletteLayout
+        colors={palette.colors}
+        footer={<Button label="Copy to edit" icon={Copy} isBusy={isCopying} onPress={() => void copyPalette()} />}
+      >
         <FlatList
           data={palette.colors}
           keyExtractor={(color) => String(color.index)}
@@ -49,10 +51,7 @@ export function BuiltInPaletteScreen({ palette }: { palette: Palette }): ReactNo
             </ListRow>
           )}
         />
-      </PaletteCardFrame>
-      <ScreenFooter hasDivider={false}>
-        <Button label="Copy to edit" icon={Copy} isBusy={isCopying} onPress={() => void copyPalette()} />
-      </ScreenFooter>
+      </PaletteLayout>
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SwatchBook from 'lucide-react-native/icons/swatch-book';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -14,7 +14,6 @@ import { Notice } from '@/components/notice';
 import { requestName } from '@/components/overlays/name-dialog';
 import { hideToast, showToast } from '@/components/overlays/toast';
 import { Screen } from '@/components/screen/screen';
-import { ScreenFooter } from '@/components/screen/screen-footer';
 import { ScreenHeader } from '@/components/screen/screen-header';
 import { appendColors, moveItem, upsertColor } from '@/domain/color/color-list';
 import { addPaletteColor } from '@/domain/color/palette-changes';
@@ -26,7 +25,7 @@ import { SPACING } from '@/lib/theme';
 import { requestPaletteImport } from '../request-palette';
 import { useLeaveGuard } from '../use-leave-guard';
 import { type EditablePalette, usePaletteDraft } from '../use-palette-draft';
-import { PaletteCardFrame } from './palette-card-frame';
+import { PaletteLayout } from './palette-layout';
 
 export function PaletteEditor({ record, cachedDraft }: EditablePalette): ReactNode {
   const draft = usePaletteDraft({ record, cachedDraft });
@@ -68,8 +67,31 @@ export function PaletteEditor({ record, cachedDraft }: EditablePalette): ReactNo
     if (newName !== null) draft.updatePalette((palette) => ({ ...palette, name: newName }));
   }
 
+  const footer = (
+    <View style={styles.footer}>
+      <Button
+        label="New color"
+        icon={Plus}
+        variant={draft.hasChanges ? 'secondary' : 'primary'}
+        onPress={() => openNewColorForm(colors, addColor)}
+        style={styles.button}
+      />
+      <Button
+        label={draft.hasChanges ? 'Save' : 'Saved'}
+        icon={Check}
+        variant={draft.hasChanges ? 'primary' : 'secondary'}
+        isDisabled={!draft.hasChanges}
+        isBusy={draft.isSaving}
+        onPress={() => {
+          hideToast();
+          void draft.savePalette();
+        }}
+        style={styles.button}
+      />
+    </View>
+  );
   return (
-    <Screen>
+    <Screen width="wide">
       <ScreenHeader
         title={name}
         subtitle={`${formatCount(colors.length, 'color')}${draft.hasChanges ? ' · Not saved yet' : ''}`}
@@ -90,7 +112,7 @@ export function PaletteEditor({ record, cachedDraft }: EditablePalette): ReactNo
           style={styles.notice}
         />
       )}
-      <PaletteCardFrame colors={colors}>
+      <PaletteLayout colors={colors} footer={footer}>
         {colors.length > 0 ? (
           <SortableColorList
             colors={colors}
@@ -110,28 +132,7 @@ export function PaletteEditor({ record, cachedDraft }: EditablePalette): ReactNo
             />
           </ScrollView>
         )}
-      </PaletteCardFrame>
-      <ScreenFooter hasDivider={false} style={styles.footer}>
-        <Button
-          label="New color"
-          icon={Plus}
-          variant={draft.hasChanges ? 'secondary' : 'primary'}
-          onPress={() => openNewColorForm(colors, addColor)}
-          style={styles.button}
-        />
-        <Button
-          label={draft.hasChanges ? 'Save' : 'Saved'}
-          icon={Check}
-          variant={draft.hasChanges ? 'primary' : 'secondary'}
-          isDisabled={!draft.hasChanges}
-          isBusy={draft.isSaving}
-          onPress={() => {
-            hideToast();
-            void draft.savePalette();
-          }}
-          style={styles.button}
-        />
-      </ScreenFooter>
+      </PaletteLayout>
     </Screen>
   );
 }
@@ -139,6 +140,6 @@ export function PaletteEditor({ record, cachedDraft }: EditablePalette): ReactNo
 const styles = StyleSheet.create({
   notice: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.small },
   emptyState: { paddingVertical: SPACING.card },
-  footer: { flexDirection: 'row' },
+  footer: { flexDirection: 'row', gap: SPACING.small },
   button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -11,7 +11,7 @@ import type { Editor } from '@/domain/editor/types';
 import { formatCount } from '@/domain/text';
 import { useScaledHeight } from '@/features/color-picker';
 import { ColorTotalRow, type ColorTotalRowProps, formatColorTotal } from '@/features/counts';
-import { applyOpacity, RADIUS, SPACING } from '@/lib/theme';
+import { RADIUS, SPACING } from '@/lib/theme';
 
 import { promptEditColor, selectOrEditColor } from '../color-commands';
 import { useScrollToItem } from '../use-scroll-to-item';
@@ -71,9 +71,14 @@ export function ColorPanel({ editor }: { editor: Editor }): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Text role="heading" aria-level={2} variant="label" style={styles.fill}>
-          Colors · {formatCount(sumColorTotals(totals).beadCount, 'bead')}
-        </Text>
+        <View style={styles.fill}>
+          <Text role="heading" aria-level={2} variant="subheading">
+            Colors
+          </Text>
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {formatCount(sumColorTotals(totals).beadCount, 'bead')}
+          </Text>
+        </View>
         <ColorListButtons editor={editor} />
       </View>
       <View role="radiogroup" aria-label="Colors" style={styles.colors}>
@@ -109,7 +114,8 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     paddingLeft: SPACING.card,
     paddingRight: SPACING.small,
-    paddingVertical: SPACING.tiny,
+    paddingTop: SPACING.gap,
+    paddingBottom: SPACING.small,
   },
   colors: { flex: 1, overflow: 'hidden', borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
   content: { paddingBottom: SPACING.small },
@@ -122,6 +128,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  selected: { backgroundColor: colors.accentMuted, borderColor: applyOpacity(colors.accent, 0.55) },
+  selected: { backgroundColor: colors.accentMuted, borderColor: colors.accentBorder },
   divider: { height: 1, paddingHorizontal: SPACING.gap },
 }));

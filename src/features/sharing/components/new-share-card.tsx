@@ -27,15 +27,17 @@ interface NewShareCardProps {
 /** Nothing is shared until the owner asks, so a link or a code starts with this card. */
 export function NewShareCard({ patternId, pattern, kind }: NewShareCardProps): ReactNode {
   const backgroundColor = usePieceBackdrop(pattern.pieceType);
-  const { isWide } = useWindowClass();
+  const { isShort, isLarge } = useWindowClass();
   const isOnline = useIsOnline();
   const { mutate: createShare, isPending, error } = useCreateShare(patternId);
   return (
-    <Card style={[styles.card, isWide && styles.row]}>
-      <View style={[styles.backdrop, { backgroundColor }]}>
-        <PiecePicture pattern={pattern} style={styles.picture} />
-      </View>
-      <View style={[styles.body, isWide && styles.fill]}>
+    <Card style={[styles.card, isShort && styles.row]}>
+      {!isLarge && (
+        <View style={[styles.backdrop, { backgroundColor }]}>
+          <PiecePicture pattern={pattern} style={styles.picture} />
+        </View>
+      )}
+      <View style={[styles.body, isShort && styles.fill]}>
         <Text color="textMuted" align="center">
           Anyone with the {kind} can view, weave and duplicate this pattern, but not change it.
         </Text>

@@ -22,14 +22,14 @@ const QR_COLORS = THEMES.light.colors;
 /** An active link or code, ready to be scanned, copied or sent. */
 export function ShareCard({ share }: { share: Share }): ReactNode {
   const styles = useStyles();
-  const { isWide } = useWindowClass();
+  const { isShort } = useWindowClass();
   const isCode = share.kind === 'code';
   return (
-    <Card style={[styles.column, isWide && styles.row]}>
+    <Card style={[styles.column, isShort && styles.row]}>
       <View accessible role="img" aria-label="QR code" style={styles.qrCode}>
         <QRCode value={share.url} size={QR_CODE_SIZE} color={QR_COLORS.text} backgroundColor={QR_COLORS.surface} />
       </View>
-      <View style={[styles.column, isWide && styles.fill]}>
+      <View style={[styles.column, isShort && styles.fill]}>
         <View style={styles.text}>
           <Text
             selectable

@@ -8,12 +8,15 @@ import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen/screen';
 import { ScreenHeader } from '@/components/screen/screen-header';
 import { ScreenScroll } from '@/components/screen/screen-scroll';
+import { SplitLayout } from '@/components/screen/split-layout';
 import { SegmentedControl } from '@/components/segmented-control';
 import { Skeleton } from '@/components/skeleton';
 import { Text } from '@/components/text';
+import { useWindowClass } from '@/components/use-window-class';
 import type { StoredRecord } from '@/data/records/read-records';
 import type { Pattern } from '@/domain/pattern/types';
 import { SPACING } from '@/lib/theme';
+import { PiecePictureCard } from '@/rendering/piece/piece-picture-card';
 import { useIsOnline } from '@/services/services';
 
 import { InviteForm } from './invite-form';
@@ -40,51 +43,54 @@ function KindPanel({ record, kind, shares }: KindPanelProps): ReactNode {
 }
 
 export function ShareScreen({ record }: { record: StoredRecord<Pattern> }): ReactNode {
+  const { isLarge } = useWindowClass();
   const isOnline = useIsOnline();
   const [kind, setKind] = useState<Share['kind']>('link');
   const { shares: allShares, error, refetch } = useOwnShares();
   const shares = allShares?.filter((share) => share.patternId === record.id) ?? [];
   return (
-    <Screen>
+    <Screen width={isLarge ? 'wide' : 'form'}>
       <ScreenHeader title="Share" subtitle={record.document.name} />
-      <ScreenScroll>
-        {!isOnline && <Notice icon={CloudOff} message="You’re offline. Sharing needs a connection." />}
-        {isOnline && error && (
-          <Notice
-            tone="danger"
-            message={describeShareFailure(error, isOnline)}
-            action={{ label: 'Try again', onPress: () => void refetch() }}
-          />
-        )}
-        {record.syncState === 'conflict' && (
-          <Notice
-            tone="warning"
-            message="This pattern has two versions. Others see the one from your other device until you choose."
-            action={{ label: 'Choose', onPress: () => router.navigate(`/pattern/${record.id}/conflict`) }}
-          />
-        )}
-        <SegmentedControl label="Share by" options={KIND_OPTIONS} value={kind} onChange={setKind} />
-        {allShares || error ? (
-          <KindPanel record={record} kind={kind} shares={shares} />
-        ) : (
-          <Skeleton style={styles.skeleton} />
-        )}
-        {shares.length > 0 && (
-          <>
-            <Text role="heading" aria-level={2} variant="label" style={styles.listTitle}>
-              Active shares
-            </Text>
-            <ListCard>
-              {shares.map((share) => (
-                <ShareRow key={share.id} share={share} />
-              ))}
-            </ListCard>
-            {record.syncState === 'pending' && (
-              <Notice message="Others will see your latest edits once they have synced." />
-            )}
-          </>
-        )}
-      </ScreenScroll>
+      <SplitLayout picture={isLarge && <PiecePictureCard pattern={record.document} />}>
+        <ScreenScroll>
+          {!isOnline && <Notice icon={CloudOff} message="You’re offline. Sharing needs a connection." />}
+          {isOnline && error && (
+            <Notice
+              tone="danger"
+              message={describeShareFailure(error, isOnline)}
+              action={{ label: 'Try again', onPress: () => void refetch() }}
+            />
+          )}
+          {record.syncState === 'conflict' && (
+            <Notice
+              tone="warning"
+              message="This pattern has two versions. Others see the one from your other device until you choose."
+              action={{ label: 'Choose', onPress: () => router.navigate(`/pattern/${record.id}/conflict`) }}
+            />
+          )}
+          <SegmentedControl label="Share by" options={KIND_OPTIONS} value={kind} onChange={setKind} />
+          {allShares || error ? (
+            <KindPanel record={record} kind={kind} shares={shares} />
+          ) : (
+            <Skeleton style={styles.skeleton} />
+          )}
+          {shares.length > 0 && (
+            <>
+              <Text role="heading" aria-level={2} variant="label" style={styles.listTitle}>
+                Active shares
+              </Text>
+              <ListCard>
+                {shares.map((share) => (
+                  <ShareRow key={share.id} share={share} />
+                ))}
+              </ListCard>
+              {record.syncState === 'pending' && (
+                <Notice message="Others will see your latest edits once they have synced." />
+              )}
+            </>
+          )}
+        </ScreenScroll>
+      </SplitLayout>
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import { ScreenScroll } from '@/components/screen/screen-scroll';
 import { Text } from '@/components/text';
 import { useWindowClass } from '@/components/use-window-class';
 import type { Conflict } from '@/data/sync/conflicts';
-import { SPACING } from '@/lib/theme';
+import { SIZE, SPACING } from '@/lib/theme';
 
 import { useResolveConflict } from '../use-resolve-conflict';
 import { VersionCard } from './version-card';
@@ -59,7 +59,11 @@ export function ConflictLayout({
             </VersionCard>
           ))}
         </View>
-        <ScreenScroll alwaysBounceVertical={false} style={isShort ? styles.sidePanel : styles.bottomPanel}>
+        <ScreenScroll
+          alwaysBounceVertical={false}
+          style={isShort ? styles.sidePanel : styles.bottomPanel}
+          contentContainerStyle={styles.panelContent}
+        >
           <Text align="center" style={styles.summary}>
             {differences ?? describeDeletion(conflict)}
           </Text>
@@ -89,8 +93,9 @@ const styles = StyleSheet.create({
   landscapeBody: { flexDirection: 'row' },
   row: { flexDirection: 'row', gap: SPACING.gap },
   versions: { flex: 1, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.tiny, paddingBottom: SPACING.small },
-  bottomPanel: { flexGrow: 0, maxHeight: '50%' },
+  bottomPanel: { flexGrow: 0, alignSelf: 'center', width: '100%', maxWidth: SIZE.maxFormWidth, maxHeight: '50%' },
   sidePanel: { flexGrow: 0, width: '42%' },
-  summary: { flexGrow: 1, paddingVertical: SPACING.tiny },
+  panelContent: { justifyContent: 'center' },
+  summary: { paddingVertical: SPACING.tiny },
   choice: { flex: 1, paddingHorizontal: SPACING.small },
 });

@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { BeadSwatch } from '@/components/bead-swatch';
+import { WEB_TAB_INDEX } from '@/components/tab-index';
 import { Text } from '@/components/text';
 import { createStyles } from '@/components/use-theme';
 import type { Conflict } from '@/data/sync/conflicts';
@@ -46,7 +47,7 @@ function PaletteConflict({ conflict }: { conflict: Conflict<'palette'> }): React
       renderPicture={(side) => (
         <FlashList
           data={conflict[side].document?.colors}
-          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          tabIndex={WEB_TAB_INDEX}
           contentContainerStyle={styles.list}
           renderItem={({ item }) => <ColorRow color={item} isDifferent={differingIndexes.has(item.index)} />}
         />

@@ -15,8 +15,7 @@ import { formatSize } from '@/domain/pattern/labels';
 import { formatNumber } from '@/domain/text';
 import { INITIAL_PROGRESS } from '@/domain/weave/progress';
 import { SPACING } from '@/lib/theme';
-import { usePieceBackdrop } from '@/rendering/piece/piece-backdrop';
-import { PiecePicture } from '@/rendering/piece/piece-picture';
+import { PiecePictureCard } from '@/rendering/piece/piece-picture-card';
 import { useLengthUnit } from '@/stores/preferences';
 
 import type { WeaveViewProps } from './view-props';
@@ -27,7 +26,6 @@ interface FinishViewProps extends WeaveViewProps {
 
 export function FinishView({ session, hasWatermark, notice, onBack, onReview }: FinishViewProps): ReactNode {
   const { pattern, steps, progress, updateProgress } = session;
-  const backgroundColor = usePieceBackdrop(pattern.pieceType);
   const lengthUnit = useLengthUnit();
   const isPair = pattern.pieceType === 'earrings';
 
@@ -36,12 +34,7 @@ export function FinishView({ session, hasWatermark, notice, onBack, onReview }: 
     showToast('Back at the first row.', { label: 'Undo', onPress: () => updateProgress(() => progress) });
   }
 
-  const picture = (
-    <Card style={[styles.fill, { backgroundColor }]}>
-      <PiecePicture pattern={pattern} framing="whole" style={styles.fill} />
-      {hasWatermark && <Watermark />}
-    </Card>
-  );
+  const picture = <PiecePictureCard pattern={pattern}>{hasWatermark && <Watermark />}</PiecePictureCard>;
   return (
     <>
       <ScreenHeader title={pattern.name} onBack={onBack} />
@@ -68,6 +61,5 @@ export function FinishView({ session, hasWatermark, notice, onBack, onReview }: 
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   figures: { flexDirection: 'row', gap: SPACING.gap, paddingVertical: SPACING.gutter },
 });

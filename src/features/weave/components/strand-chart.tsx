@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { BeadSwatch } from '@/components/bead-swatch';
 import { createStyles } from '@/components/use-theme';
+import { useWindowClass } from '@/components/use-window-class';
 import { mapColorsByIndex } from '@/domain/color/color-list';
 import { getBeadSize } from '@/domain/pattern/beads';
 import { DISABLED_OPACITY, RADIUS, SPACING } from '@/lib/theme';
@@ -10,11 +11,13 @@ import { DISABLED_OPACITY, RADIUS, SPACING } from '@/lib/theme';
 import type { WeaveSession } from '../weave-session';
 
 /** Height in points of a bead of the pattern's default size. */
-const DEFAULT_SWATCH_SIZE = 26;
+const SWATCH_SIZE = 26;
+const LARGE_WINDOW_SWATCH_SIZE = 60;
 
 /** The pendant strand is not on the grid, so its beads are laid out in pick-up order, to scale. */
 export function StrandChart({ session: { pattern, steps, progress } }: { session: WeaveSession }): ReactNode {
   const styles = useStyles();
+  const swatchSize = useWindowClass().isLarge ? LARGE_WINDOW_SWATCH_SIZE : SWATCH_SIZE;
   const colorsByIndex = mapColorsByIndex(pattern.colors);
   const getDiameter = (size?: string): number =>
     getBeadSize(pattern.beadShape, size ?? pattern.defaultBeadSize).diameter;
@@ -23,7 +26,7 @@ export function StrandChart({ session: { pattern, steps, progress } }: { session
       <View accessible role="img" aria-label="Chart of the pendant strand" style={styles.beads}>
         {steps[progress.currentRow].runs.map((run, runIndex) => {
           const color = colorsByIndex.get(run.colorIndex);
-          const size = (DEFAULT_SWATCH_SIZE * getDiameter(run.size)) / getDiameter();
+          const size = (swatchSize * getDiameter(run.size)) / getDiameter();
           const stateStyle = [
             runIndex < progress.runIndex && styles.done,
             runIndex === progress.runIndex && styles.current,
