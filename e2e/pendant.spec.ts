@@ -39,6 +39,19 @@ test('a handle dragged off the body turns the loop into a dangle', async ({ page
   await expect(page.getByRole('checkbox', { name: /^Dangle of 11 beads/ })).toBeVisible();
 });
 
+for (const [side, row] of [
+  ['above', 0],
+  ['below', 22],
+]) {
+  test(`the loose handle of a dangle ${side} the body opens in reach`, async ({ page, signIn }) => {
+    await openEditor(page, await signIn(), { ...PENDANT, pendantAnchors: { start: { row, column: 6 }, end: null } });
+    await waitForStillChart(page);
+    const { x, y } = await getElementPoint(getHandle(page, 'End'));
+    await page.touchscreen.tap(x, y);
+    await expect(page.getByRole('dialog', { name: 'End of the strand' })).toBeVisible();
+  });
+}
+
 test('a stroke across the anchor beads draws on the top row', async ({ page, signIn }) => {
   const session = await signIn();
   const getCellPoint = await openPendant(page, session);

@@ -4,6 +4,7 @@ export { PendantMenu } from './components/pendant-menu';
 export { PendantOverview } from './components/pendant-overview';
 export { PendantPane } from './components/pendant-pane';
 export { findStrandTool } from './find-strand-tool';
+export { getHandleInsets } from './handle-insets';
 export { selectStrandBead, usePendantPreferences, useSelectedBead } from './store';
 export { useStrandGeometry } from './use-strand-geometry';
 export { useStrandLayer } from './use-strand-layer';

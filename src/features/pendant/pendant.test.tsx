@@ -75,3 +75,22 @@ test('a loop with one end left loose is a dangle', async () => {
   await pressControl('Leave it loose');
   expect(screen.getByText('Dangle')).toBeOnTheScreen();
 });
+
+test('one menu item turns the loop into a dangle from the bottom row', async () => {
+  const editor = await openTestEditor(PENDANT);
+  await pressControl(/^End handle/);
+  await pressControl('Make it a dangle below');
+  expect((await editor.readAutosavedPattern()).pendantAnchors).toEqual({ start: { row: 22, column: 6 }, end: null });
+});
+
+test('one menu item turns a loose strand into a loop on top', async () => {
+  const editor = await openTestEditor({ ...PENDANT, pendantAnchors: { start: null, end: null } });
+  await pressControl(/^End handle/);
+  await pressControl('Make it a loop on top');
+  expect((await editor.readAutosavedPattern()).pendantAnchors).toEqual(PENDANT.pendantAnchors);
+});
+
+test('the editor shows one finished size', async () => {
+  await openTestEditor(PENDANT);
+  expect(screen.getAllByText(/ cm$/)).toHaveLength(1);
+});

@@ -1,4 +1,5 @@
 import type { GridGeometry } from '@/domain/grid/grid-layout';
+import { getRowTop } from '@/domain/grid/positions';
 import { clampNumber } from '@/domain/math';
 
 import {
@@ -37,9 +38,15 @@ export function getInitialGridViewport(geometry: GridGeometry, frame: ViewportFr
   return alignViewportToStart(frame, Math.max(widthScale, getFitScale(frame)));
 }
 
-/** Fits the whole pendant, as far as its beads stay large enough to tap, and centers it on its loop. */
+/** Fits the whole pendant, as far as its beads stay large enough to tap. A taller one opens at its strand's end. */
 export function getInitialPendantViewport(geometry: GridGeometry, frame: ViewportFrame): Viewport {
+  const { content, clearArea } = frame;
   const scale = Math.max(getFitScale(frame), MIN_INITIAL_CELL_SIZE / getCellSize(geometry));
-  const centerX = frame.content.x + frame.content.width / 2;
-  return { ...alignViewportToStart(frame, scale), x: getClearCenter(frame).screenX - centerX * scale };
+  const hasStrandBelow = content.y + content.height > getRowTop(geometry, geometry.height + 1);
+  const hiddenHeight = Math.max(content.height * scale - clearArea.height, 0);
+  return {
+    x: getClearCenter(frame).screenX - (content.x + content.width / 2) * scale,
+    y: alignViewportToStart(frame, scale).y - (hasStrandBelow ? hiddenHeight : 0),
+    scale,
+  };
 }

@@ -6,7 +6,7 @@ import { getOutlineBounds } from '@/domain/grid/positions';
 import { isPendant } from '@/domain/pendant/strand-edits';
 import { getBoundsWithStrand } from '@/domain/pendant/strand-geometry';
 import { getLineRect } from '@/domain/shape/lines';
-import { useStrandGeometry } from '@/features/pendant';
+import { getHandleInsets, useStrandGeometry } from '@/features/pendant';
 import { SPACING } from '@/lib/theme';
 import { useGridViewport } from '@/rendering/grid/use-grid-viewport';
 import { RULER_HEIGHT, RULER_WIDTH } from '@/rendering/grid/use-ruler-layer';
@@ -26,11 +26,15 @@ export function useEditorViewport(editor: Editor, panelId: PanelId | null, cover
       : getOutlineBounds(layout);
     return getBoundsWithStrand(bodyBounds, strand?.beads ?? []);
   }, [layout, strand, isShaping]);
+  const handleInsets = useMemo(
+    () => getHandleInsets(layout, panelId ? null : strand, content),
+    [layout, panelId, strand, content],
+  );
   const insets = {
-    top: RULER_HEIGHT + SPACING.tiny,
+    top: RULER_HEIGHT + SPACING.tiny + handleInsets.top,
     left: RULER_WIDTH + SPACING.small,
     right: SPACING.section,
-    bottom: coveredHeight,
+    bottom: coveredHeight + handleInsets.bottom,
   };
   return useGridViewport(layout, insets, { content, isCentered, isTemporary: isShaping || panelId === 'repeat' });
 }

@@ -1,5 +1,3 @@
-import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
-import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Link from 'lucide-react-native/icons/link-2';
 import Unlink from 'lucide-react-native/icons/link-2-off';
 import type { ReactNode } from 'react';
@@ -7,19 +5,19 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Icon } from '@/components/icon';
-import { openMenu } from '@/components/overlays/menu';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { createStyles } from '@/components/use-theme';
 import type { Editor } from '@/domain/editor/types';
 import type { GridPoint } from '@/domain/grid/positions';
 import type { Cell } from '@/domain/pattern/types';
-import { attachToSide, setAnchor, type StrandEnd } from '@/domain/pendant/anchors';
+import type { StrandEnd } from '@/domain/pendant/anchors';
 import type { HandlePlacement } from '@/domain/pendant/handle-placement';
 import { applyOpacity, RADIUS, SHADOW } from '@/lib/theme';
 import type { ViewportController } from '@/rendering/viewport/use-viewport';
 import { convertToScreenPoint } from '@/rendering/viewport/viewport';
 
+import { openHandleMenu } from '../handle-menu';
 import { END_LABELS } from '../labels';
 import { getRestCenter, HANDLE_SIZE, useHandleDrag } from '../use-handle-drag';
 
@@ -38,30 +36,6 @@ interface LoopHandleProps {
   anchor: Cell | null;
   tip: GridPoint;
   placement: HandlePlacement;
-}
-
-/** The alternative to dragging. */
-function openHandleMenu(editor: Editor, end: StrandEnd, isAttached: boolean): void {
-  openMenu(`${END_LABELS[end]} of the strand`, [
-    {
-      label: 'Attach to the top row',
-      detail: 'Or drag the handle onto any edge bead',
-      icon: ArrowUpToLine,
-      onPress: () => editor.applyEdit((pattern) => attachToSide(pattern, end, 'top')),
-    },
-    {
-      label: 'Attach to the bottom row',
-      icon: ArrowDownToLine,
-      onPress: () => editor.applyEdit((pattern) => attachToSide(pattern, end, 'bottom')),
-    },
-    {
-      label: 'Leave it loose',
-      detail: 'A strand with one loose end is a dangle',
-      icon: Unlink,
-      isDisabled: !isAttached,
-      onPress: () => editor.applyEdit((pattern) => setAnchor(pattern, end, null)),
-    },
-  ]);
 }
 
 export function LoopHandle({
@@ -101,7 +75,7 @@ export function LoopHandle({
   });
 
   function handlePress(): void {
-    if (!hasDragged.get()) openHandleMenu(editor, end, anchor !== null);
+    if (!hasDragged.get()) openHandleMenu(editor, end);
     hasDragged.set(false);
   }
 

@@ -1,7 +1,7 @@
-import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
-import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Minus from 'lucide-react-native/icons/minus';
+import DockBottom from 'lucide-react-native/icons/panel-bottom-close';
+import DockTop from 'lucide-react-native/icons/panel-top-close';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
@@ -110,7 +110,7 @@ export function PendantMenu({ editor, isVertical = false }: { editor: Editor; is
         <EndControls key={end} editor={editor} end={end} style={!isVertical && styles.horizontalEnd} />
       ))}
       <IconButton
-        icon={isAtTop ? ArrowDownToLine : ArrowUpToLine}
+        icon={isAtTop ? DockBottom : DockTop}
         color="textMuted"
         label={`Move the menu to the ${otherEdge}`}
         onPress={() => usePendantPreferences.setState({ menuEdge: otherEdge })}
