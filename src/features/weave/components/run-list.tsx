@@ -27,20 +27,21 @@ function isScrolledToEnd({ contentOffset, contentSize, layoutMeasurement }: Nati
   return contentSize.height - layoutMeasurement.height - contentOffset.y <= MAX_HIDDEN_HEIGHT;
 }
 
-/** The dictation list of one step. It keeps the current run in the middle of the view. */
+/** The dictation list of the current step. It keeps the current run in the middle of the view. */
 export function RunList({ runs, runIndex, colorsByIndex, onSelectRun }: RunListProps): ReactNode {
   const styles = useStyles();
   const listRef = useRef<FlashListRef<WeaveRun>>(null);
   const [listHeight, setListHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const [isAtEnd, setIsAtEnd] = useState(false);
+  const [runsScrolledToEnd, setRunsScrolledToEnd] = useState<WeaveRun[] | null>(null);
   // A list that is cut between two runs looks complete, and the weaver would drop the rest of the row.
-  const hasHiddenRuns = !isAtEnd && contentHeight - listHeight > MAX_HIDDEN_HEIGHT;
+  const hasHiddenRuns = runsScrolledToEnd !== runs && contentHeight - listHeight > MAX_HIDDEN_HEIGHT;
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
-    void listRef.current?.scrollToIndex({ index: runIndex, viewPosition: 0.5, animated: !isMotionReduced });
-  }, [runIndex, listHeight, isMotionReduced]);
+    if (runIndex === 0) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    else void listRef.current?.scrollToIndex({ index: runIndex, viewPosition: 0.5, animated: !isMotionReduced });
+  }, [runs, runIndex, listHeight, isMotionReduced]);
 
   if (runs.length === 0) {
     return (
@@ -59,7 +60,7 @@ export function RunList({ runs, runIndex, colorsByIndex, onSelectRun }: RunListP
         maintainVisibleContentPosition={{ disabled: true }}
         onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={(_, height) => setContentHeight(height)}
-        onScroll={(event) => setIsAtEnd(isScrolledToEnd(event.nativeEvent))}
+        onScroll={(event) => setRunsScrolledToEnd(isScrolledToEnd(event.nativeEvent) ? runs : null)}
         onLoad={() => void listRef.current?.scrollToIndex({ index: runIndex, viewPosition: 0.5 })}
         renderItem={({ item, index }) => (
           <RunRow

@@ -16,6 +16,7 @@ import { keepScreenAwake } from '@/lib/keep-awake';
 import { RADIUS, SIZE, SPACING } from '@/lib/theme';
 
 import { DictationBar } from './dictation-bar';
+import { EmptyBeadsNotice } from './empty-beads-notice';
 import { RunList } from './run-list';
 import { StepControls } from './step-controls';
 import { StepHeading } from './step-heading';
@@ -54,6 +55,7 @@ export function StepView({ session, hasWatermark, notice, onBack }: WeaveViewPro
         <WeaveHeader session={session} dictation={dictation} onBack={onBack} />
         <View style={styles.pane}>
           {notice}
+          {progress.doneRows.length === 0 && currentRow === 0 && <EmptyBeadsNotice pattern={pattern} />}
           <Card style={styles.card}>
             <View style={styles.cardContent}>
               {step.kind === 'pendant' ? <StrandChart session={session} /> : <WeaveChart session={session} />}
@@ -67,13 +69,7 @@ export function StepView({ session, hasWatermark, notice, onBack }: WeaveViewPro
         {stepNote !== null && <Notice icon={Info} message={stepNote} />}
         <Card style={styles.card}>
           <View style={styles.cardContent}>
-            <RunList
-              key={currentRow}
-              runs={step.runs}
-              runIndex={runIndex}
-              colorsByIndex={colorsByIndex}
-              onSelectRun={selectRun}
-            />
+            <RunList runs={step.runs} runIndex={runIndex} colorsByIndex={colorsByIndex} onSelectRun={selectRun} />
           </View>
         </Card>
         {dictation.status !== 'off' && <DictationBar dictation={dictation} />}
