@@ -21,7 +21,7 @@ import { useLengthUnit } from '@/stores/preferences';
 import { EditPage, type PageProps } from './edit-page';
 import { FieldRow, StepperField } from './fields';
 import { usePublishCanvasState } from '../canvas/canvas-state';
-import { useReveal } from '../canvas/use-reveal';
+import { useFitViewport } from '../canvas/use-fit-viewport';
 import { usePendingValues } from '../use-pending-values';
 
 const END_OPTIONS: SegmentOption<FringeEnds>[] = [
@@ -49,7 +49,7 @@ export function FringePage(props: PageProps): ReactNode {
   const result = useAlignedReference(pattern, resized);
   const maxDepth = fringe.length - 1;
   usePublishCanvasState({});
-  useReveal(editor, controller, { alignY: 1 });
+  useFitViewport(editor, controller, { alignY: 1 });
 
   return (
     <EditPage {...props} title="Fringe" result={result}>

@@ -17,7 +17,7 @@ import { useAlignedReference } from '@/features/reference';
 import { EditPage, type PageProps } from './edit-page';
 import { FieldRow, Hint, StepperField } from './fields';
 import { usePublishCanvasState } from '../canvas/canvas-state';
-import { CELL_SIZES, useReveal } from '../canvas/use-reveal';
+import { CELL_SIZES, useFitViewport } from '../canvas/use-fit-viewport';
 import { AXIS_LABELS, describePeriod, formatLines } from '../labels';
 import { usePendingValues } from '../use-pending-values';
 
@@ -60,7 +60,7 @@ export function LinesPage({ axis, ...props }: PageProps & { axis: Axis }): React
       changeEdit({ index: cell[axis] });
     },
   });
-  useReveal(editor, controller, {
+  useFitViewport(editor, controller, {
     [axis === 'row' ? 'alignY' : 'alignX']: edit.index / Math.max(getMaxLineIndex(pattern, edit), 1),
     minCellSize: CELL_SIZES.tappable,
     isPaused: tappedIndex === requestedEdit.index,

@@ -23,7 +23,7 @@ import type { PageProps } from './edit-page';
 import { Hint } from './fields';
 import { SectionRow } from './section-row';
 import { usePublishCanvasState } from '../canvas/canvas-state';
-import { useReveal } from '../canvas/use-reveal';
+import { useFitViewport } from '../canvas/use-fit-viewport';
 
 const TILES = [
   { id: 'resize', label: 'Resize', icon: Scaling },
@@ -51,7 +51,7 @@ export function OverviewPage({ editor, controller, pattern, onOpenPage, onClose 
   }
 
   usePublishCanvasState({ onTapCell: openSectionAt });
-  useReveal(editor, controller, { minCellSize: 0 });
+  useFitViewport(editor, controller, { minCellSize: 0 });
 
   return (
     <CanvasPanel

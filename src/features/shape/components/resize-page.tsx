@@ -24,8 +24,8 @@ import { useLengthUnit } from '@/stores/preferences';
 import { EditPage, type PageProps } from './edit-page';
 import { FieldRow, Hint, StepperField } from './fields';
 import { usePublishCanvasState } from '../canvas/canvas-state';
-import { useReveal } from '../canvas/use-reveal';
-import { describePeriod } from '../labels';
+import { useFitViewport } from '../canvas/use-fit-viewport';
+import { AXIS_LABELS, describePeriod } from '../labels';
 import { usePendingValues } from '../use-pending-values';
 
 const AXES: readonly Axis[] = ['column', 'row'];
@@ -37,8 +37,8 @@ const DIMENSIONS = {
 } as const;
 
 function describeChange(axis: Axis, change: number): string {
-  if (change === 0) return `${DIMENSIONS[axis].label} from`;
-  return `${change > 0 ? '+' : '−'}${formatCount(Math.abs(change), axis)}`;
+  if (change === 0) return `${AXIS_LABELS[axis]}s at`;
+  return `${change > 0 ? '+' : '−'}${formatCount(Math.abs(change), axis)} at`;
 }
 
 export function ResizePage(props: PageProps): ReactNode {
@@ -56,7 +56,7 @@ export function ResizePage(props: PageProps): ReactNode {
     column: getEdgeChanges(pattern, 'column', resize.column).start,
   });
   usePublishCanvasState({});
-  useReveal(editor, controller, {
+  useFitViewport(editor, controller, {
     alignX: EDGE_ALIGNMENTS[resize.column.edge],
     alignY: EDGE_ALIGNMENTS[resize.row.edge],
   });

@@ -10,7 +10,7 @@ import { changeSectionRows, changeSectionShape, type RowRange, setSection } from
 import { EditPage, type PageProps } from './edit-page';
 import { FieldRow, Hint, StepperField } from './fields';
 import { createRowMark, usePublishCanvasState } from '../canvas/canvas-state';
-import { CELL_SIZES, useReveal } from '../canvas/use-reveal';
+import { CELL_SIZES, useFitViewport } from '../canvas/use-fit-viewport';
 import { SECTION_SHAPE_LABELS } from '../labels';
 import { usePendingValues } from '../use-pending-values';
 
@@ -70,7 +70,7 @@ export function SectionPage({ initialSection, ...props }: PageProps & { initialS
   const isCustom = section.shape === 'custom';
   const mark = createRowMark(section);
   usePublishCanvasState({ mark, editedSection: section });
-  useReveal(editor, controller, {
+  useFitViewport(editor, controller, {
     mark,
     alignY: values.visibleEnd === 'top' ? 0 : 1,
     minCellSize: isCustom ? CELL_SIZES.paintable : CELL_SIZES.visible,

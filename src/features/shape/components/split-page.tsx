@@ -9,7 +9,7 @@ import { splitSection } from '@/domain/shape/sections';
 import { EditPage, type PageProps } from './edit-page';
 import { Hint } from './fields';
 import { createRowMark, usePublishCanvasState } from '../canvas/canvas-state';
-import { useReveal } from '../canvas/use-reveal';
+import { useFitViewport } from '../canvas/use-fit-viewport';
 import { formatRowRange } from '../labels';
 import { usePendingValues } from '../use-pending-values';
 
@@ -27,7 +27,7 @@ export function SplitPage({ section, ...props }: PageProps & { section: Section 
     mark: createRowMark(upperRows),
     onTapCell: ({ row }) => changeUpperRows({ endRow: clampNumber(row, startRow, endRow - 1) }),
   });
-  useReveal(editor, controller, {
+  useFitViewport(editor, controller, {
     mark: createRowMark(section),
     alignY: (lowerRows.startRow - startRow) / (endRow - startRow),
   });

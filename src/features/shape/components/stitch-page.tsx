@@ -7,7 +7,7 @@ import { BeadShapeRow, BeadSizeRow, GridTypeRow, RowOffsetRow, StitchRow } from 
 
 import { EditPage, type PageProps } from './edit-page';
 import { usePublishCanvasState } from '../canvas/canvas-state';
-import { CELL_SIZES, useReveal } from '../canvas/use-reveal';
+import { CELL_SIZES, useFitViewport } from '../canvas/use-fit-viewport';
 import { usePendingValues } from '../use-pending-values';
 
 export function StitchPage(props: PageProps): ReactNode {
@@ -15,7 +15,7 @@ export function StitchPage(props: PageProps): ReactNode {
   const [settings, changeSettings] = usePendingValues<StitchSettings>(editor, () => pattern);
   const result = useMemo(() => applyStitchSettings(pattern, settings), [pattern, settings]);
   usePublishCanvasState({});
-  useReveal(editor, controller, { minCellSize: CELL_SIZES.tappable });
+  useFitViewport(editor, controller, { minCellSize: CELL_SIZES.tappable });
 
   return (
     <EditPage {...props} title="Stitch and beads" result={result}>

@@ -15,7 +15,7 @@ import type { Mark } from './canvas-state';
 /** The shorter side of a cell, in points. */
 export const CELL_SIZES = { visible: 4, tappable: 12, paintable: 18, max: 26 } as const;
 
-interface RevealOptions {
+interface FitOptions {
   /** Defaults to the whole grid. */
   mark?: Mark;
   /** The part to show if not all fits at `minCellSize`, from 0 (left, top) to 1 (right, bottom). */
@@ -27,10 +27,10 @@ interface RevealOptions {
 }
 
 /** Fits `mark` into the part of the canvas that the panel leaves clear, whenever either changes. */
-export function useReveal(
+export function useFitViewport(
   editor: Editor,
   { frame, viewport }: ViewportController,
-  { mark, alignX = 0.5, alignY = 0, minCellSize = CELL_SIZES.visible, isPaused = false }: RevealOptions,
+  { mark, alignX = 0.5, alignY = 0, minCellSize = CELL_SIZES.visible, isPaused = false }: FitOptions,
 ): void {
   const layout = useStore(editor.store, (state) => state.layout);
   const { x, y, width, height } = mark ? getLineRect(layout, mark.axis, mark) : frame.content;
