@@ -4,7 +4,8 @@ import { formatRows, parseRows } from '@/domain/testing/pattern-rows';
 
 import { createChartDriver, getChart, openEditor, pollSavedPattern } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { performTouch, tapControl } from './support/touch';
+import { dragFinger, performTouch, tapControl } from './support/touch';
+import { CANVAS_INSETS } from '../test/chart-points';
 
 const BLANK = parseRows(['....', '....', '....']);
 
@@ -72,6 +73,35 @@ test('a pinch zooms around the fingers and paints nothing', async ({ page, signI
   await performTouch(page, [[first], [first, second], [first, target], [first, target], [first, target]]);
   await performTouch(page, [[target]]);
   await pollSavedRows(session).toEqual(['....A...', '........']);
+});
+
+test('a drag of the symmetry handle moves the axis, not the chart', async ({ page, signIn }) => {
+  const session = await signIn();
+  const chart = await openEditor(page, session, createPattern({ width: 11, height: 60 }));
+  await tapControl(page, 'Symmetry', 'checkbox');
+  await tapControl(page, 'Left and right', 'radio');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  const y = (await getChart(page).boundingBox()).y + CANVAS_INSETS.top / 2;
+  const [start, end] = [5, 2].map((column) => ({ x: chart.getCellPoint([0, column]).x, y }));
+  await dragFinger(page, start, end);
+  await chart.touchCells([0, 0]);
+  await pollSavedPattern(session, (pattern) => formatRows(pattern)[0]).toBe('A...A......');
+});
+
+test('Weave never renders the pattern from before an unsaved stroke', async ({ page, signIn }) => {
+  const chart = await openEditor(page, await signIn(), BLANK);
+  const firstHeading = page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        new MutationObserver(() => {
+          const match = document.body.textContent.match(/Nothing to weave yet|Row 1/);
+          if (match) resolve(match[0]);
+        }).observe(document.body, { childList: true, subtree: true });
+      }),
+  );
+  await chart.touchCells([0, 0]);
+  await tapControl(page, 'Weave');
+  expect(await firstHeading).toBe('Row 1');
 });
 
 test('a stroke survives a reload before its autosave', async ({ page, signIn }) => {

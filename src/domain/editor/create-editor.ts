@@ -18,6 +18,7 @@ function createInitialState(pattern: Pattern): EditorState {
     overrideTool: null,
     overrideHistory: null,
     colorIndex: resolveColorIndex(pattern, EMPTY_CELL),
+    isFillGlobal: false,
     isRectangleFilled: false,
     symmetry: { mode: 'off', ...getCenterAxes(pattern) },
     selection: null,

@@ -25,6 +25,8 @@ export interface EditorState {
   /** Receives undo and redo instead of the pattern's history, while a panel holds changes that are not applied yet. */
   overrideHistory: { canUndo: boolean; canRedo: boolean; undoEdit(): void; redoEdit(): void } | null;
   colorIndex: number;
+  /** The fill tool recolors every matching bead, not only the connected ones. */
+  isFillGlobal: boolean;
   isRectangleFilled: boolean;
   symmetry: Symmetry;
   selection: Selection | null;

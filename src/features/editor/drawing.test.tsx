@@ -2,13 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { PointerType } from 'react-native-gesture-handler';
 
 import { parseRows } from '@/domain/testing/pattern-rows';
+import { TIMING } from '@/lib/motion';
 
 import { LONG_PRESS_MS } from './canvas/touch-handler';
-import { layOutCanvas, performTouch, sendTouches } from '../../../test/canvas-touch';
+import { CANVAS_SIZE, layOutCanvas, performTouch, sendTouches } from '../../../test/canvas-touch';
 import { advanceTime, pressControl } from '../../../test/test-app';
 import { openTestEditor } from '../../../test/test-editor';
 
 const BLANK = parseRows(['....', '....']);
+const TALL_BLANK = parseRows(Array(60).fill('....'));
 const FINGERS = [
   { x: 120, y: 290 },
   { x: 200, y: 290 },
@@ -19,6 +21,12 @@ async function enableFingerPanning() {
   await pressControl(/pattern menu/);
   await pressControl('Finger only moves the chart', 'switch');
   await pressControl('Close');
+}
+
+async function reopenEditor() {
+  await pressControl('Back');
+  await pressControl(/^Untitled, Free-form/);
+  await layOutCanvas(/^Chart/);
 }
 
 test('one finger draws in the selected color', async () => {
@@ -33,6 +41,48 @@ test('a pinch never paints', async () => {
   const first = editor.getCellPoint([0, 0]);
   await performTouch([[first], [first, FINGERS[1]], [first, FINGERS[2]]]);
   expect(await editor.readAutosavedRows()).toEqual(['....', '....']);
+});
+
+test.each([
+  ['on the row numbers', 10],
+  ['beside the chart', 385],
+])('a drag that starts %s pans', async (_title, x) => {
+  const editor = await openTestEditor(TALL_BLANK);
+  const [upper, lower] = [editor.getCellPoint([2, 0]), editor.getCellPoint([8, 0])];
+  await sendTouches('Down', [{ x, y: lower.y }]);
+  await sendTouches('Move', [{ x, y: upper.y }]);
+  // Unlike lifting the finger, this starts no fling.
+  await sendTouches('Cancelled', [{ x, y: upper.y }]);
+  await performTouch([[upper]]);
+  expect((await editor.readAutosavedRows()).indexOf('A...')).toBe(8);
+});
+
+test('a selection can start beside the chart', async () => {
+  const editor = await openTestEditor(TALL_BLANK);
+  await pressControl('Select', 'radio');
+  await performTouch([[{ x: 385, y: 300 }], [editor.getCellPoint([0, 0])]]);
+  expect(screen.getByRole('button', { name: 'Copy' })).toBeOnTheScreen();
+});
+
+describe('Fit to screen', () => {
+  /** Returns the row that a tap paints where row 8 was at first. */
+  async function findPaintedRow(pressCount: number) {
+    const editor = await openTestEditor(TALL_BLANK);
+    for (let pressIndex = 0; pressIndex < pressCount; pressIndex += 1) {
+      await pressControl('Fit to screen');
+      await advanceTime(2 * TIMING.long.duration);
+    }
+    await performTouch([[{ x: CANVAS_SIZE.width / 2, y: editor.getCellPoint([8, 0]).y }]]);
+    return (await editor.readAutosavedRows()).findIndex((row) => row.includes('A'));
+  }
+
+  test('zooms out', async () => {
+    expect(await findPaintedRow(1)).toBeGreaterThan(30);
+  });
+
+  test('returns to the previous view when pressed again', async () => {
+    expect(await findPaintedRow(2)).toBe(8);
+  });
 });
 
 test('a touch that the system cancels paints nothing', async () => {
@@ -85,6 +135,23 @@ test('a rectangle shows its size while it is dragged', async () => {
   expect(screen.getByText('3 × 2')).toBeOnTheScreen();
 });
 
+test('Fill can color every matching bead at once', async () => {
+  const editor = await openTestEditor(parseRows(['.B.']));
+  await pressControl('Fill', 'radio');
+  await pressControl('Everywhere', 'radio');
+  await editor.touchCells([0, 0]);
+  expect(await editor.readAutosavedRows()).toEqual(['ABA']);
+});
+
+test('a pattern reopens with its symmetry', async () => {
+  const editor = await openTestEditor(BLANK);
+  await pressControl('Symmetry', 'checkbox');
+  await pressControl('Left and right', 'radio');
+  await reopenEditor();
+  await editor.touchCells([0, 0]);
+  expect(await editor.readAutosavedRows()).toEqual(['A..A', '....']);
+});
+
 test('the symmetry menu says that even-count peyote has no center axis', async () => {
   await openTestEditor(parseRows(['....'], { stitch: 'peyote' }));
   await pressControl('Symmetry', 'checkbox');
@@ -109,8 +176,6 @@ test.each(['Preview', 'Counts', 'Weave', 'Export', 'Share'])('history survives a
 test('history is cleared when the editor closes', async () => {
   const editor = await openTestEditor(BLANK);
   await editor.touchCells([0, 0]);
-  await pressControl('Back');
-  await pressControl(/^Untitled, Free-form/);
-  await layOutCanvas(/^Chart/);
+  await reopenEditor();
   expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
 });

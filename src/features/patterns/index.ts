@@ -1,2 +1,2 @@
-export { addPattern, usePatternSummaries } from './api';
+export { addPattern, usePatternRecord, usePatternSummaries } from './api';
 export { PatternLoader } from './components/pattern-loader';

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { Gesture, type ManualGesture, PointerType } from 'react-native-gesture-handler';
+import { Gesture, type GestureTouchEvent, type ManualGesture, PointerType } from 'react-native-gesture-handler';
 import { Easing, type SharedValue, useReducedMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -14,7 +14,7 @@ import {
   trackTouchesUp,
 } from './touch-tracker';
 import type { ViewportController } from './use-viewport';
-import { clampViewport, transformViewport, type Viewport } from './viewport';
+import { clampViewport, type ScreenPoint, transformViewport, type Viewport } from './viewport';
 
 const FLING_TIMING = { duration: 600, easing: Easing.out(Easing.cubic) };
 /** An ease-out cubic starts at three times its mean velocity. */
@@ -25,6 +25,8 @@ const MIN_SAMPLE_INTERVAL_MS = 16;
 export interface CanvasInput {
   /** Which pointer draws. Any other pans. */
   drawingPointer: 'any' | 'stylus' | 'none';
+  /** A worklet. A drawing pointer that starts where it returns true pans instead. */
+  isInPanArea?: (point: ScreenPoint, viewport: Viewport) => boolean;
   /** Runs on the JavaScript thread for drawing and taps, with the viewport at the time of the event. */
   onAction?: (action: TouchAction, viewport: Viewport) => void;
 }
@@ -38,7 +40,8 @@ interface GestureContext extends CanvasInput, Pick<ViewportController, 'viewport
 }
 
 function createGesture(context: GestureContext): ManualGesture {
-  const { viewport, frame, drawingPointer, onAction, isPanKeyPressed, isMotionReduced, touchState, velocity } = context;
+  const { viewport, frame, isPanKeyPressed, isMotionReduced, touchState, velocity } = context;
+  const { drawingPointer, isInPanArea, onAction } = context;
 
   const applyTransition = ({ state, action }: TouchTransition): void => {
     'worklet';
@@ -69,9 +72,11 @@ function createGesture(context: GestureContext): ManualGesture {
     }
   };
 
-  const getSingleTouchMode = (pointerType: PointerType): TouchState['mode'] => {
+  const getSingleTouchMode = ({ pointerType, changedTouches }: GestureTouchEvent): TouchState['mode'] => {
     'worklet';
     if (drawingPointer === 'none' || isPanKeyPressed.get()) return 'transform';
+    if (changedTouches.some(({ x, y }) => isInPanArea?.({ screenX: x, screenY: y }, viewport.get())))
+      return 'transform';
     if (pointerType === PointerType.STYLUS) return 'stylusDraw';
     return drawingPointer === 'any' || pointerType === PointerType.MOUSE ? 'draw' : 'transform';
   };
@@ -84,9 +89,7 @@ function createGesture(context: GestureContext): ManualGesture {
       // Assigning a plain value stops a running fling.
       viewport.set({ ...viewport.get() });
       velocity.set({ x: 0, y: 0, time: Date.now() });
-      applyTransition(
-        trackTouchesDown(touchState.get(), event.changedTouches, getSingleTouchMode(event.pointerType), Date.now()),
-      );
+      applyTransition(trackTouchesDown(touchState.get(), event.changedTouches, getSingleTouchMode(event), Date.now()));
     })
     .onTouchesMove((event, manager) => {
       'worklet';
@@ -109,7 +112,7 @@ function createGesture(context: GestureContext): ManualGesture {
 /** Pans and zooms on the UI thread, and forwards drawing and taps. */
 export function useCanvasGesture(
   { viewport, frame }: ViewportController,
-  { drawingPointer, onAction }: CanvasInput,
+  { drawingPointer, isInPanArea, onAction }: CanvasInput,
   isPanKeyPressed: SharedValue<boolean>,
 ): ManualGesture {
   const isMotionReduced = useReducedMotion();
@@ -121,12 +124,13 @@ export function useCanvasGesture(
         viewport,
         frame,
         drawingPointer,
+        isInPanArea,
         onAction,
         isPanKeyPressed,
         isMotionReduced,
         touchState,
         velocity,
       }),
-    [viewport, frame, drawingPointer, onAction, isPanKeyPressed, isMotionReduced, touchState, velocity],
+    [viewport, frame, drawingPointer, isInPanArea, onAction, isPanKeyPressed, isMotionReduced, touchState, velocity],
   );
 }

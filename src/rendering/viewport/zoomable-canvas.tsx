@@ -23,11 +23,12 @@ export function ZoomableCanvas({
   controller,
   layers,
   drawingPointer = 'none',
+  isInPanArea,
   onAction,
 }: ZoomableCanvasProps): ReactNode {
   const viewRef = useRef<View>(null);
   const isPanKeyPressed = useSharedValue(false);
-  const gesture = useCanvasGesture(controller, { drawingPointer, onAction }, isPanKeyPressed);
+  const gesture = useCanvasGesture(controller, { drawingPointer, isInPanArea, onAction }, isPanKeyPressed);
   usePreventFling(viewRef);
   useDesktopNavigation(viewRef, controller, isPanKeyPressed);
   return (

@@ -1,4 +1,4 @@
-import { isAxisActive, type SymmetryAxes, type SymmetryMode } from '@/domain/editor/symmetry';
+import { isAxisActive, type Symmetry, type SymmetryAxes } from '@/domain/editor/symmetry';
 import type { GridGeometry } from '@/domain/grid/grid-layout';
 import { getRowTop } from '@/domain/grid/positions';
 import { clampNumber } from '@/domain/math';
@@ -13,6 +13,8 @@ import {
 
 /** Distance from a handle's center to the inner edge of its ruler. */
 const HANDLE_OFFSET = RULER_HEIGHT / 2;
+/** Keeps the top-bottom handle above the button at the end of the row ruler. */
+const BOTTOM_MARGIN = 1.5 * SIZE.target;
 
 type AxisHandles = Record<keyof SymmetryAxes, ScreenPoint>;
 
@@ -39,21 +41,25 @@ export function getAxisHandles(
   const { left, top, width, height } = clearArea;
   return {
     columnSum: { screenX: clampNumber(screenX, left, left + width), screenY: bottom - HANDLE_OFFSET },
-    rowSum: { screenX: right - HANDLE_OFFSET, screenY: clampNumber(screenY, top, top + height - SIZE.target / 2) },
+    rowSum: { screenX: right - HANDLE_OFFSET, screenY: clampNumber(screenY, top, top + height - BOTTOM_MARGIN) },
   };
 }
 
 export function findAxisAt(
-  handles: AxisHandles,
-  mode: SymmetryMode,
+  geometry: GridGeometry,
+  symmetry: Symmetry,
+  viewport: Viewport,
+  frame: ViewportFrame,
   point: ScreenPoint,
 ): keyof SymmetryAxes | undefined {
+  'worklet';
+  const handles = getAxisHandles(getAxisIntersection(geometry, symmetry, viewport), viewport, frame);
   return (['columnSum', 'rowSum'] as const).find((axis) => {
     const deltaX = point.screenX - handles[axis].screenX;
     const deltaY = point.screenY - handles[axis].screenY;
     const [along, across] = axis === 'columnSum' ? [deltaY, deltaX] : [deltaX, deltaY];
     const isOnHandle =
       Math.abs(across) <= SIZE.target / 2 && along <= HANDLE_OFFSET && along >= HANDLE_OFFSET - SIZE.target;
-    return isOnHandle && isAxisActive(mode, axis);
+    return isOnHandle && isAxisActive(symmetry.mode, axis);
   });
 }

@@ -14,6 +14,8 @@ import { ZoomableCanvas } from '@/rendering/viewport/zoomable-canvas';
 import type { EditorContext } from '../actions';
 import { useEditorPreferences } from '../store';
 import { createTouchHandler } from './touch-handler';
+import { useFringeLayer } from './use-fringe-layer';
+import { usePanArea } from './use-pan-area';
 import { useSelectionLayer } from './use-selection-layer';
 import { useSymmetryLayer } from './use-symmetry-layer';
 
@@ -30,6 +32,7 @@ export function EditorCanvas({ context: { editor, controller }, backgroundColor 
   const isShapePanelOpen = useIsShapePanelOpen();
   const draftCells = useDraftSource(editor, 'cells');
   const draftOutline = useDraftSource(editor, 'outline');
+  const isInPanArea = usePanArea(editor, layout, controller.frame);
   const handleAction = useMemo(() => createTouchHandler(editor, controller.frame), [editor, controller.frame]);
 
   const referenceLayer = useReferenceLayer(editor, controller);
@@ -46,6 +49,7 @@ export function EditorCanvas({ context: { editor, controller }, backgroundColor 
     draftCells,
     draftOutline,
   });
+  const fringeLayer = useFringeLayer(layout, controller);
   const strandLayer = useStrandLayer(editor, controller, { backgroundColor, hasSymbols });
   const markLayer = useMarkLayer(layout, controller, backgroundColor);
   const rulerLayer = useRulerLayer(layout, controller, backgroundColor);
@@ -55,6 +59,7 @@ export function EditorCanvas({ context: { editor, controller }, backgroundColor 
     referenceLayer,
     cutLayer,
     gridLayer,
+    fringeLayer,
     strandLayer,
     markLayer,
     selectionLayer,
@@ -74,6 +79,7 @@ export function EditorCanvas({ context: { editor, controller }, backgroundColor 
       controller={controller}
       layers={layers.filter((layer) => layer !== null)}
       drawingPointer={getDrawingPointer()}
+      isInPanArea={isInPanArea}
       onAction={handleAction}
     />
   );

@@ -8,11 +8,10 @@ import { findStrandTool } from '@/features/pendant';
 import { handleShapeTap } from '@/features/shape';
 import { playHaptic } from '@/lib/haptics';
 import { SIZE } from '@/lib/theme';
-import { RULER_HEIGHT, RULER_WIDTH } from '@/rendering/grid/use-ruler-layer';
 import { TOUCH_SLOP, type TouchAction } from '@/rendering/viewport/touch-tracker';
 import { convertToGridPoint, type ScreenPoint, type Viewport, type ViewportFrame } from '@/rendering/viewport/viewport';
 
-import { findAxisAt, getAxisHandles, getAxisIntersection } from './axis-handles';
+import { findAxisAt } from './axis-handles';
 
 export const LONG_PRESS_MS = 600;
 
@@ -37,13 +36,11 @@ export function createTouchHandler(
   function beginDrawing(point: ScreenPoint, viewport: Viewport): void {
     const { layout, symmetry } = editor.store.getState();
     const pointer = { ...convertToGridPoint(viewport, point), hitRadius: SIZE.target / 2 / viewport.scale };
-    const handles = getAxisHandles(getAxisIntersection(layout, symmetry, viewport), viewport, frame);
-    const axis = findAxisAt(handles, symmetry.mode, point);
-    const isOnRuler = point.screenX < RULER_WIDTH || point.screenY < RULER_HEIGHT;
+    const axis = findAxisAt(layout, symmetry, viewport, frame, point);
     startPoint = point;
     if (axis) {
       editor.beginGesture(pointer, () => beginAxisDrag(editor, axis));
-    } else if (!isOnRuler) {
+    } else {
       editor.beginGesture(pointer, findStrandTool(editor, pointer));
       longPressTimer = setTimeout(() => pickColor(editor, pointer), LONG_PRESS_MS);
     }

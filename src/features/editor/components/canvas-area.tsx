@@ -5,19 +5,21 @@ import { useStore } from 'zustand';
 import { useIsScreenActive } from '@/components/overlays/use-is-screen-active';
 import { isPendant } from '@/domain/pendant/strand-edits';
 import { LoopHandles, selectStrandBead, useSelectedBead } from '@/features/pendant';
-import { SPACING } from '@/lib/theme';
+import { SIZE, SPACING } from '@/lib/theme';
 import { useDismissRequest } from '@/lib/use-dismiss-request';
 import { RULER_HEIGHT } from '@/rendering/grid/use-ruler-layer';
 
 import { CanvasReadout } from './canvas-readout';
 import { FirstUseHint } from './first-use-hint';
+import { FitButton } from './fit-button';
 import type { EditorLayoutProps } from './layout-props';
-import { RectangleOptions } from './rectangle-options';
+import { ToolOptions } from './tool-options';
 import { EditorCanvas } from '../canvas/editor-canvas';
 
 interface CanvasAreaProps extends Pick<EditorLayoutProps, 'context' | 'notice' | 'panel' | 'onCoveredHeightChange'> {
   backgroundColor: string;
   bottomPadding: number;
+  hasFitButton?: boolean;
   /** A pane beside the canvas. The controls float over both. */
   sidePane?: ReactNode;
   /** The controls that float over the bottom of the canvas. */
@@ -32,6 +34,7 @@ export function CanvasArea({
   onCoveredHeightChange,
   backgroundColor,
   bottomPadding,
+  hasFitButton = false,
   sidePane,
   children,
 }: CanvasAreaProps): ReactNode {
@@ -52,8 +55,13 @@ export function CanvasArea({
           {notice}
           <CanvasReadout editor={editor} />
         </View>
+        {!panel && (
+          <View style={styles.optionRow}>
+            {hasFitButton && <FitButton controller={controller} style={styles.fitButton} />}
+            <ToolOptions editor={editor} />
+          </View>
+        )}
         {!panel && toolId === 'pencil' && <FirstUseHint />}
-        {!panel && toolId === 'rectangle' && <RectangleOptions editor={editor} />}
         <View
           onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onCoveredHeightChange(layout.height)}
           style={[styles.controls, { paddingBottom: bottomPadding }]}
@@ -70,5 +78,7 @@ const styles = StyleSheet.create({
   area: { flex: 1, flexDirection: 'row' },
   overlay: { position: 'absolute', inset: 0, paddingHorizontal: SPACING.gap, pointerEvents: 'box-none' },
   top: { flex: 1, gap: SPACING.small, paddingTop: RULER_HEIGHT + SPACING.small, pointerEvents: 'box-none' },
+  optionRow: { minHeight: SIZE.target, pointerEvents: 'box-none' },
+  fitButton: { position: 'absolute', left: 0 },
   controls: { maxHeight: '58%', gap: SPACING.small, paddingTop: SPACING.small, pointerEvents: 'box-none' },
 });

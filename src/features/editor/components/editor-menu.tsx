@@ -62,7 +62,6 @@ function EditorMenu({ context, onClose }: { context: EditorContext; onClose: () 
       {renderAction(ACTIONS.shape)}
       {renderAction(RENAME_ACTION)}
       <Divider />
-      {renderAction(ACTIONS.fit)}
       <SwitchRow
         label="Show symbols"
         icon={CaseUpper}

@@ -7,6 +7,7 @@ import { Screen } from '@/components/screen/screen';
 import { useWindowClass } from '@/components/use-window-class';
 import type { StoredRecord } from '@/data/records/read-records';
 import type { Pattern } from '@/domain/pattern/types';
+import { usePatternRecord } from '@/features/patterns';
 import { navigateBack } from '@/lib/navigation';
 import { SIZE, SPACING } from '@/lib/theme';
 import { useBackButton } from '@/lib/use-dismiss-request';
@@ -14,6 +15,7 @@ import { useBackButton } from '@/lib/use-dismiss-request';
 import { EditorNotice } from './editor-notice';
 import { EditorPanel } from './editor-panel';
 import { PhoneLayout } from './phone-layout';
+import type { PatternScreen } from './screen-links';
 import { TabletLayout } from './tablet-layout';
 import type { EditorContext } from '../actions';
 import { useEditorViewport } from '../canvas/use-editor-viewport';
@@ -40,6 +42,7 @@ async function leaveAfterSaving(autosave: Autosave, leaveEditor: () => void): Pr
 
 export function EditorScreen({ record }: { record: StoredRecord<Pattern> }): ReactNode {
   const { editor, autosave } = useEditorSession(record);
+  const { refetch: refetchRecord } = usePatternRecord(record.id);
   const { isWide, isShort } = useWindowClass();
   const isTablet = isWide && !isShort;
   const closeEditor = (): void => confirmLeavingPanel(editor, () => void leaveAfterSaving(autosave, navigateBack));
@@ -51,6 +54,12 @@ export function EditorScreen({ record }: { record: StoredRecord<Pattern> }): Rea
   const context: EditorContext = { editor, controller, openPanel: setPanelId };
   useShortcuts(context);
 
+  async function openScreen(screen: PatternScreen): Promise<void> {
+    // Otherwise the screen would first render the cached record, from before the save.
+    await refetchRecord();
+    router.navigate(`/pattern/${record.id}/${screen}`);
+  }
+
   const Layout = isTablet ? TabletLayout : PhoneLayout;
   return (
     <Screen width="full">
@@ -60,9 +69,7 @@ export function EditorScreen({ record }: { record: StoredRecord<Pattern> }): Rea
         notice={<EditorNotice record={record} autosave={autosave} />}
         panel={panelId && <EditorPanel panelId={panelId} context={context} onClose={() => setPanelId(null)} />}
         onBack={closeEditor}
-        onOpenScreen={(screen) =>
-          void leaveAfterSaving(autosave, () => router.navigate(`/pattern/${record.id}/${screen}`))
-        }
+        onOpenScreen={(screen) => void leaveAfterSaving(autosave, () => void openScreen(screen))}
         coveredHeight={coveredHeight}
         onCoveredHeightChange={setCoveredHeight}
       />

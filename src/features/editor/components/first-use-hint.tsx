@@ -32,6 +32,13 @@ export function FirstUseHint(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { alignSelf: 'center', width: '100%', flexDirection: 'row', padding: 0, boxShadow: SHADOW.raised },
+  card: {
+    alignSelf: 'center',
+    width: '100%',
+    flexDirection: 'row',
+    marginTop: SPACING.small,
+    padding: 0,
+    boxShadow: SHADOW.raised,
+  },
   button: { justifyContent: 'center', paddingLeft: SPACING.small, paddingRight: SPACING.gutter },
 });

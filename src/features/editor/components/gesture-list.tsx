@@ -1,4 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Hand from 'lucide-react-native/icons/hand';
 import Move from 'lucide-react-native/icons/move';
 import Pipette from 'lucide-react-native/icons/pipette';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -12,6 +13,7 @@ import { SIZE, SPACING } from '@/lib/theme';
 
 const GESTURES = [
   { icon: Move, text: 'One finger draws. Two move and zoom.' },
+  { icon: Hand, text: 'Drag the numbers to move one-handed.' },
   { icon: Undo, text: 'Two-finger tap undoes, three redoes.' },
   { icon: Pipette, text: 'Hold a bead to pick up its color.' },
   { icon: ChevronDown, text: 'Tap the title for shape, size and view.' },

@@ -50,7 +50,13 @@ export function PhoneLayout(props: EditorLayoutProps): ReactNode {
         {!isWide && links}
       </View>
       <View style={[styles.fill, styles.row]}>
-        <CanvasArea {...props} backgroundColor={colors.background} bottomPadding={bottomPadding} sidePane={pendantPane}>
+        <CanvasArea
+          {...props}
+          backgroundColor={colors.background}
+          bottomPadding={bottomPadding}
+          hasFitButton
+          sidePane={pendantPane}
+        >
           {panel ? !isShort && panel : bars}
         </CanvasArea>
         {isShort && panel && <View style={[styles.sidePanel, { paddingBottom: bottomPadding }]}>{panel}</View>}

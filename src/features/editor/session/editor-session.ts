@@ -12,6 +12,7 @@ import { registerSaveHandler } from '@/stores/unsaved-work';
 
 import { type Autosave, createAutosave } from './autosave';
 import { deleteRecoveryCopy, writeRecoveryCopy } from './recovery-copy';
+import { persistSymmetry } from './saved-symmetry';
 
 export interface EditorSession {
   editor: Editor;
@@ -24,6 +25,7 @@ const useSessions = create<Partial<Record<string, EditorSession>>>(() => ({}));
 
 function createSession(database: UserDatabase, { id, document, revision }: StoredRecord<Pattern>): EditorSession {
   const editor = createEditor(document);
+  persistSymmetry(editor, id);
   const autosave = createAutosave(editor, revision, (pattern, baseRevision) =>
     saveRecord(database, 'pattern', id, pattern, baseRevision),
   );
