@@ -1,5 +1,7 @@
 /** Per-account JSON values that can be fetched or computed again, such as thumbnails and saved shares. */
-import type { z } from 'zod';
+import type * as v from 'valibot';
+
+import { parseOrNull } from '@/domain/validation';
 
 import type { UserDatabase } from './database/user-database';
 
@@ -7,7 +9,7 @@ import type { UserDatabase } from './database/user-database';
 export async function readCacheEntry<Value>(
   database: UserDatabase,
   key: string,
-  schema: z.ZodType<Value>,
+  schema: v.GenericSchema<unknown, Value>,
 ): Promise<Value | null> {
   const [row] = await database.runTransaction((connection) =>
     connection.selectRows<{ value: string }>('SELECT value FROM cache_entries WHERE user_id = ? AND key = ?', [
@@ -15,7 +17,7 @@ export async function readCacheEntry<Value>(
       key,
     ]),
   );
-  return row ? (schema.safeParse(JSON.parse(row.value)).data ?? null) : null;
+  return row ? parseOrNull(schema, JSON.parse(row.value)) : null;
 }
 
 export async function writeCacheEntry(database: UserDatabase, key: string, value: unknown): Promise<void> {

@@ -1,5 +1,5 @@
 /** Reference photos and PDF logos. A media file never changes: new content gets a new key. */
-import { fromByteArray } from 'base64-js';
+import { fromUint8Array } from 'js-base64';
 
 import type { UserDatabase } from './database/user-database';
 
@@ -34,5 +34,5 @@ export async function findMedia(database: UserDatabase, key: string): Promise<Me
 }
 
 export function createDataUri({ contentType, bytes }: Pick<MediaFile, 'contentType' | 'bytes'>): string {
-  return `data:${contentType};base64,${fromByteArray(bytes)}`;
+  return `data:${contentType};base64,${fromUint8Array(bytes)}`;
 }

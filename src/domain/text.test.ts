@@ -1,15 +1,17 @@
+import * as v from 'valibot';
+
 import { createTextSchema, formatCount, truncateText } from './text';
 
 test('text loses surrounding spaces and control characters', () => {
-  expect(createTextSchema(1, 20).parse('  Night\n\u0000market ')).toBe('Night market');
+  expect(v.parse(createTextSchema(1, 20), '  Night\n\u0000market ')).toBe('Night market');
 });
 
 test('text of spaces alone is empty', () => {
-  expect(createTextSchema(1, 20).safeParse('   ').success).toBe(false);
+  expect(v.is(createTextSchema(1, 20), '   ')).toBe(false);
 });
 
 test('length counts code points', () => {
-  expect(createTextSchema(1, 2).safeParse('🌸🌸').success).toBe(true);
+  expect(v.is(createTextSchema(1, 2), '🌸🌸')).toBe(true);
 });
 
 test('truncation keeps surrogate pairs whole', () => {

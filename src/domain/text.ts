@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 /** Replaces control characters and runs of white space with one space, and trims the ends. */
 export function normalizeText(text: string): string {
@@ -11,12 +11,13 @@ export function truncateText(text: string, maxLength: number): string {
 }
 
 /** Normalizes single-line text and bounds its length in code points, as the server counts it. */
-export function createTextSchema(minLength: 0 | 1, maxLength: number): z.ZodString {
-  return z
-    .string()
-    .overwrite(normalizeText)
-    .min(minLength, 'This can’t be empty.')
-    .refine((text) => Array.from(text).length <= maxLength, `Use at most ${formatCount(maxLength, 'character')}.`);
+export function createTextSchema(minLength: 0 | 1, maxLength: number): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.transform(normalizeText),
+    v.minLength(minLength, 'This can’t be empty.'),
+    v.check((text) => Array.from(text).length <= maxLength, `Use at most ${formatCount(maxLength, 'character')}.`),
+  );
 }
 
 const numberFormat = new Intl.NumberFormat('en-US');

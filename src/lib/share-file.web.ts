@@ -1,4 +1,4 @@
-import { toByteArray } from 'base64-js';
+import { toUint8Array } from 'js-base64';
 
 import type { PrintedFile, SharedFile } from './share-file';
 
@@ -8,7 +8,7 @@ const PRINT_FRAME_ID = 'print-frame';
 
 /** Downloads the file. */
 export async function shareFile({ fileName, mimeType, content, encoding }: SharedFile): Promise<void> {
-  const blob = new Blob([encoding === 'base64' ? new Uint8Array(toByteArray(content)) : content], { type: mimeType });
+  const blob = new Blob([encoding === 'base64' ? new Uint8Array(toUint8Array(content)) : content], { type: mimeType });
   const link = Object.assign(document.createElement('a'), { href: URL.createObjectURL(blob), download: fileName });
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);

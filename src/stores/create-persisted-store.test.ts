@@ -1,10 +1,10 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { plainStorage } from '@/lib/device-storage';
 
 import { createPersistedStore } from './create-persisted-store';
 
-const schema = z.object({ unit: z.enum(['cm', 'in']).catch('cm'), pace: z.number().catch(1) });
+const schema = v.object({ unit: v.fallback(v.picklist(['cm', 'in']), 'cm'), pace: v.fallback(v.number(), 1) });
 
 test('a new store starts with what an earlier one saved', () => {
   createPersistedStore('saved', schema).setState({ unit: 'in' });

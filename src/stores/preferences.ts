@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { LengthUnit } from '@/domain/pattern/labels';
 
@@ -6,9 +6,9 @@ import { createPersistedStore } from './create-persisted-store';
 
 export const usePreferences = createPersistedStore(
   'picot.preferences',
-  z.object({
-    theme: z.enum(['system', 'light', 'dark']).catch('system'),
-    lengthUnit: z.enum(['cm', 'in']).catch('cm'),
+  v.object({
+    theme: v.fallback(v.picklist(['system', 'light', 'dark']), 'system'),
+    lengthUnit: v.fallback(v.picklist(['cm', 'in']), 'cm'),
   }),
 );
 

@@ -1,31 +1,31 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { type Plan, PLANS } from '@/domain/plans/limits';
 import { secureStorage } from '@/lib/device-storage';
 
 import { createPersistedStore } from './create-persisted-store';
 
-const userSchema = z.object({
-  id: z.string(),
-  email: z.string(),
-  plan: z.enum(PLANS),
-  planExpiresAt: z.string().nullable(),
-  hasPassword: z.boolean(),
+const userSchema = v.object({
+  id: v.string(),
+  email: v.string(),
+  plan: v.picklist(PLANS),
+  planExpiresAt: v.nullable(v.string()),
+  hasPassword: v.boolean(),
 });
 
-const sessionSchema = z.object({ token: z.string(), user: userSchema });
+const sessionSchema = v.object({ token: v.string(), user: userSchema });
 
-export type User = z.infer<typeof userSchema>;
-export type Session = z.infer<typeof sessionSchema>;
+export type User = v.InferOutput<typeof userSchema>;
+export type Session = v.InferOutput<typeof sessionSchema>;
 
 export const useSessionStore = createPersistedStore(
   'picot.session',
-  z.object({
-    session: sessionSchema.nullable().catch(null),
+  v.object({
+    session: v.fallback(v.nullable(sessionSchema), null),
     /** Address of the account whose token the server refused. Sign-in explains it and fills it in. */
-    expiredEmail: z.string().nullable().catch(null),
+    expiredEmail: v.fallback(v.nullable(v.string()), null),
     /** Id of a deleted account, until its local data is erased. */
-    deletedUserId: z.string().nullable().catch(null),
+    deletedUserId: v.fallback(v.nullable(v.string()), null),
   }),
   secureStorage,
 );

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { nameSchema } from '@/domain/pattern/schema';
 
@@ -9,7 +9,7 @@ import { Button } from '../button';
 import { FormTextField } from '../form-text-field';
 import { requestValue } from './overlay-store';
 
-const formSchema = z.object({ name: nameSchema });
+const formSchema = v.object({ name: nameSchema });
 
 interface NameRequest {
   title: string;
@@ -24,7 +24,7 @@ interface NameFormProps extends Omit<NameRequest, 'title'> {
 
 function NameForm({ initialName, confirmLabel, onSubmit, onCancel }: NameFormProps): ReactNode {
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: valibotResolver(formSchema),
     defaultValues: { name: initialName },
   });
   const submitForm = (): void => void handleSubmit(({ name }) => onSubmit(name))();

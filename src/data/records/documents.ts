@@ -1,5 +1,6 @@
 /** The synced document types, and their encoding as SQLite columns and as API payloads. */
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromUint8Array, toUint8Array } from 'js-base64';
+import * as v from 'valibot';
 
 import { paletteSchema } from '@/domain/color/schema';
 import type { Palette } from '@/domain/color/types';
@@ -39,7 +40,7 @@ function getCellBytes(cells: Uint16Array): Uint8Array {
 }
 
 function parsePattern(fields: unknown, cellBytes: Uint8Array | null): Pattern {
-  const pattern = patternFieldsSchema.parse(fields);
+  const pattern = v.parse(patternFieldsSchema, fields);
   const cells = new Uint16Array(pattern.width * pattern.height);
   if (cellBytes?.byteLength !== cells.byteLength) {
     throw new Error(`cells has ${cellBytes?.byteLength} bytes, expected ${cells.byteLength}`);
@@ -50,9 +51,9 @@ function parsePattern(fields: unknown, cellBytes: Uint8Array | null): Pattern {
 
 const PARSERS: { [E in Entity]: (fields: unknown, cellBytes: Uint8Array | null) => Documents[E] } = {
   pattern: parsePattern,
-  palette: (fields) => paletteSchema.parse(fields),
-  weaveProgress: (fields) => weaveProgressSchema.parse(fields),
-  pdfBranding: (fields) => pdfBrandingSchema.parse(fields),
+  palette: (fields) => v.parse(paletteSchema, fields),
+  weaveProgress: (fields) => v.parse(weaveProgressSchema, fields),
+  pdfBranding: (fields) => v.parse(pdfBrandingSchema, fields),
 };
 
 export function encodeDocument(document: Documents[Entity]): DocumentColumns {
@@ -67,19 +68,19 @@ export function decodeDocument<E extends Entity>(entity: E, columns: DocumentCol
 }
 
 export function encodePatternPayload(pattern: Pattern): PatternPayload {
-  return { ...pattern, cells: fromByteArray(getCellBytes(pattern.cells)) };
+  return { ...pattern, cells: fromUint8Array(getCellBytes(pattern.cells)) };
 }
 
 export function decodePatternPayload(payload: { cells: string }): Pattern {
-  return parsePattern(payload, toByteArray(payload.cells));
+  return parsePattern(payload, toUint8Array(payload.cells));
 }
 
 /** Does not validate: the server has, and `decodeDocument` does on read. */
 export function convertPayloadToColumns(payload: object): DocumentColumns {
   const { cells, ...fields }: { cells?: string } = payload;
-  return { fields: JSON.stringify(fields), cells: cells === undefined ? null : toByteArray(cells) };
+  return { fields: JSON.stringify(fields), cells: cells === undefined ? null : toUint8Array(cells) };
 }
 
 export function convertColumnsToPayload({ fields, cells }: DocumentColumns): unknown {
-  return { ...JSON.parse(fields), ...(cells && { cells: fromByteArray(cells) }) };
+  return { ...JSON.parse(fields), ...(cells && { cells: fromUint8Array(cells) }) };
 }

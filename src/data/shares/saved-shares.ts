@@ -1,5 +1,5 @@
 /** The device's copies of the patterns under "Shared with me", as cache entries. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Pattern, PieceType } from '@/domain/pattern/types';
 
@@ -13,18 +13,18 @@ const KEY_PREFIX = 'share:';
 /** Emitted when any saved share is added, replaced or erased. */
 export const SAVED_SHARES_SCOPE: ChangeEvent = { entity: 'cache', entityId: 'savedShares' };
 
-const shareSchema = z.object({
-  shareId: z.string(),
-  code: z.string(),
-  patternId: z.string(),
-  version: z.int(),
-  hasWatermark: z.boolean(),
-  senderEmail: z.string().nullable(),
-  isOwner: z.boolean(),
-  pattern: z.looseObject({ cells: z.string() }),
+const shareSchema = v.object({
+  shareId: v.string(),
+  code: v.string(),
+  patternId: v.string(),
+  version: v.pipe(v.number(), v.integer()),
+  hasWatermark: v.boolean(),
+  senderEmail: v.nullable(v.string()),
+  isOwner: v.boolean(),
+  pattern: v.looseObject({ cells: v.string() }),
 });
 
-type EncodedShare = z.infer<typeof shareSchema>;
+type EncodedShare = v.InferOutput<typeof shareSchema>;
 
 export type SharedPattern = Omit<EncodedShare, 'pattern'> & { pattern: Pattern };
 

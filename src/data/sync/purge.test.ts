@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { purgeExpiredData } from './purge';
 import { createSyncedDevices, DAY_MS, syncInOrder, type TestDevice } from '../../../test/sync/test-device';
@@ -45,7 +45,7 @@ test('the cache entries of a purged pattern are removed', async () => {
   const phone = await createSyncedDeletion();
   await writeCacheEntry(phone.database, 'thumbnail/cuff', 'picture');
   await purgeOnDay(phone, 30);
-  expect(await readCacheEntry(phone.database, 'thumbnail/cuff', z.string())).toBeNull();
+  expect(await readCacheEntry(phone.database, 'thumbnail/cuff', v.string())).toBeNull();
 });
 
 test('a purged pattern that is pulled again does not reuse a revision', async () => {

@@ -1,32 +1,42 @@
-import type { z } from 'zod';
+import type * as v from 'valibot';
 
 import { formatNumber } from '../text';
 import { SCHEMA_VERSION } from './file-schema';
 
-const TYPE_LABELS: Record<string, string> = {
-  string: 'text',
-  number: 'a number',
-  int: 'a whole number',
-  object: 'a group of fields in { }',
+const MESSAGES_BY_TYPE: Record<string, string> = {
+  string: 'Expected text.',
+  number: 'Expected a number.',
+  integer: 'Expected a whole number.',
+  object: 'Expected a group of fields in { }.',
 };
 
-/** Words a schema violation for the user. `issue` must come from a parse with `reportInput`. */
-export function describeIssue(issue: z.core.$ZodIssue): string {
-  if (issue.input === undefined) return 'This field is missing.';
-  if (issue.path[0] === 'schemaVersion' && typeof issue.input === 'number' && issue.input > SCHEMA_VERSION) {
+/** Formats the path of `issue` as in "pattern.sections[0].width". JSON that is no object lacks the first field. */
+export function formatIssuePath({ path }: v.GenericIssue): string {
+  if (!path) return 'schemaVersion';
+  return path
+    .map(({ key }) => (typeof key === 'number' ? `[${key}]` : `.${key}`))
+    .join('')
+    .slice(1);
+}
+
+/** Words a schema violation for the user. */
+export function describeIssue({ type, input, expected, requirement, message, path }: v.GenericIssue): string {
+  if (!path || input === undefined) return 'This field is missing.';
+  if (path[0].key === 'schemaVersion' && typeof input === 'number' && input > SCHEMA_VERSION) {
     return 'This file comes from a newer Picot. Update the app, then import it again.';
   }
-  switch (issue.code) {
-    case 'invalid_type':
-      return `Expected ${TYPE_LABELS[issue.expected] ?? issue.expected}.`;
-    case 'invalid_value':
-      return `Expected ${issue.values.length > 1 ? 'one of' : 'the number'} ${issue.values.join(', ')}.`;
-    case 'too_big':
-      return `Expected at most ${formatNumber(Number(issue.maximum))}.`;
-    case 'too_small':
-      if (issue.origin === 'string') return issue.message;
-      return `Expected ${issue.inclusive ? 'at least' : 'more than'} ${formatNumber(Number(issue.minimum))}.`;
+  switch (type) {
+    case 'literal':
+      return `Expected the number ${expected}.`;
+    case 'picklist':
+      return `Expected one of ${expected?.match(/\w+/g)?.join(', ')}.`;
+    case 'max_value':
+      return `Expected at most ${formatNumber(Number(requirement))}.`;
+    case 'min_value':
+      return `Expected at least ${formatNumber(Number(requirement))}.`;
+    case 'gt_value':
+      return `Expected more than ${formatNumber(Number(requirement))}.`;
     default:
-      return issue.message;
+      return MESSAGES_BY_TYPE[type] ?? message;
   }
 }

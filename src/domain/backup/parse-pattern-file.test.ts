@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import * as v from 'valibot';
 
 import { parsePatternFile } from './parse-pattern-file';
 import { PatternFileError } from './pattern-file-error';
@@ -177,7 +178,7 @@ describe('export then import', () => {
 describe('the importer gives a valid pattern or a PatternFileError', () => {
   function expectNoCrash(text: string) {
     try {
-      buildGridLayout(patternFieldsSchema.parse(parsePatternFile(text).pattern));
+      buildGridLayout(v.parse(patternFieldsSchema, parsePatternFile(text).pattern));
     } catch (error) {
       expect(error).toBeInstanceOf(PatternFileError);
     }

@@ -1,8 +1,8 @@
-import { toByteArray } from 'base64-js';
-import { z } from 'zod';
+import { isValid as isBase64, toUint8Array } from 'js-base64';
+import * as v from 'valibot';
 
 import { checkPatternFields, parseCells } from './check-pattern';
-import { describeIssue } from './describe-issue';
+import { describeIssue, formatIssuePath } from './describe-issue';
 import { patternFileSchema } from './file-schema';
 import { PatternFileError } from './pattern-file-error';
 import { findUnusedSymbol, getSymbolPath } from '../color/symbols';
@@ -50,8 +50,7 @@ function replaceUndrawableSymbols(colors: readonly Color[]): Color[] {
 }
 
 function decodeReferencePhoto(base64: string): Uint8Array {
-  const isBase64 = base64.length % 4 === 0 && !/[^A-Za-z0-9+/]/.test(base64.replace(/==?$/, ''));
-  const bytes = isBase64 ? toByteArray(base64) : null;
+  const bytes = isBase64(base64) ? toUint8Array(base64) : null;
   if (!bytes || detectImageType(bytes) !== 'image/jpeg') {
     throw new PatternFileError('referencePhoto', 'Expected a JPEG picture in base64.');
   }
@@ -61,13 +60,12 @@ function decodeReferencePhoto(base64: string): Uint8Array {
 /** Returns a pattern that the editor and the server accept, or throws a `PatternFileError` for the first fault. */
 export function parsePatternFile(text: string): PatternFile {
   checkFileSize(text.length);
-  const result = patternFileSchema.safeParse(parseJson(text), { reportInput: true });
+  const result = v.safeParse(patternFileSchema, parseJson(text), { abortEarly: true });
   if (!result.success) {
-    const [issue] = result.error.issues;
-    if (issue.path.length === 0) throw new PatternFileError('schemaVersion', 'This field is missing.');
-    throw new PatternFileError(z.core.toDotPath(issue.path), describeIssue(issue));
+    const [issue] = result.issues;
+    throw new PatternFileError(formatIssuePath(issue), describeIssue(issue));
   }
-  const { pattern, palette, referencePhoto } = result.data;
+  const { pattern, palette, referencePhoto } = result.output;
   const fields = { ...pattern, colors: palette.colors, referenceImageKey: null };
   checkPatternFields(fields);
   return {

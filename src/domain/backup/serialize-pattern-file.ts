@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import { fromUint8Array } from 'js-base64';
 
 import { SCHEMA_VERSION } from './file-schema';
 import type { Pattern } from '../pattern/types';
@@ -17,7 +17,7 @@ export function serializePatternFile(pattern: Pattern, { paletteName, referenceP
     schemaVersion: SCHEMA_VERSION,
     pattern: { ...fields, cells: Array.from(cells) },
     palette: { name: paletteName ?? pattern.name, colors },
-    referencePhoto: referencePhoto && fromByteArray(referencePhoto),
+    referencePhoto: referencePhoto && fromUint8Array(referencePhoto),
   });
   // The parser takes a literal U+FFFD for an encoding error.
   return text.replace(/\uFFFD/g, '\\ufffd');

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { SHADES_PER_RAMP } from './bead-shades';
 import { BUILT_IN_PALETTES, PHOTO_PALETTE } from './built-in-palettes';
 import { paletteSchema } from './schema';
@@ -5,7 +7,7 @@ import { SYMBOLS } from './symbols';
 import { MAX_COLOR_COUNT } from './types';
 
 test.each(BUILT_IN_PALETTES)('$name is a valid palette', (palette) => {
-  expect(paletteSchema.safeParse(palette).error).toBeUndefined();
+  expect(v.safeParse(paletteSchema, palette).issues).toBeUndefined();
 });
 
 test('the ids are unique', () => {

@@ -1,7 +1,10 @@
+import * as v from 'valibot';
+
+import { parseOrNull } from '../validation';
 import { brandingFormSchema } from './branding-schema';
 
 function parseLink(link: string) {
-  return brandingFormSchema.safeParse({ signature: '', link }).data?.link;
+  return parseOrNull(brandingFormSchema, { signature: '', link })?.link;
 }
 
 test.each(['', 'https://example.com', 'Http://example.com/shop?a=1'])('the link "%s" is accepted', (link) => {
@@ -20,5 +23,5 @@ test.each([
   ['signature', 'x'.repeat(121)],
   ['link', 'https://'.padEnd(201, 'x')],
 ])('a %s longer than the server stores is refused', (field, value) => {
-  expect(brandingFormSchema.safeParse({ signature: '', link: '', [field]: value }).success).toBe(false);
+  expect(v.is(brandingFormSchema, { signature: '', link: '', [field]: value })).toBe(false);
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { createTextSchema } from '../text';
 
@@ -7,13 +7,13 @@ const MAX_LINK_LENGTH = 200;
 
 export const MAX_LOGO_MEGABYTES = 2;
 
-export const pdfBrandingSchema = z.object({
-  signature: z.string().nullable(),
-  link: z.string().nullable(),
-  logoKey: z.guid().nullable(),
+export const pdfBrandingSchema = v.object({
+  signature: v.nullable(v.string()),
+  link: v.nullable(v.string()),
+  logoKey: v.nullable(v.pipe(v.string(), v.uuid())),
 });
 
-export type PdfBranding = z.infer<typeof pdfBrandingSchema>;
+export type PdfBranding = v.InferOutput<typeof pdfBrandingSchema>;
 
 export const EMPTY_BRANDING: PdfBranding = { signature: null, link: null, logoKey: null };
 
@@ -22,10 +22,13 @@ export function isWebLink(text: string): boolean {
 }
 
 /** An empty field is stored as null. */
-export const brandingFormSchema = z.object({
+export const brandingFormSchema = v.object({
   signature: createTextSchema(0, MAX_SIGNATURE_LENGTH),
-  link: createTextSchema(0, MAX_LINK_LENGTH).refine(
-    (link) => link === '' || isWebLink(link),
-    'Enter a link that starts with https:// or http://, without spaces.',
+  link: v.pipe(
+    createTextSchema(0, MAX_LINK_LENGTH),
+    v.check(
+      (link) => link === '' || isWebLink(link),
+      'Enter a link that starts with https:// or http://, without spaces.',
+    ),
   ),
 });

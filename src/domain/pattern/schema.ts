@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { paletteSchema } from '../color/schema';
 import { createTextSchema } from '../text';
@@ -18,49 +18,57 @@ import {
 const GRID_SIZE_MESSAGE = `Enter a whole number from 1 to ${MAX_GRID_SIZE}.`;
 
 export const nameSchema = createTextSchema(1, MAX_NAME_LENGTH);
-export const gridSizeSchema = z.int(GRID_SIZE_MESSAGE).min(1, GRID_SIZE_MESSAGE).max(MAX_GRID_SIZE, GRID_SIZE_MESSAGE);
+export const gridSizeSchema = v.pipe(
+  v.number(GRID_SIZE_MESSAGE),
+  v.integer(GRID_SIZE_MESSAGE),
+  v.minValue(1, GRID_SIZE_MESSAGE),
+  v.maxValue(MAX_GRID_SIZE, GRID_SIZE_MESSAGE),
+);
 
-const gridIndexSchema = z
-  .int()
-  .min(0)
-  .max(MAX_GRID_SIZE - 1);
-const cellSchema = z.object({ row: gridIndexSchema, column: gridIndexSchema });
+const gridIndexSchema = v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_GRID_SIZE - 1));
+const cellSchema = v.object({ row: gridIndexSchema, column: gridIndexSchema });
 
-export const sectionSchema = z.object({
-  id: z.string().max(64),
+/** `v.array` would allocate a result for each of up to 250,000 values. */
+const maskSchema = v.custom<boolean[]>(
+  (mask) => Array.isArray(mask) && mask.every((value) => typeof value === 'boolean'),
+  'Expected a list of true and false.',
+);
+
+export const sectionSchema = v.object({
+  id: v.pipe(v.string(), v.maxLength(64)),
   startRow: gridIndexSchema,
   endRow: gridIndexSchema,
-  shape: z.enum(SECTION_SHAPES),
+  shape: v.picklist(SECTION_SHAPES),
   width: gridSizeSchema,
-  endWidth: gridSizeSchema.nullable(),
-  mask: z.array(z.boolean()).nullable(),
+  endWidth: v.nullable(gridSizeSchema),
+  mask: v.nullable(maskSchema),
 });
 
-export const pendantBeadSchema = z.object({
-  id: z.string().max(64),
-  position: z.int().min(0),
-  colorIndex: z.int().min(0).max(255),
-  size: z.string(),
+export const pendantBeadSchema = v.object({
+  id: v.pipe(v.string(), v.maxLength(64)),
+  position: v.pipe(v.number(), v.integer(), v.minValue(0)),
+  colorIndex: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(255)),
+  size: v.string(),
 });
 
 /** Every field of a pattern except `cells`, whose encoding depends on the medium. */
-export const patternFieldsSchema = z.object({
+export const patternFieldsSchema = v.object({
   name: nameSchema,
-  pieceType: z.enum(PIECE_TYPES),
-  stitch: z.enum(STITCHES),
-  gridType: z.enum(GRID_TYPES),
-  rowOffset: z.enum(ROW_OFFSETS),
+  pieceType: v.picklist(PIECE_TYPES),
+  stitch: v.picklist(STITCHES),
+  gridType: v.picklist(GRID_TYPES),
+  rowOffset: v.picklist(ROW_OFFSETS),
   width: gridSizeSchema,
   height: gridSizeSchema,
-  beadShape: z.enum(BEAD_SHAPES),
-  defaultBeadSize: z.string(),
-  paletteId: z.guid().nullable(),
-  colors: paletteSchema.shape.colors,
-  sections: z.array(sectionSchema),
-  fringeStartRow: gridIndexSchema.nullable(),
-  pendantBeads: z.array(pendantBeadSchema).max(MAX_PENDANT_BEAD_COUNT),
-  pendantAnchors: z.object({ start: cellSchema.nullable(), end: cellSchema.nullable() }),
-  referenceImageKey: z.guid().nullable(),
-  referenceOpacity: z.number().min(0).max(1),
-  referenceTransform: z.object({ x: z.number(), y: z.number(), scale: z.number().positive() }),
-}) satisfies z.ZodType<Omit<Pattern, 'cells'>>;
+  beadShape: v.picklist(BEAD_SHAPES),
+  defaultBeadSize: v.string(),
+  paletteId: v.nullable(v.pipe(v.string(), v.uuid())),
+  colors: paletteSchema.entries.colors,
+  sections: v.array(sectionSchema),
+  fringeStartRow: v.nullable(gridIndexSchema),
+  pendantBeads: v.pipe(v.array(pendantBeadSchema), v.maxLength(MAX_PENDANT_BEAD_COUNT)),
+  pendantAnchors: v.object({ start: v.nullable(cellSchema), end: v.nullable(cellSchema) }),
+  referenceImageKey: v.nullable(v.pipe(v.string(), v.uuid())),
+  referenceOpacity: v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
+  referenceTransform: v.object({ x: v.number(), y: v.number(), scale: v.pipe(v.number(), v.gtValue(0)) }),
+}) satisfies v.GenericSchema<Omit<Pattern, 'cells'>>;

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import * as v from 'valibot';
 
 import { type ConversionOptions, convertPhoto, prepareConversion } from './convert-photo';
 import type { RgbaImage } from './image';
@@ -143,7 +144,7 @@ describe('for any image and options', () => {
   }
 
   test('the pattern is valid', () => {
-    checkConversions((pattern) => expect(patternFieldsSchema.safeParse(pattern).error).toBeUndefined());
+    checkConversions((pattern) => expect(v.safeParse(patternFieldsSchema, pattern).issues).toBeUndefined());
   });
 
   test('the pattern has at most colorCount colors', () => {

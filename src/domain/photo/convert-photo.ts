@@ -1,5 +1,5 @@
 /** Photo to pattern: sample each bead, quantize, match the palette, clean up. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { cleanUpPattern } from './clean-up';
 import { findFlatColors, type FlatColors } from './flat-colors';
@@ -21,10 +21,12 @@ export const MAX_PHOTO_COLOR_COUNT = 64;
 
 const COLOR_COUNT_MESSAGE = `Enter a whole number from ${MIN_PHOTO_COLOR_COUNT} to ${MAX_PHOTO_COLOR_COUNT}.`;
 
-export const colorCountSchema = z
-  .int(COLOR_COUNT_MESSAGE)
-  .min(MIN_PHOTO_COLOR_COUNT, COLOR_COUNT_MESSAGE)
-  .max(MAX_PHOTO_COLOR_COUNT, COLOR_COUNT_MESSAGE);
+export const colorCountSchema = v.pipe(
+  v.number(COLOR_COUNT_MESSAGE),
+  v.integer(COLOR_COUNT_MESSAGE),
+  v.minValue(MIN_PHOTO_COLOR_COUNT, COLOR_COUNT_MESSAGE),
+  v.maxValue(MAX_PHOTO_COLOR_COUNT, COLOR_COUNT_MESSAGE),
+);
 
 export interface ConversionOptions extends PhotoGridOptions {
   colorCount: number;

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import * as v from 'valibot';
 
 import {
   createPresetPattern,
@@ -37,7 +38,7 @@ describe.each(PIECE_TYPES)('the %s preset', (pieceType) => {
   test('passes the pattern schema at any size and stitch', () => {
     fc.assert(
       fc.property(settingsArbitrary, (settings) => {
-        expect(patternFieldsSchema.safeParse(createPresetPattern(settings)).error).toBeUndefined();
+        expect(v.safeParse(patternFieldsSchema, createPresetPattern(settings)).issues).toBeUndefined();
       }),
     );
   });

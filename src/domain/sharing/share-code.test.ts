@@ -1,5 +1,7 @@
 import * as fc from 'fast-check';
+import * as v from 'valibot';
 
+import { findErrorMessage } from '../validation';
 import { formatShareCode, generateShareCode, shareCodeSchema } from './share-code';
 
 function createByteSource(bytes: Iterator<number>) {
@@ -10,7 +12,7 @@ test('any random bytes give a valid code', () => {
   fc.assert(
     fc.property(fc.infiniteStream(fc.nat(255)), (bytes) => {
       const code = generateShareCode(createByteSource(bytes));
-      expect(shareCodeSchema.parse(code)).toBe(code);
+      expect(v.parse(shareCodeSchema, code)).toBe(code);
     }),
   );
 });
@@ -30,7 +32,7 @@ test.each([
   'picot://s/K7MQ2XWD',
   'Have a look: https://picot.test/s/K7MQ2XWD.',
 ])('%j is read as K7MQ2XWD', (text) => {
-  expect(shareCodeSchema.parse(text)).toBe('K7MQ2XWD');
+  expect(v.parse(shareCodeSchema, text)).toBe('K7MQ2XWD');
 });
 
 test.each([
@@ -39,5 +41,5 @@ test.each([
   ['K7MQ2XW?', 'A code has only the letters A to Z and digits.'],
   ['K7MO2XWD', 'Codes never contain 0, O, 1, I or L. Check those characters.'],
 ])('%j is refused with its cause', (text, expectedMessage) => {
-  expect(shareCodeSchema.safeParse(text).error?.issues[0].message).toBe(expectedMessage);
+  expect(findErrorMessage(shareCodeSchema, text)).toBe(expectedMessage);
 });

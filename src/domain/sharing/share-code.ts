@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 /** Omits 0, O, 1, I and L, which are easy to confuse. */
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -24,13 +24,14 @@ export function normalizeShareCode(text: string): string {
   return (CODE_IN_LINK.exec(text)?.[1] ?? text).replace(SEPARATORS, '').toUpperCase();
 }
 
-export const shareCodeSchema = z
-  .string()
-  .overwrite(normalizeShareCode)
-  .min(1, 'Enter the code, or paste the link.')
-  .length(CODE_LENGTH, `A code has ${CODE_LENGTH} letters and digits.`)
-  .regex(/^[A-Z0-9]*$/, 'A code has only the letters A to Z and digits.')
-  .regex(new RegExp(`^[${CODE_ALPHABET}]*$`), 'Codes never contain 0, O, 1, I or L. Check those characters.');
+export const shareCodeSchema = v.pipe(
+  v.string(),
+  v.transform(normalizeShareCode),
+  v.minLength(1, 'Enter the code, or paste the link.'),
+  v.length(CODE_LENGTH, `A code has ${CODE_LENGTH} letters and digits.`),
+  v.regex(/^[A-Z0-9]*$/, 'A code has only the letters A to Z and digits.'),
+  v.regex(new RegExp(`^[${CODE_ALPHABET}]*$`), 'Codes never contain 0, O, 1, I or L. Check those characters.'),
+);
 
 /** Groups a code for reading: "ABCD-EFGH". */
 export function formatShareCode(code: string): string {

@@ -1,13 +1,15 @@
-import { z } from 'zod';
+import * as v from 'valibot';
+
+const unsignedIntegerSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
 
 /** Rows are indexes into the steps of `buildWeaveSteps`. */
-export const weaveProgressSchema = z.object({
-  currentRow: z.int().min(0),
-  doneRows: z.array(z.int().min(0)),
+export const weaveProgressSchema = v.object({
+  currentRow: unsignedIntegerSchema,
+  doneRows: v.array(unsignedIntegerSchema),
   /** Position within the current row. */
-  runIndex: z.int().min(0),
+  runIndex: unsignedIntegerSchema,
   /** The `hashStep` of each step that the indexes refer to. Missing or empty if unknown. */
-  stepHashes: z.array(z.int().min(0)).optional(),
+  stepHashes: v.optional(v.array(unsignedIntegerSchema)),
 });
 
-export type WeaveProgress = z.infer<typeof weaveProgressSchema>;
+export type WeaveProgress = v.InferOutput<typeof weaveProgressSchema>;

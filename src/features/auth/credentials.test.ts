@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { newPasswordSchema, parseCodeInput } from './credentials';
 
 test.each([
@@ -23,9 +25,9 @@ test('a ninth typed digit is ignored', () => {
 });
 
 test('a password keeps its spaces', () => {
-  expect(newPasswordSchema.parse(' seed beads ')).toBe(' seed beads ');
+  expect(v.parse(newPasswordSchema, ' seed beads ')).toBe(' seed beads ');
 });
 
 test('the length of a password is counted in code points', () => {
-  expect(newPasswordSchema.safeParse('🌺🌺🌺🌺').success).toBe(false);
+  expect(v.is(newPasswordSchema, '🌺🌺🌺🌺')).toBe(false);
 });

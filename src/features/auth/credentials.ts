@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 export const CODE_LENGTH = 8;
 export const MIN_PASSWORD_LENGTH = 8;
@@ -8,11 +8,12 @@ const MAX_PASSWORD_LENGTH = 256;
 const CODE_REGEX = new RegExp(`\\d(\\W*\\d){${CODE_LENGTH - 1}}`);
 
 /** Counts code points, as the server does. */
-function createPasswordSchema(minLength: number, tooShortMessage: string): z.ZodString {
-  return z
-    .string()
-    .refine((text) => Array.from(text).length >= minLength, tooShortMessage)
-    .refine((text) => Array.from(text).length <= MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`);
+function createPasswordSchema(minLength: number, tooShortMessage: string): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.check((text) => Array.from(text).length >= minLength, tooShortMessage),
+    v.check((text) => Array.from(text).length <= MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters.`),
+  );
 }
 
 export const passwordSchema = createPasswordSchema(1, 'Enter your password.');

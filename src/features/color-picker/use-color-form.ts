@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useEffect, useState } from 'react';
 import { type Control, useForm, useFormState, useWatch } from 'react-hook-form';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
-import type { z } from 'zod';
+import type * as v from 'valibot';
 
 import { parseHex } from '@/domain/color/hex';
 import { convertHexToHsv, convertHsvToHex, type Hsv } from '@/domain/color/hsv';
@@ -21,7 +21,7 @@ export interface ColorFormInput {
 }
 
 export interface ColorFormState {
-  control: Control<z.input<typeof colorFormSchema>, unknown, z.output<typeof colorFormSchema>>;
+  control: Control<v.InferInput<typeof colorFormSchema>, unknown, v.InferOutput<typeof colorFormSchema>>;
   /** The last valid value of the hex field. */
   hex: string;
   /** `hex`, or the color under the finger while the picker is dragged. */
@@ -45,7 +45,7 @@ export function useColorForm({
   onPreview,
 }: ColorFormInput): ColorFormState {
   const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(colorFormSchema),
+    resolver: valibotResolver(colorFormSchema),
     defaultValues: { hex: color.hex, name: color.name, symbol: color.symbol, productCode: color.productCode ?? '' },
   });
   const { isDirty } = useFormState({ control });

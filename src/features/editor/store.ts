@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { create } from 'zustand';
 
 import type { ClipboardContent } from '@/domain/editor/selection/clipboard';
@@ -7,11 +7,11 @@ import { useSessionStore } from '@/stores/session';
 
 export const useEditorPreferences = createPersistedStore(
   'picot.editor',
-  z.object({
-    hasSymbols: z.boolean().catch(false),
+  v.object({
+    hasSymbols: v.fallback(v.boolean(), false),
     /** One finger pans, and only a stylus or a mouse draws. */
-    isFingerPanning: z.boolean().catch(false),
-    hasSeenHint: z.boolean().catch(false),
+    isFingerPanning: v.fallback(v.boolean(), false),
+    hasSeenHint: v.fallback(v.boolean(), false),
   }),
 );
 

@@ -1,20 +1,20 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { createPersistedStore } from '@/stores/create-persisted-store';
 
-const exportSettingsSchema = z.object({
-  format: z.enum(['PDF', 'PNG', 'JSON']).catch('PDF'),
-  pngSubject: z.enum(['chart', 'piece']).catch('chart'),
-  paper: z.enum(['a4', 'letter']).catch('a4'),
-  isMonochrome: z.boolean().catch(false),
-  hasCover: z.boolean().catch(true),
-  hasTitle: z.boolean().catch(true),
-  hasLegend: z.boolean().catch(true),
-  hasChart: z.boolean().catch(true),
-  hasWordChart: z.boolean().catch(true),
+const exportSettingsSchema = v.object({
+  format: v.fallback(v.picklist(['PDF', 'PNG', 'JSON']), 'PDF'),
+  pngSubject: v.fallback(v.picklist(['chart', 'piece']), 'chart'),
+  paper: v.fallback(v.picklist(['a4', 'letter']), 'a4'),
+  isMonochrome: v.fallback(v.boolean(), false),
+  hasCover: v.fallback(v.boolean(), true),
+  hasTitle: v.fallback(v.boolean(), true),
+  hasLegend: v.fallback(v.boolean(), true),
+  hasChart: v.fallback(v.boolean(), true),
+  hasWordChart: v.fallback(v.boolean(), true),
 });
 
-export type ExportSettings = z.infer<typeof exportSettingsSchema>;
+export type ExportSettings = v.InferOutput<typeof exportSettingsSchema>;
 
 export const useExportSettings = createPersistedStore('picot.export', exportSettingsSchema);
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { DEFAULT_PALETTE } from '@/domain/color/default-palette';
 import { paletteSchema } from '@/domain/color/schema';
@@ -9,29 +9,30 @@ import { findDesign } from '@/domain/presets/designs';
 import { getDesignSettings } from '@/domain/presets/designs/paint-design';
 import { PRESET_DEFAULTS, type PresetSettings } from '@/domain/presets/presets';
 
-export const settingsSchema = patternFieldsSchema
-  .pick({
-    pieceType: true,
-    stitch: true,
-    gridType: true,
-    rowOffset: true,
-    width: true,
-    height: true,
-    beadShape: true,
-    defaultBeadSize: true,
-  })
-  .extend({ hasShapedEdge: z.boolean() }) satisfies z.ZodType<PresetSettings>;
+export const settingsSchema = v.object({
+  ...v.pick(patternFieldsSchema, [
+    'pieceType',
+    'stitch',
+    'gridType',
+    'rowOffset',
+    'width',
+    'height',
+    'beadShape',
+    'defaultBeadSize',
+  ]).entries,
+  hasShapedEdge: v.boolean(),
+}) satisfies v.GenericSchema<PresetSettings>;
 
-export const newPatternSchema = z.object({
+export const newPatternSchema = v.object({
   name: nameSchema,
   /** Null starts blank. */
-  designId: z.string().nullable(),
+  designId: v.nullable(v.string()),
   settings: settingsSchema,
   /** The colors of a blank pattern. A design brings its own. */
-  palette: paletteSchema.extend({ id: z.string() }),
+  palette: v.object({ ...paletteSchema.entries, id: v.string() }),
 });
 
-export type NewPatternValues = z.infer<typeof newPatternSchema>;
+export type NewPatternValues = v.InferOutput<typeof newPatternSchema>;
 
 /** A preset, blank or with one of its designs. */
 export interface Template {

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import * as v from 'valibot';
 
 import type { Pattern } from '@/domain/pattern/types';
 import type { PresetSettings } from '@/domain/presets/presets';
@@ -11,7 +12,7 @@ import { settingsSchema } from './form-values';
 export function useLivePiece(settings: PresetSettings, designId: string | null): Pattern | null {
   const [piece, setPiece] = useState<Pattern | null>(null);
   useEffect(() => {
-    if (!settingsSchema.safeParse(settings).success) return;
+    if (!v.is(settingsSchema, settings)) return;
     const controller = new AbortController();
     const { signal } = controller;
     enqueueRender(signal, async () => setPiece(await buildPiece(settings, designId, signal))).catch(

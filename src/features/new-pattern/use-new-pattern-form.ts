@@ -1,6 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useMemo, useState } from 'react';
 import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
+import * as v from 'valibot';
 
 import { getFinishedSize } from '@/domain/grid/positions';
 import { createPresetPattern, type PresetSettings } from '@/domain/presets/presets';
@@ -28,7 +29,7 @@ export function useNewPatternForm(initialTemplate: Template, existingNames: read
   const [templateValues, setTemplateValues] = useState(() => getTemplateValues(initialTemplate, existingNames));
   const [editedSettings, setEditedSettings] = useState<Partial<PresetSettings>>({});
   const { control, handleSubmit, setValue } = useForm<NewPatternValues>({
-    resolver: zodResolver(newPatternSchema),
+    resolver: valibotResolver(newPatternSchema),
     defaultValues: templateValues,
     mode: 'onChange',
   });
@@ -38,7 +39,7 @@ export function useNewPatternForm(initialTemplate: Template, existingNames: read
   const settings = useWatch({ control, name: 'settings' });
   const palette = useWatch({ control, name: 'palette' });
   const finishedSize = useMemo(
-    () => (settingsSchema.safeParse(settings).success ? getFinishedSize(createPresetPattern(settings)) : null),
+    () => (v.is(settingsSchema, settings) ? getFinishedSize(createPresetPattern(settings)) : null),
     [settings],
   );
   const hasTypedName = name.trim() !== '' && name !== templateValues.name;

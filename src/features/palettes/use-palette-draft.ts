@@ -1,7 +1,7 @@
 /** The palette editor's unsaved state. A copy in the cache outlives a reload, or the system ending the app. */
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { showAlert } from '@/components/overlays/dialog';
 import { deleteCacheEntry, readCacheEntry, writeCacheEntry } from '@/data/cache';
@@ -16,9 +16,13 @@ import { useDatabaseQuery } from '@/services/database-query';
 import { showSaveFailure } from './api';
 import { offerPatternUpdate } from './update-patterns';
 
-const draftSchema = z.object({ palette: paletteSchema, savedPalette: paletteSchema, savedRevision: z.int() });
+const draftSchema = v.object({
+  palette: paletteSchema,
+  savedPalette: paletteSchema,
+  savedRevision: v.pipe(v.number(), v.integer()),
+});
 
-type Draft = z.infer<typeof draftSchema>;
+type Draft = v.InferOutput<typeof draftSchema>;
 
 export interface EditablePalette {
   record: StoredRecord<Palette>;

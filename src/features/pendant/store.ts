@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { create, useStore } from 'zustand';
 
 import type { Editor } from '@/domain/editor/types';
@@ -7,7 +7,7 @@ import { createPersistedStore } from '@/stores/create-persisted-store';
 
 export const usePendantPreferences = createPersistedStore(
   'picot.pendant',
-  z.object({ menuEdge: z.enum(['top', 'bottom']).catch('top') }),
+  v.object({ menuEdge: v.fallback(v.picklist(['top', 'bottom']), 'top') }),
 );
 
 /** `BeadSettings` shows the color and size of the bead at `position`. Null closes it. */

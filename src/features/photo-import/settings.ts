@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { gridSizeSchema } from '@/domain/pattern/schema';
 import { MAX_GRID_SIZE } from '@/domain/pattern/types';
 import { colorCountSchema, type ConversionOptions } from '@/domain/photo/convert-photo';
@@ -27,7 +29,7 @@ export interface ImportSettings {
 export const INITIAL_IMPORT_SETTINGS: ImportSettings = { name: '', keepsReference: false, chosenOptions: {} };
 
 export function hasValidNumbers({ width, colorCount }: ConversionOptions): boolean {
-  return gridSizeSchema.safeParse(width).success && colorCountSchema.safeParse(colorCount).success;
+  return v.is(gridSizeSchema, width) && v.is(colorCountSchema, colorCount);
 }
 
 export function getMaxGridSize(plan: Plan): number {

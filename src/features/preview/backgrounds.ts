@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { useTheme } from '@/components/use-theme';
 import type { ColorScheme } from '@/lib/theme';
@@ -41,7 +41,7 @@ export const BACKGROUNDS = [LINEN, WHITE, CHARCOAL];
 
 const usePreviewSettings = createPersistedStore(
   'picot.preview',
-  z.object({ backgroundId: z.string().nullable().catch(null) }),
+  v.object({ backgroundId: v.fallback(v.nullable(v.string()), null) }),
 );
 
 /** Returns the background that was chosen last, or at first the one that suits the theme. */

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { readCacheEntry, writeCacheEntry } from '@/data/cache';
 import type { UserDatabase } from '@/data/database/user-database';
@@ -15,7 +15,7 @@ const THUMBNAIL_OPTIONS = { width: 560, height: 490, padding: 14, framing: 'comp
 /** How long a thumbnail stays in memory after it has scrolled out of view. */
 const MEMORY_CACHE_MS = 30_000;
 
-const thumbnailSchema = z.object({ revision: z.number(), uri: z.string() });
+const thumbnailSchema = v.object({ revision: v.number(), uri: v.string() });
 
 interface ThumbnailSource {
   cacheKey: string;

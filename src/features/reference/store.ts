@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { Editor } from '@/domain/editor/types';
 import { DEFAULT_REFERENCE_OPACITY } from '@/domain/pattern/create-pattern';
@@ -6,7 +6,9 @@ import { createPersistedStore } from '@/stores/create-persisted-store';
 
 const referenceStore = createPersistedStore(
   'picot.reference',
-  z.object({ lastVisibleOpacity: z.number().positive().max(1).catch(DEFAULT_REFERENCE_OPACITY) }),
+  v.object({
+    lastVisibleOpacity: v.fallback(v.pipe(v.number(), v.gtValue(0), v.maxValue(1)), DEFAULT_REFERENCE_OPACITY),
+  }),
 );
 
 /** A hidden photo has opacity 0, so hiding is saved and undone like any edit. Showing restores the earlier opacity. */

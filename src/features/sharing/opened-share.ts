@@ -1,6 +1,7 @@
 /** Opening a share by its code, signed in or out. */
 import { skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { use } from 'react';
+import * as v from 'valibot';
 
 import type { ApiClient } from '@/data/api/api-client';
 import type { UserDatabase } from '@/data/database/user-database';
@@ -45,7 +46,7 @@ async function openShare(
   isSignedIn: boolean,
   code: string,
 ): Promise<OpenedShare | null> {
-  const response = shareCodeSchema.safeParse(code).success ? await fetchShare(api, code) : null;
+  const response = v.is(shareCodeSchema, code) ? await fetchShare(api, code) : null;
   if (!response) {
     if (database) await eraseSavedShare(database, code);
     return null;

@@ -1,7 +1,7 @@
 /** The owner's side: listing, creating and revoking shares. */
 import { useMutation, type UseMutationResult, useQuery, useQueryClient } from '@tanstack/react-query';
 import { getRandomValues } from 'expo-crypto';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { showAlert } from '@/components/overlays/dialog';
 import { type ApiSchemas, hasErrorReason, unwrapResponse } from '@/data/api/api-error';
@@ -23,16 +23,16 @@ const MAX_CODE_RETRY_COUNT = 3;
 export type Share = ApiSchemas['Share'];
 export type ShareDraft = Pick<ApiSchemas['ShareRequest'], 'kind' | 'recipientEmail'>;
 
-const shareListSchema: z.ZodType<Share[]> = z.array(
-  z.object({
-    id: z.string(),
-    patternId: z.string(),
-    patternName: z.string(),
-    kind: z.enum(['email', 'link', 'code']),
-    code: z.string(),
-    url: z.string(),
-    recipientEmail: z.string().nullable(),
-    createdAt: z.string(),
+const shareListSchema: v.GenericSchema<Share[]> = v.array(
+  v.object({
+    id: v.string(),
+    patternId: v.string(),
+    patternName: v.string(),
+    kind: v.picklist(['email', 'link', 'code']),
+    code: v.string(),
+    url: v.string(),
+    recipientEmail: v.nullable(v.string()),
+    createdAt: v.string(),
   }),
 );
 

@@ -2,6 +2,7 @@
 import type { UserDatabase } from '@/data/database/user-database';
 import { findRecord } from '@/data/records/read-records';
 import { saveRecord } from '@/data/records/write-records';
+import { parseOrNull } from '@/domain/validation';
 import { alignProgress } from '@/domain/weave/align-progress';
 import { addDoneRows, INITIAL_PROGRESS } from '@/domain/weave/progress';
 import { type WeaveProgress, weaveProgressSchema } from '@/domain/weave/progress-schema';
@@ -21,7 +22,7 @@ export function getStorageKey({ userId, patternId }: Omit<ProgressLocation, 'dat
 
 async function readDeviceProgress(storageKey: string): Promise<WeaveProgress | undefined> {
   const json = await plainStorage.getItem(storageKey);
-  return json === null ? undefined : weaveProgressSchema.safeParse(JSON.parse(json)).data;
+  return json === null ? undefined : (parseOrNull(weaveProgressSchema, JSON.parse(json)) ?? undefined);
 }
 
 /** Reads the record, after merging into it the progress that waits in device storage. */

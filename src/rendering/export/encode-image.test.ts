@@ -1,4 +1,4 @@
-import { toByteArray } from 'base64-js';
+import { toUint8Array } from 'js-base64';
 import { createWorkletRuntime } from 'react-native-worklets';
 
 import { detectImageType } from '@/domain/export/image-type';
@@ -16,7 +16,7 @@ jest.mock('react-native-worklets', () => ({
 const image = renderImage(2, 2, () => undefined);
 
 test.each(['image/png', 'image/jpeg'] as const)('an image is encoded as %s', async (mimeType) => {
-  expect(detectImageType(toByteArray(await encodeImage(image, mimeType)))).toBe(mimeType);
+  expect(detectImageType(toUint8Array(await encodeImage(image, mimeType)))).toBe(mimeType);
 });
 
 test('an image is encoded as image/webp', async () => {

@@ -1,5 +1,5 @@
 import { FontHinting, type SkFont } from '@shopify/react-native-skia';
-import { fromByteArray } from 'base64-js';
+import { fromUint8Array } from 'js-base64';
 
 import type { FontName } from '@/domain/export/drawing/shapes';
 import { FONT_ASSETS } from '@/lib/fonts';
@@ -24,7 +24,7 @@ async function loadFont(moduleId: number): Promise<ExportFont> {
   const bytes = await readAsset(moduleId);
   const skiaFont = createFont(bytes, REFERENCE_FONT_SIZE);
   skiaFont.setHinting(FontHinting.None);
-  return { skiaFont, base64: fromByteArray(bytes) };
+  return { skiaFont, base64: fromUint8Array(bytes) };
 }
 
 /** The fonts stay loaded for the life of the app. */

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Button } from '@/components/button';
 import { FormTextField } from '@/components/form-text-field';
@@ -14,8 +14,8 @@ import { PasswordField } from './password-field';
 import { RequestNotice } from './request-notice';
 
 const FORM_SCHEMAS = {
-  code: z.object({ email: emailSchema, password: z.string() }),
-  password: z.object({ email: emailSchema, password: passwordSchema }),
+  code: v.object({ email: emailSchema, password: v.string() }),
+  password: v.object({ email: emailSchema, password: passwordSchema }),
 };
 
 export type SignInMethod = keyof typeof FORM_SCHEMAS;
@@ -31,7 +31,7 @@ export function CredentialsForm({ method, initialEmail, onCodeSent }: Credential
   const codeRequest = useRequestCode();
   const passwordSignIn = usePasswordSignIn();
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(FORM_SCHEMAS[method]),
+    resolver: valibotResolver(FORM_SCHEMAS[method]),
     defaultValues: { email: initialEmail, password: '' },
   });
   const usesPassword = method === 'password';

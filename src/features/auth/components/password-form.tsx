@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Button } from '@/components/button';
 import { showToast } from '@/components/overlays/toast';
@@ -25,8 +25,8 @@ export function PasswordForm({ email, needsCurrentPassword, onCodeSent }: Passwo
   const update = useUpdatePassword();
   const codeRequest = useRequestCode();
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(
-      z.object({ currentPassword: needsCurrentPassword ? passwordSchema : z.string(), password: newPasswordSchema }),
+    resolver: valibotResolver(
+      v.object({ currentPassword: needsCurrentPassword ? passwordSchema : v.string(), password: newPasswordSchema }),
     ),
     defaultValues: { currentPassword: '', password: '' },
   });

@@ -1,6 +1,6 @@
 /** A save is asynchronous, so a closing tab or a suspended app can cut it off. This copy is written synchronously. */
 import { useEffect } from 'react';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { UserDatabase } from '@/data/database/user-database';
 import { decodePatternPayload, encodePatternPayload } from '@/data/records/documents';
@@ -11,10 +11,10 @@ import type { Pattern } from '@/domain/pattern/types';
 import { plainStorage } from '@/lib/device-storage';
 import { useDatabase } from '@/services/database-context';
 
-const recoveryCopySchema = z.object({
-  id: z.string(),
-  baseRevision: z.int(),
-  payload: z.looseObject({ cells: z.string() }),
+const recoveryCopySchema = v.object({
+  id: v.string(),
+  baseRevision: v.pipe(v.number(), v.integer()),
+  payload: v.looseObject({ cells: v.string() }),
 });
 
 function getStorageKey(database: UserDatabase): string {
@@ -35,7 +35,7 @@ export function deleteRecoveryCopy(database: UserDatabase): void {
 async function restoreRecoveryCopy(database: UserDatabase): Promise<void> {
   const text = await plainStorage.getItem(getStorageKey(database));
   if (text === null) return;
-  const { id, baseRevision, payload } = recoveryCopySchema.parse(JSON.parse(text));
+  const { id, baseRevision, payload } = v.parse(recoveryCopySchema, JSON.parse(text));
   const pattern = decodePatternPayload(payload);
   const record = await findRecord(database, 'pattern', id);
   const wasSaved = record !== null && createPatch(record.document, pattern) === null;

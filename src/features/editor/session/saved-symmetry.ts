@@ -1,18 +1,18 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { snapAxes } from '@/domain/editor/symmetry';
 import type { Editor } from '@/domain/editor/types';
 import { createPersistedStore } from '@/stores/create-persisted-store';
 
-const symmetrySchema = z.object({
-  mode: z.enum(['off', 'leftRight', 'topBottom', 'both']),
-  columnSum: z.int(),
-  rowSum: z.int(),
+const symmetrySchema = v.object({
+  mode: v.picklist(['off', 'leftRight', 'topBottom', 'both']),
+  columnSum: v.pipe(v.number(), v.integer()),
+  rowSum: v.pipe(v.number(), v.integer()),
 });
 
 const symmetryStore = createPersistedStore(
   'picot.symmetry',
-  z.object({ byPatternId: z.record(z.string(), symmetrySchema.optional()).catch({}) }),
+  v.object({ byPatternId: v.fallback(v.record(v.string(), v.optional(symmetrySchema)), {}) }),
 );
 
 /** Restores the symmetry that the pattern last had on this device, and stores each change of it. */

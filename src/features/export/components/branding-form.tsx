@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useMutation } from '@tanstack/react-query';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
@@ -28,7 +28,7 @@ export function BrandingForm({ branding }: { branding: PdfBranding }): ReactNode
   const database = useDatabase();
   const navigation = useNavigation();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(brandingFormSchema),
+    resolver: valibotResolver(brandingFormSchema),
     defaultValues: { signature: branding.signature ?? '', link: branding.link ?? '' },
   });
   const [signature, link] = useWatch({ control, name: ['signature', 'link'] });

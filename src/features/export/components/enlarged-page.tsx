@@ -1,4 +1,4 @@
-import { toByteArray } from 'base64-js';
+import { toUint8Array } from 'js-base64';
 import { type ReactNode, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -29,7 +29,7 @@ export function EnlargedPage({ pageSize: { width, height }, pageIndex, renderPag
   const styles = useStyles();
   const windowHeight = useWindowDimensions().height;
   const { base64, status } = usePreviewImage(renderPage, pageIndex, PICTURE_SIZE / Math.max(width, height));
-  const bytes = useMemo(() => (base64 === null ? null : toByteArray(base64)), [base64]);
+  const bytes = useMemo(() => (base64 === null ? null : toUint8Array(base64)), [base64]);
   return (
     <View style={[styles.frame, { height: windowHeight * HEIGHT_RATIO }]}>
       {status === 'loading' && <Skeleton style={styles.skeleton} />}

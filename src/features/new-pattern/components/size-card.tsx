@@ -11,6 +11,7 @@ import { gridSizeSchema } from '@/domain/pattern/schema';
 import { MAX_GRID_SIZE, type PieceType } from '@/domain/pattern/types';
 import { canUseGridSize, FREE_GRID_SIZE } from '@/domain/plans/limits';
 import { getNecklaceHeight, getRowCountForLength, STRAP_LENGTHS, WRIST_LENGTHS } from '@/domain/presets/presets';
+import { findErrorMessage } from '@/domain/validation';
 import { useLengthUnit } from '@/stores/preferences';
 import { usePlan } from '@/stores/session';
 
@@ -33,7 +34,7 @@ function DimensionRow({ form, dimension }: { form: NewPatternForm; dimension: 'w
     <ListRow
       label={label}
       detail={form.finishedSize ? formatLength(form.finishedSize[dimension], lengthUnit) + pairNote : undefined}
-      error={gridSizeSchema.safeParse(value).error?.issues[0].message}
+      error={findErrorMessage(gridSizeSchema, value)}
     >
       <Stepper
         label={label}

@@ -20,6 +20,7 @@ import {
 } from '@/domain/photo/convert-photo';
 import type { GridSize } from '@/domain/plans/limits';
 import { formatNumber } from '@/domain/text';
+import { findErrorMessage } from '@/domain/validation';
 import { BeadShapeRow, BeadSizeRow, StitchRow } from '@/features/new-pattern';
 import { requestPalette } from '@/features/palettes';
 import { SIZE } from '@/lib/theme';
@@ -89,7 +90,7 @@ export function OptionCards({ options, gridSize, conversion, onChange }: OptionC
         <ListRow
           label="Width"
           detail={gridSize ? `${gridSize.width} × ${formatNumber(gridSize.height)} beads` : undefined}
-          error={gridSizeSchema.safeParse(options.width).error?.issues[0].message}
+          error={findErrorMessage(gridSizeSchema, options.width)}
         >
           <Stepper
             label="Width"
@@ -103,7 +104,7 @@ export function OptionCards({ options, gridSize, conversion, onChange }: OptionC
         <ListRow
           label="Colors"
           detail={describeColorCount(options, conversion)}
-          error={colorCountSchema.safeParse(options.colorCount).error?.issues[0].message}
+          error={findErrorMessage(colorCountSchema, options.colorCount)}
         >
           <Stepper
             label="Colors"

@@ -1,18 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Button } from '@/components/button';
 import { FormTextField } from '@/components/form-text-field';
 import { openSheet } from '@/components/overlays/overlay-store';
 import { shareCodeSchema } from '@/domain/sharing/share-code';
 
-const formSchema = z.object({ code: shareCodeSchema });
+const formSchema = v.object({ code: shareCodeSchema });
 
 function CodeForm({ onSubmit }: { onSubmit: (code: string) => void }): ReactNode {
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(formSchema), defaultValues: { code: '' } });
+  const { control, handleSubmit } = useForm({ resolver: valibotResolver(formSchema), defaultValues: { code: '' } });
   const submitForm = (): void => void handleSubmit(({ code }) => onSubmit(code))();
   return (
     <>

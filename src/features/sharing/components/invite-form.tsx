@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { valibotResolver } from '@hookform/resolvers/valibot';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -21,13 +21,19 @@ import { type Share, useCreateShare } from '../own-shares';
 export function InviteForm({ patternId, shares }: { patternId: string; shares: Share[] }): ReactNode {
   const isOnline = useIsOnline();
   const { mutate: createShare, isPending, error } = useCreateShare(patternId);
-  const formSchema = z.object({
-    email: emailSchema.refine(
-      (email) => shares.every((share) => share.recipientEmail !== email),
-      'This address already has an invite.',
+  const formSchema = v.object({
+    email: v.pipe(
+      emailSchema,
+      v.check(
+        (email) => shares.every((share) => share.recipientEmail !== email),
+        'This address already has an invite.',
+      ),
     ),
   });
-  const { control, handleSubmit, reset } = useForm({ resolver: zodResolver(formSchema), defaultValues: { email: '' } });
+  const { control, handleSubmit, reset } = useForm({
+    resolver: valibotResolver(formSchema),
+    defaultValues: { email: '' },
+  });
 
   function sendInvite({ email }: { email: string }): void {
     if (isPending || !isOnline) return;

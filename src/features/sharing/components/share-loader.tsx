@@ -7,6 +7,7 @@ import { Screen } from '@/components/screen/screen';
 import { ScreenHeader } from '@/components/screen/screen-header';
 import { ScreenScroll } from '@/components/screen/screen-scroll';
 import { formatShareCode, normalizeShareCode, shareCodeSchema } from '@/domain/sharing/share-code';
+import { parseOrNull } from '@/domain/validation';
 import { useIsOnline } from '@/services/services';
 
 import { openCodeEntry } from './code-entry';
@@ -20,7 +21,7 @@ export function ShareLoader({ children }: { children: (share: OpenedShare) => Re
   const isOnline = useIsOnline();
   if (opened.status === 'ready') return children(opened.share);
   if (opened.status === 'loading') return <LoadingScreen />;
-  const validCode = shareCodeSchema.safeParse(code).data;
+  const validCode = parseOrNull(shareCodeSchema, code) ?? undefined;
   return (
     <Screen>
       <ScreenHeader title="Shared pattern" subtitle={validCode && `Code ${formatShareCode(validCode)}`} />
