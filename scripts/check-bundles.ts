@@ -1,6 +1,6 @@
 /**
- * Builds the production bundles, and fails if one holds development or test code. The arguments select platforms.
- * The web build calls the API of the end-to-end tests, which reload it offline.
+ * Builds the production bundles, and fails if one holds development or test code or if the web's is too large.
+ * The arguments select platforms. The web build calls the API of the end-to-end tests, which reload it offline.
  */
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync } from 'node:fs';
@@ -14,6 +14,7 @@ const OUTPUT_DIRECTORY = 'build/production';
 /** Metro caches the API address in the temporary directory, so each address needs its own. */
 const TEMPORARY_DIRECTORY = path.join(tmpdir(), `picot-bundles-${API_PORT}`);
 const PLATFORMS = process.argv.length > 2 ? process.argv.slice(2) : ['ios', 'android', 'web'];
+const MAX_WEB_MEGABYTES = 1.2;
 const FORBIDDEN_SOURCE = /^\/?(dev|test|e2e|src\/domain\/testing)\/|^\/?src\/.*\.test\.tsx?$/;
 
 function measureGzippedMegabytes(bundleDirectory: string): number {
@@ -45,6 +46,10 @@ for (const platform of PLATFORMS) {
   if (!sources.includes('/src/start-app.tsx')) throw new Error(`The ${platform} bundle lacks /src/start-app.tsx`);
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
   if (forbiddenSources.length > 0) throw new Error(`The ${platform} bundle holds ${forbiddenSources.join(', ')}`);
-  const size = `${measureGzippedMegabytes(bundleDirectory).toFixed(3)} MB of JavaScript gzipped`;
+  const megabytes = measureGzippedMegabytes(bundleDirectory);
+  const size = `${megabytes.toFixed(3)} MB of JavaScript gzipped`;
+  if (platform === 'web' && megabytes > MAX_WEB_MEGABYTES) {
+    throw new Error(`The web bundle has ${size}, more than ${MAX_WEB_MEGABYTES} MB`);
+  }
   console.log(`${platform}: ${size}, ${sources.length} modules, none from dev/ or tests`);
 }
