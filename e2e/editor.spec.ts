@@ -4,7 +4,7 @@ import { formatRows, parseRows } from '@/domain/testing/pattern-rows';
 
 import { createChartDriver, getChart, openEditor, pollSavedPattern } from './support/editor';
 import { expect, test } from './support/fixtures';
-import { dragFinger, performTouch, tapControl } from './support/touch';
+import { dragFinger, performTouch, tapControl, waitForFrames } from './support/touch';
 import { CANVAS_INSETS } from '../test/chart-points';
 
 const BLANK = parseRows(['....', '....', '....']);
@@ -102,6 +102,20 @@ test('Weave never renders the pattern from before an unsaved stroke', async ({ p
   await chart.touchCells([0, 0]);
   await tapControl(page, 'Weave');
   expect(await firstHeading).toBe('Row 1');
+});
+
+test('a bead looks the same before and after the finger lifts', async ({ page, signIn }) => {
+  const session = await signIn();
+  const chart = await openEditor(page, session, BLANK);
+  const [start, end] = [chart.getCellPoint([1, 0]), chart.getCellPoint([2, 0])];
+  const captureBead = () => page.screenshot({ clip: { ...end, width: 4, height: 4 } });
+  let draftImage;
+  await performTouch(page, [[start], [end]], async () => {
+    await waitForFrames(page);
+    draftImage = await captureBead();
+  });
+  await pollSavedRows(session).toEqual(['....', 'A...', 'A...']);
+  expect(await captureBead()).toEqual(draftImage);
 });
 
 test('a stroke survives a reload before its autosave', async ({ page, signIn }) => {
