@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hash from 'lucide-react-native/icons/hash';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
@@ -11,11 +11,15 @@ import { SegmentedControl, type SegmentOption } from '@/components/segmented-con
 import { useWindowClass } from '@/components/use-window-class';
 import { openCodeEntry } from '@/features/sharing';
 import { SyncButton } from '@/features/sync';
+import { useFontScale } from '@/lib/font-scale';
 import { SPACING } from '@/lib/theme';
 import { useIsOnline } from '@/services/services';
 
 import { OwnShareGrid } from './own-share-grid';
 import { ReceivedShareGrid } from './received-share-grid';
+
+/** The title, the segments and both buttons fit in this width at the default text size. */
+const MIN_SINGLE_ROW_WIDTH = 740;
 
 type Segment = 'received' | 'own';
 
@@ -26,6 +30,7 @@ const SEGMENT_OPTIONS: SegmentOption<Segment>[] = [
 
 export function LibraryScreen(): ReactNode {
   const { isWide } = useWindowClass();
+  const hasSegmentsInHeader = useWindowDimensions().width >= MIN_SINGLE_ROW_WIDTH * useFontScale();
   const isOnline = useIsOnline();
   const [segment, setSegment] = useState<Segment>('received');
   const segments = <SegmentedControl label="Library" options={SEGMENT_OPTIONS} value={segment} onChange={setSegment} />;
@@ -33,10 +38,10 @@ export function LibraryScreen(): ReactNode {
     <Screen width="wide">
       <TabHeader title="Library">
         {isWide && <SyncButton />}
-        {isWide && segments}
+        {hasSegmentsInHeader && segments}
         <Button isCompact icon={Hash} label="Enter code" onPress={openCodeEntry} />
       </TabHeader>
-      {!isWide && <View style={styles.row}>{segments}</View>}
+      {!hasSegmentsInHeader && <View style={styles.row}>{segments}</View>}
       {!isOnline && (
         <Notice icon={CloudOff} message="You’re offline. Patterns shared with you still open." style={styles.row} />
       )}
