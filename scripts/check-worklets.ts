@@ -13,7 +13,7 @@ const WORKLET_SOURCE = /'worklet'|react-native-(reanimated|gesture-handler|workl
 const WORKLET_PACKAGE = /react-native-(skia|reanimated|gesture-handler|worklets)$/;
 /** These run their function arguments on the UI thread. */
 const WORKLET_CONSUMER =
-  /^(useAnimated(Style|Reaction|ScrollHandler)|useDerivedValue|useFrameCallback|scheduleOnUI|on(Begin|Start|Update|End|Finalize|Touches\w+))$/;
+  /^(useAnimated(Style|Reaction|ScrollHandler)|useDerivedValue|useFrameCallback|scheduleOnUI|modify|on(Begin|Start|Update|End|Finalize|Touches\w+))$/;
 const BABEL_OPTIONS = { babelrc: false, configFile: false } as const;
 const METRO_CALLER = {
   name: 'metro',

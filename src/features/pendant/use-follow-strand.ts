@@ -8,6 +8,7 @@ import type { ViewportController } from '@/rendering/viewport/use-viewport';
 
 /** Returns the nearest offset at which a span lies inside an area. A span that cannot fit stays where it is. */
 function clampOffset(offset: number, start: number, length: number, areaStart: number, areaLength: number): number {
+  'worklet';
   return length > areaLength ? offset : clampNumber(offset, areaStart - start, areaStart + areaLength - start - length);
 }
 
@@ -17,14 +18,16 @@ export function useFollowStrand(geometry: StrandGeometry, { viewport, frame }: V
   const isFirstLayout = useRef(true);
   const revealStrand = useEffectEvent(() => {
     const { clearArea } = frame;
-    const current = viewport.get();
-    const { scale } = current;
-    const target = {
-      x: clampOffset(current.x, x * scale, width * scale, clearArea.left, clearArea.width),
-      y: clampOffset(current.y, y * scale, height * scale, clearArea.top, clearArea.height),
-      scale,
-    };
-    viewport.set(withTiming(target, TIMING.long));
+    viewport.modify((current) => {
+      'worklet';
+      const { scale } = current;
+      const target = {
+        x: clampOffset(current.x, x * scale, width * scale, clearArea.left, clearArea.width),
+        y: clampOffset(current.y, y * scale, height * scale, clearArea.top, clearArea.height),
+        scale,
+      };
+      return withTiming(target, TIMING.long);
+    });
   });
   useEffect(() => {
     if (!isFirstLayout.current) revealStrand();

@@ -35,6 +35,7 @@ interface ViewportOptions {
 }
 
 export interface ViewportController {
+  /** On a phone, `get` on the JavaScript thread misses a recent `set`, so derive a new value with `modify`. */
   viewport: SharedValue<Viewport>;
   frame: ViewportFrame;
   /** Zero until the canvas has been measured. */
@@ -86,14 +87,20 @@ export function useViewport({
       return;
     }
     if (isTemporary && previous && !saved) savedView.current = { frame: previous, viewport: { ...viewport.get() } };
-    viewport.set(previous ? adaptViewport(previous, frame, viewport.get()) : getInitialViewport(frame));
     previousFrame.current = frame;
+    if (!previous) {
+      viewport.set(getInitialViewport(frame));
+      return;
+    }
+    viewport.modify((current) => {
+      'worklet';
+      return adaptViewport(previous, frame, current);
+    });
   });
   useLayoutEffect(() => applyFrame(), [frame, isTemporary]);
 
   return useMemo(() => {
     const center = getClearCenter(frame);
-    const animateViewport = (target: Viewport): void => viewport.set(withTiming(target, TIMING.long));
     return {
       viewport,
       frame,
@@ -103,9 +110,17 @@ export function useViewport({
         const isChanged = layout.width !== size.width || layout.height !== size.height;
         if (layout.width > 0 && layout.height > 0 && isChanged) setSize({ width: layout.width, height: layout.height });
       },
-      fitContent: () => animateViewport(fitViewport(frame)),
-      showRect: (rect) => animateViewport(frameRect(frame, rect, viewport.get().scale)),
-      zoomBy: (zoomFactor) => animateViewport(transformViewport(frame, viewport.get(), center, center, zoomFactor)),
+      fitContent: () => viewport.set(withTiming(fitViewport(frame), TIMING.long)),
+      showRect: (rect) =>
+        viewport.modify(({ scale }) => {
+          'worklet';
+          return withTiming(frameRect(frame, rect, scale), TIMING.long);
+        }),
+      zoomBy: (zoomFactor) =>
+        viewport.modify((current) => {
+          'worklet';
+          return withTiming(transformViewport(frame, current, center, center, zoomFactor), TIMING.long);
+        }),
     };
   }, [viewport, frame, size]);
 }

@@ -1,6 +1,5 @@
 import { useEffect, useMemo } from 'react';
 import { withTiming } from 'react-native-reanimated';
-import { scheduleOnUI } from 'react-native-worklets';
 
 import type { GridLayout } from '@/domain/grid/grid-layout';
 import { getOutlineBounds, type GridPoint } from '@/domain/grid/positions';
@@ -28,10 +27,9 @@ export function useFollowViewport(layout: GridLayout, focusPoint: GridPoint): Vi
 
   useEffect(() => {
     if (size.width === 0) return;
-    // On a phone the initial viewport reaches the UI thread asynchronously, so the scale is read there.
-    scheduleOnUI(() => {
+    viewport.modify(({ scale }) => {
       'worklet';
-      viewport.set(withTiming(getFollowViewport(frame, { x, y }, viewport.get().scale), TIMING.long));
+      return withTiming(getFollowViewport(frame, { x, y }, scale), TIMING.long);
     });
   }, [viewport, frame, size.width, x, y]);
 
