@@ -52,7 +52,7 @@ export function ScreenLinks({ onOpen, isPadded = false }: ScreenLinksProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexDirection: 'row' },
+  row: { flexDirection: 'row', justifyContent: 'space-around' },
   link: {
     flexGrow: 1,
     height: SIZE.target,
@@ -61,5 +61,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.tiny,
   },
-  padded: { paddingHorizontal: SPACING.gap, gap: 6 },
+  // Yoga would stretch a row of growing links over the whole header.
+  padded: { flexGrow: 0, paddingHorizontal: SPACING.gap, gap: 6 },
 });

@@ -86,7 +86,7 @@ export function TabletLayout(props: EditorLayoutProps): ReactNode {
 
 const styles = StyleSheet.create({
   root: { flex: 1, gap: SPACING.gap, padding: SPACING.gutter },
-  links: { paddingVertical: 0, paddingHorizontal: SPACING.small },
+  links: { flexDirection: 'column', alignItems: 'stretch', paddingVertical: 0, paddingHorizontal: SPACING.small },
   body: { flex: 1, flexDirection: 'row', gap: SPACING.gap },
   tools: { justifyContent: 'center' },
   canvas: { flex: 1, padding: 0, overflow: 'hidden' },
