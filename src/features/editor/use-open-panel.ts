@@ -5,6 +5,7 @@ import { requestConfirmation } from '@/components/overlays/dialog';
 import { useIsScreenActive } from '@/components/overlays/use-is-screen-active';
 import { deselectAll } from '@/domain/editor/selection/selection-commands';
 import type { Editor } from '@/domain/editor/types';
+import { selectStrandBead, useSelectedBead } from '@/features/pendant';
 import { useDismissRequest } from '@/lib/use-dismiss-request';
 
 import type { PanelId } from './actions';
@@ -28,6 +29,7 @@ export function confirmLeavingPanel(editor: Editor, leavePanel: () => void): voi
 export function useOpenPanel(editor: Editor): [PanelId | null, (panelId: PanelId | null) => void] {
   const [panelId, setPanelId] = useState<PanelId | null>(null);
   const hasSelection = useStore(editor.store, (state) => state.selection !== null);
+  const hasSelectedBead = useSelectedBead(editor) !== undefined;
   const isActive = useIsScreenActive();
 
   function changePanel(nextPanelId: PanelId | null): void {
@@ -38,6 +40,7 @@ export function useOpenPanel(editor: Editor): [PanelId | null, (panelId: PanelId
     () => (panelId ? changePanel(null) : deselectAll(editor)),
     isActive && (panelId !== null || hasSelection),
   );
+  useDismissRequest(() => selectStrandBead(null), isActive && hasSelectedBead);
 
   useEffect(
     () =>

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createPresetPattern, PRESET_DEFAULTS } from '@/domain/presets/presets';
 import { parseRows } from '@/domain/testing/pattern-rows';
 
+import { pressBackButton, testOnAndroid } from '../../../test/back-button';
 import { CANVAS_SIZE, performTouch } from '../../../test/canvas-touch';
 import { locatePendantBeads } from '../../../test/chart-points';
 import { pressControl } from '../../../test/test-app';
@@ -67,6 +68,15 @@ test('the menu colors the selected bead', async () => {
   await pressControl('Color of bead 1');
   await pressControl('Gold');
   expect(await screen.findByRole('radio', { name: 'Bead 1: Gold, 11/0' })).toBeOnTheScreen();
+});
+
+testOnAndroid('after a sheet, the back button closes the bead settings before the editor', async () => {
+  await openPendant();
+  await pressControl(/colors and sizes/, 'checkbox');
+  await pressControl('Color of bead 1');
+  await pressControl('Gold');
+  await pressBackButton();
+  expect(await screen.findByRole('checkbox', { name: /colors and sizes/, checked: false })).toBeOnTheScreen();
 });
 
 test('a loop with one end left loose is a dangle', async () => {

@@ -2,11 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useIsScreenActive } from '@/components/overlays/use-is-screen-active';
 import { isPendant } from '@/domain/pendant/strand-edits';
-import { LoopHandles, selectStrandBead, useSelectedBead } from '@/features/pendant';
+import { LoopHandles } from '@/features/pendant';
 import { SIZE, SPACING } from '@/lib/theme';
-import { useDismissRequest } from '@/lib/use-dismiss-request';
 import { RULER_HEIGHT } from '@/rendering/grid/use-ruler-layer';
 
 import { CanvasReadout } from './canvas-readout';
@@ -41,8 +39,6 @@ export function CanvasArea({
   const { editor, controller } = context;
   const toolId = useStore(editor.store, (state) => state.toolId);
   const canEditStrand = useStore(editor.store, (state) => isPendant(state.pattern)) && !panel;
-  const hasBeadSettings = useSelectedBead(editor) !== undefined;
-  useDismissRequest(() => selectStrandBead(null), useIsScreenActive() && hasBeadSettings);
   return (
     <View style={styles.area}>
       <View style={styles.fill}>
