@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform, Pressable } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Platform, Pressable } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
@@ -60,4 +60,12 @@ test('toasts move above the keyboard', async () => {
   await act(async () => DeviceEventEmitter.emit(keyboardEventName, { endCoordinates: { screenY: 500, height: 300 } }));
   // A toast's own margin is 140, which leaves a gap of 16.
   expect(screen.getByTestId('toast-host')).toHaveStyle({ paddingBottom: 176 });
+});
+
+test('a screen reader moves to the title of a new sheet', async () => {
+  renderHost();
+  act(() => openSheet({ title: 'Symmetry', renderContent: () => null }));
+  await act(() => jest.runOnlyPendingTimersAsync());
+  const [view, eventType] = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.lastCall;
+  expect([view.props.children.props.children, eventType]).toEqual(['Symmetry', 'focus']);
 });

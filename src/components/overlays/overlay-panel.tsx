@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { TIMING } from '@/lib/motion';
+import { DURATION_MS, TIMING } from '@/lib/motion';
+import { setScreenReaderFocus } from '@/lib/screen-reader';
 import { RADIUS, SHADOW, SIZE, SPACING } from '@/lib/theme';
 import { useDismissRequest } from '@/lib/use-dismiss-request';
 
@@ -27,6 +28,7 @@ export function OverlayPanel({ overlay, isTopmost }: { overlay: Overlay; isTopmo
   const { isWide, isShort } = useWindowClass();
   const { id, title, message, presentation, isScrollable = true, hasScrim = true } = overlay;
   const isDocked = presentation === 'sheet' && !isWide;
+  const titleRef = useRef<View>(null);
   const entryProgress = useSharedValue(0);
   const dragDistance = useSharedValue(0);
   const closePanel = (): void => closeOverlay(id);
@@ -37,6 +39,13 @@ export function OverlayPanel({ overlay, isTopmost }: { overlay: Overlay; isTopmo
 
   useDismissRequest(dismissPanel, isTopmost);
   useEffect(() => entryProgress.set(withTiming(1, TIMING.long)), [entryProgress]);
+
+  // The layer below is hidden from screen readers, whose cursor would otherwise be lost. They skip a transparent view.
+  useEffect(() => {
+    if (!isTopmost) return undefined;
+    const timer = setTimeout(() => titleRef.current && setScreenReaderFocus(titleRef.current), DURATION_MS.long);
+    return () => clearTimeout(timer);
+  }, [isTopmost]);
 
   const dragGesture = Gesture.Pan()
     .enabled(isDocked)
@@ -68,6 +77,7 @@ export function OverlayPanel({ overlay, isTopmost }: { overlay: Overlay; isTopmo
           style={[
             isDocked ? styles.dockedFrame : styles.centeredFrame,
             !hasScrim && styles.cornerFrame,
+            !isDocked && { marginLeft: insets.left, marginRight: insets.right, marginBottom: insets.bottom },
             { paddingTop: insets.top + SPACING.gutter },
           ]}
         >
@@ -81,9 +91,11 @@ export function OverlayPanel({ overlay, isTopmost }: { overlay: Overlay; isTopmo
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>
                 {isDocked && <View style={styles.dragHandle} />}
-                <Text role="heading" aria-level={2} variant="heading" numberOfLines={3} style={styles.fill}>
-                  {title}
-                </Text>
+                <View ref={titleRef} accessible style={styles.fill}>
+                  <Text role="heading" aria-level={2} variant="heading" numberOfLines={3}>
+                    {title}
+                  </Text>
+                </View>
                 {presentation === 'sheet' && (
                   <IconButton
                     icon={X}
