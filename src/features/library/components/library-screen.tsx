@@ -51,5 +51,7 @@ export function LibraryScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // Without a width, Yoga stretches the control over the whole header.
+  headerSegments: { width: 280 },
   row: { marginHorizontal: SPACING.gutter, marginTop: SPACING.tiny, marginBottom: SPACING.small },
 });
