@@ -68,6 +68,7 @@ describe('Fit to screen', () => {
   /** Returns the row that a tap paints where row 8 was at first. */
   async function findPaintedRow(pressCount: number) {
     const editor = await openTestEditor(TALL_BLANK);
+    await pressControl('Got it');
     for (let pressIndex = 0; pressIndex < pressCount; pressIndex += 1) {
       await pressControl('Fit to screen');
       await advanceTime(2 * TIMING.long.duration);

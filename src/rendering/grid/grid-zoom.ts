@@ -4,6 +4,7 @@ import { clampNumber } from '@/domain/math';
 
 import {
   alignViewportToStart,
+  fitViewport,
   getClearCenter,
   getFitScale,
   type Viewport,
@@ -38,15 +39,14 @@ export function getInitialGridViewport(geometry: GridGeometry, frame: ViewportFr
   return alignViewportToStart(frame, Math.max(widthScale, getFitScale(frame)));
 }
 
-/** Fits the whole pendant, as far as its beads stay large enough to tap. A taller one opens at its strand's end. */
+/**
+ * Fits the whole pendant, as far as its beads stay large enough to tap, and centers it on its loop.
+ * One with a strand below its body is always fitted, because that strand would be out of view.
+ */
 export function getInitialPendantViewport(geometry: GridGeometry, frame: ViewportFrame): Viewport {
-  const { content, clearArea } = frame;
+  const { content } = frame;
+  if (content.y + content.height > getRowTop(geometry, geometry.height + 1)) return fitViewport(frame);
   const scale = Math.max(getFitScale(frame), MIN_INITIAL_CELL_SIZE / getCellSize(geometry));
-  const hasStrandBelow = content.y + content.height > getRowTop(geometry, geometry.height + 1);
-  const hiddenHeight = Math.max(content.height * scale - clearArea.height, 0);
-  return {
-    x: getClearCenter(frame).screenX - (content.x + content.width / 2) * scale,
-    y: alignViewportToStart(frame, scale).y - (hasStrandBelow ? hiddenHeight : 0),
-    scale,
-  };
+  const centerX = content.x + content.width / 2;
+  return { ...alignViewportToStart(frame, scale), x: getClearCenter(frame).screenX - centerX * scale };
 }

@@ -13,6 +13,7 @@ import { FitButton } from './fit-button';
 import type { EditorLayoutProps } from './layout-props';
 import { ToolOptions } from './tool-options';
 import { EditorCanvas } from '../canvas/editor-canvas';
+import { useEditorPreferences } from '../store';
 
 interface CanvasAreaProps extends Pick<EditorLayoutProps, 'context' | 'notice' | 'panel' | 'onCoveredHeightChange'> {
   backgroundColor: string;
@@ -38,6 +39,7 @@ export function CanvasArea({
 }: CanvasAreaProps): ReactNode {
   const { editor, controller } = context;
   const toolId = useStore(editor.store, (state) => state.toolId);
+  const hasHint = useEditorPreferences((preferences) => !preferences.hasSeenHint) && toolId === 'pencil';
   const canEditStrand = useStore(editor.store, (state) => isPendant(state.pattern)) && !panel;
   return (
     <View style={styles.area}>
@@ -51,13 +53,13 @@ export function CanvasArea({
           {notice}
           <CanvasReadout editor={editor} />
         </View>
-        {!panel && (
+        {!panel && !hasHint && (
           <View style={styles.optionRow}>
             {hasFitButton && <FitButton controller={controller} style={styles.fitButton} />}
             <ToolOptions editor={editor} />
           </View>
         )}
-        {!panel && toolId === 'pencil' && <FirstUseHint />}
+        {!panel && hasHint && <FirstUseHint />}
         <View
           onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onCoveredHeightChange(layout.height)}
           style={[styles.controls, { paddingBottom: bottomPadding }]}

@@ -10,11 +10,8 @@ import { SHADOW, SIZE, SPACING } from '@/lib/theme';
 import { useEditorPreferences } from '../store';
 import { GestureList } from './gesture-list';
 
-/** Shown until the user dismisses it. */
 export function FirstUseHint(): ReactNode {
-  const hasSeenHint = useEditorPreferences((preferences) => preferences.hasSeenHint);
   const { isShort } = useWindowClass();
-  if (hasSeenHint) return null;
   return (
     <Card style={[styles.card, { maxWidth: isShort ? SIZE.maxFormWidth : SIZE.maxDialogWidth }]}>
       <GestureList isCompact />
@@ -36,7 +33,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     flexDirection: 'row',
-    marginTop: SPACING.small,
     padding: 0,
     boxShadow: SHADOW.raised,
   },

@@ -130,7 +130,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: SIZE.floatingBar / 2,
   },
   title: { minHeight: SIZE.target, justifyContent: 'center', paddingLeft: SPACING.gap },
-  horizontalTitle: { flexGrow: 1, flexBasis: 74 },
+  horizontalTitle: { flexGrow: 1, flexBasis: 86 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: 1 },
   end: {
     flexDirection: 'row',
@@ -138,7 +138,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.round,
     backgroundColor: colors.surfaceMuted,
   },
-  horizontalEnd: { flexGrow: 2, flexBasis: 100, maxWidth: 3 * SIZE.target },
+  horizontalEnd: { flexGrow: 2, flexBasis: 96, maxWidth: 3 * SIZE.target },
   endLabel: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   verticalDock: { alignSelf: 'center', marginVertical: -SPACING.tiny },
   horizontalDock: { marginLeft: -SPACING.tiny },
