@@ -38,7 +38,7 @@ export function LibraryScreen(): ReactNode {
     <Screen width="wide">
       <TabHeader title="Library">
         {isWide && <SyncButton />}
-        {hasSegmentsInHeader && segments}
+        {hasSegmentsInHeader && <View style={styles.headerSegments}>{segments}</View>}
         <Button isCompact icon={Hash} label="Enter code" onPress={openCodeEntry} />
       </TabHeader>
       {!hasSegmentsInHeader && <View style={styles.row}>{segments}</View>}
