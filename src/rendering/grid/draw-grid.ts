@@ -90,7 +90,9 @@ float4 shadeCell(float2 cell, float2 point) {
     return emptyColor.rgb1 * emptyColor.a * mix(0.3, line, detail);
   }
   float3 color = colors.eval(float2(colorIndex + 0.5, 0.5)).rgb;
-  float4 bead = mix(color.rgb1, shadeBead(beadPoint, edgeDistance, color, pixelSize), detail);
+  // A full highlight would read as a stroke of the symbol.
+  float gloss = 1 - 0.7 * hasSymbols;
+  float4 bead = mix(color.rgb1, shadeBead(beadPoint, edgeDistance, color, gloss, pixelSize), detail);
   if (hasSymbols > 0) bead = mix(bead, colors.eval(float2(colorIndex + 0.5, 1.5)), getSymbolCoverage(colorIndex, offset));
   return bead * opacities.eval(cell + 0.5).a;
 }

@@ -23,7 +23,7 @@ uniform float pixelSize;
 
 half4 main(float2 point) {
   float edgeDistance = getBeadDistance(point);
-  if (color.a > 0) return half4(shadeBead(point, edgeDistance, color.rgb, pixelSize));
+  if (color.a > 0) return half4(shadeBead(point, edgeDistance, color.rgb, 1, pixelSize));
   float lineWidth = max(0.06 * min(beadHalfSize.x, beadHalfSize.y), 0.8 * pixelSize);
   float4 emptyColor = mix(emptyLine, emptyFill, getCoverage(edgeDistance + lineWidth, pixelSize));
   return half4(emptyColor * getCoverage(edgeDistance, pixelSize));

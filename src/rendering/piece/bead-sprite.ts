@@ -20,10 +20,10 @@ uniform float pixelSize;
 half4 main(float2 point) {
   float edgeDistance = getBeadDistance(point);
   // Growing a bead by part of a pixel keeps the background from washing out a small picture.
-  if (color.a > 0) return half4(shadeBead(point, edgeDistance - 0.3 * pixelSize, color.rgb, 0.8 * pixelSize));
+  if (color.a > 0) return half4(shadeBead(point, edgeDistance - 0.3 * pixelSize, color.rgb, 1, 0.8 * pixelSize));
   float lineWidth = max(0.1 * min(beadHalfSize.x, beadHalfSize.y), 0.28 * pixelSize);
   float line = getCoverage(edgeDistance, pixelSize) - getCoverage(edgeDistance + lineWidth, pixelSize);
-  float4 glass = shadeBead(point, edgeDistance, float3(0.42), pixelSize).gggg * float4(0.98, 0.99, 1, 1);
+  float4 glass = shadeBead(point, edgeDistance, float3(0.42), 1, pixelSize).gggg * float4(0.98, 0.99, 1, 1);
   return half4(mix(glass, float4(0.52, 0.51, 0.52, 1), 0.8 * line));
 }
 `);
