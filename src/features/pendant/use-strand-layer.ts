@@ -63,17 +63,14 @@ function useStrandScene(editor: Editor, appearance: StrandAppearance): SharedVal
 export function useStrandLayer(
   editor: Editor,
   { viewport }: ViewportController,
-  { backgroundColor, hasSymbols }: Omit<StrandAppearance, 'emptyCellColor'>,
+  { backgroundColor, emptyCellColor, hasSymbols }: StrandAppearance,
 ): CanvasLayer {
   const { accent, borderStrong } = useTheme().colors;
   const selectedPosition = useSelectedBead(editor)?.position ?? -1;
   const dropRadius = useStore(editor.store, (state) => state.layout.beadDiameter);
   const scene = useStrandScene(
     editor,
-    useMemo(
-      () => ({ backgroundColor, emptyCellColor: borderStrong, hasSymbols }),
-      [backgroundColor, borderStrong, hasSymbols],
-    ),
+    useMemo(() => ({ backgroundColor, emptyCellColor, hasSymbols }), [backgroundColor, emptyCellColor, hasSymbols]),
   );
   return useMemo(() => {
     const pixelRatio = PixelRatio.get();

@@ -18,7 +18,7 @@ import type { Viewport } from '../viewport/viewport';
 const OPAQUE = Uint8Array.of(255);
 const NO_ROWS = { startRow: 0, endRow: -1 };
 const EMPTY_CELL_OPACITY = 0.9;
-const EMPTY_CELL_OPACITY_OVER_PHOTO = 0.5;
+const STRONG_OUTLINE_OPACITY = 0.5;
 
 /** Cells that replace those of the pattern during a gesture. */
 export interface DraftCellSource<Cells = Uint16Array> {
@@ -32,8 +32,8 @@ interface GridLayerOptions {
   layout: GridLayout;
   viewport: SharedValue<Viewport>;
   hasSymbols: boolean;
-  /** Outlines empty cells in the text color, because the usual gray vanishes in a photo's midtones. */
-  isOverPhoto?: boolean;
+  /** Outlines empty cells in the text color, because the usual gray vanishes on a photo or a tinted card. */
+  hasStrongOutlines?: boolean;
   /** One byte for each cell, where 255 is opaque. */
   cellOpacities?: Uint8Array;
   draftCells?: DraftCellSource;
@@ -45,14 +45,14 @@ export function useGridLayer({
   layout,
   viewport,
   hasSymbols,
-  isOverPhoto = false,
+  hasStrongOutlines = false,
   cellOpacities,
   draftCells,
   draftOutline,
 }: GridLayerOptions): CanvasLayer {
   const theme = useTheme();
-  const emptyCellColor = isOverPhoto
-    ? applyOpacity(theme.colors.text, EMPTY_CELL_OPACITY_OVER_PHOTO)
+  const emptyCellColor = hasStrongOutlines
+    ? applyOpacity(theme.colors.text, STRONG_OUTLINE_OPACITY)
     : applyOpacity(theme.colors.borderStrong, EMPTY_CELL_OPACITY);
   const { width } = layout;
   const cells = useSkiaResource(useCallback(() => createCellTexture(pattern.cells, width), [pattern.cells, width]));

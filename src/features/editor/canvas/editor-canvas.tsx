@@ -1,6 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { useTheme } from '@/components/use-theme';
 import { isReferenceVisible } from '@/domain/photo/reference';
 import { useStrandLayer } from '@/features/pendant';
 import { useFadedBeads, useReferenceLayer } from '@/features/reference';
@@ -44,13 +45,14 @@ export function EditorCanvas({ context: { editor, controller }, backgroundColor 
     layout,
     viewport: controller.viewport,
     hasSymbols,
-    isOverPhoto,
+    hasStrongOutlines: isOverPhoto,
     cellOpacities,
     draftCells,
     draftOutline,
   });
   const fringeLayer = useFringeLayer(layout, controller);
-  const strandLayer = useStrandLayer(editor, controller, { backgroundColor, hasSymbols });
+  const emptyCellColor = useTheme().colors.borderStrong;
+  const strandLayer = useStrandLayer(editor, controller, { backgroundColor, emptyCellColor, hasSymbols });
   const markLayer = useMarkLayer(layout, controller, backgroundColor);
   const rulerLayer = useRulerLayer(layout, controller, backgroundColor);
   const selectionLayer = useSelectionLayer(editor, layout, controller);

@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
   pendantMenu: { gap: SPACING.small, pointerEvents: 'box-none' },
   topPendantMenu: { paddingHorizontal: SPACING.gap, paddingTop: SPACING.small },
   side: { gap: SPACING.gap },
-  overview: { flexGrow: 1, minHeight: '44%' },
+  overview: { flexGrow: 1, minHeight: '44%', paddingHorizontal: SPACING.small, paddingBottom: SPACING.small },
   preview: { minHeight: '34%' },
   panel: { flexShrink: 1 },
   colors: { flexShrink: 1, height: '100%' },

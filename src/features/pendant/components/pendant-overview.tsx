@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { Card } from '@/components/card';
 import { Text } from '@/components/text';
+import { useTheme } from '@/components/use-theme';
 import type { Editor } from '@/domain/editor/types';
 import { SPACING } from '@/lib/theme';
 import { LayerCanvas } from '@/rendering/canvas/layer-canvas';
@@ -33,6 +34,7 @@ interface PendantOverviewProps {
 /** The whole pendant, live. */
 export function PendantOverview({ editor, controller, style }: PendantOverviewProps): ReactNode {
   const backgroundColor = usePieceBackdrop('pendant');
+  const emptyCellColor = useTheme().colors.textMuted;
   const hasCaption = useWindowDimensions().height >= MIN_CAPTIONED_HEIGHT;
   const pattern = useStore(editor.store, (state) => state.visiblePattern);
   const layout = useStore(editor.store, (state) => state.layout);
@@ -42,8 +44,8 @@ export function PendantOverview({ editor, controller, style }: PendantOverviewPr
   useLayoutEffect(() => viewport.set(fitViewport(frame)), [viewport, frame]);
 
   const draftCells = useDraftSource(editor, 'cells');
-  const gridLayer = useGridLayer({ pattern, layout, viewport, hasSymbols: false, draftCells });
-  const strandLayer = useStrandLayer(editor, overview, { backgroundColor, hasSymbols: false });
+  const gridLayer = useGridLayer({ pattern, layout, viewport, hasSymbols: false, hasStrongOutlines: true, draftCells });
+  const strandLayer = useStrandLayer(editor, overview, { backgroundColor, emptyCellColor, hasSymbols: false });
   const [fillLayer, frameLayer] = useVisibleAreaLayers(controller, overview);
   const gesture = useMemo(() => createOverviewGesture(controller, overview), [controller, overview]);
 
