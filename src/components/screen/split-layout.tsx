@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/lib/theme';
 
-const CONTROLS_COLUMN_WIDTH = 380;
+export const CONTROLS_COLUMN_WIDTH = 380;
 
 interface SplitLayoutProps {
   /** It fills its column with `flex: 1`. Without it, the controls take the whole width. */

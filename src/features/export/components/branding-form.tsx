@@ -14,6 +14,8 @@ import { requestConfirmation } from '@/components/overlays/dialog';
 import { showToast } from '@/components/overlays/toast';
 import { ScreenFooter } from '@/components/screen/screen-footer';
 import { ScreenScroll } from '@/components/screen/screen-scroll';
+import { SplitLayout } from '@/components/screen/split-layout';
+import { useWindowClass } from '@/components/use-window-class';
 import type { MediaFile } from '@/data/media';
 import { brandingFormSchema, type PdfBranding } from '@/domain/export/branding-schema';
 import { navigateBack } from '@/lib/navigation';
@@ -26,6 +28,7 @@ import { saveBranding, useMediaFile } from '../api';
 
 export function BrandingForm({ branding }: { branding: PdfBranding }): ReactNode {
   const database = useDatabase();
+  const { isShort } = useWindowClass();
   const navigation = useNavigation();
   const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(brandingFormSchema),
@@ -65,12 +68,11 @@ export function BrandingForm({ branding }: { branding: PdfBranding }): ReactNode
     navigateBack();
   }, [isSuccess]);
 
+  const sample = <BrandingSample signature={signature} link={link} logo={logo} />;
   return (
-    <>
+    <SplitLayout picture={isShort && sample}>
       <ScreenScroll>
-        <View>
-          <BrandingSample signature={signature} link={link} logo={logo} />
-        </View>
+        {!isShort && <View>{sample}</View>}
         <Card style={styles.fields}>
           <FormTextField
             control={control}
@@ -105,7 +107,7 @@ export function BrandingForm({ branding }: { branding: PdfBranding }): ReactNode
         )}
         <Button label="Save" isBusy={isPending} onPress={() => void submitForm()} />
       </ScreenFooter>
-    </>
+    </SplitLayout>
   );
 }
 

@@ -56,6 +56,7 @@ export function BrandingSample({ signature, link, logo }: BrandingSampleProps): 
 
 const styles = StyleSheet.create({
   paper: {
+    flexGrow: 1,
     minHeight: MIN_PAPER_HEIGHT,
     justifyContent: 'center',
     gap: SPACING.tiny,

@@ -19,4 +19,4 @@ export function ChoiceRow<Value>(props: ChoiceRowProps<Value>): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ control: { width: '68%' } });
+const styles = StyleSheet.create({ control: { minWidth: '68%' } });

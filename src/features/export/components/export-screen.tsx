@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/screen/screen';
 import { ScreenHeader } from '@/components/screen/screen-header';
+import { CONTROLS_COLUMN_WIDTH } from '@/components/screen/split-layout';
 import { SegmentedControl } from '@/components/segmented-control';
 import { useWindowClass } from '@/components/use-window-class';
 import type { Pattern } from '@/domain/pattern/types';
 import { SPACING } from '@/lib/theme';
 
-import { OPTIONS_PANEL_WIDTH } from './export-layout';
 import { JsonExport } from './json-export';
 import { PdfExport } from './pdf-export';
 import { PngExport } from './png-export';
@@ -47,5 +47,5 @@ export function ExportScreen({ pattern }: { pattern: Pattern }): ReactNode {
 
 const styles = StyleSheet.create({
   format: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.small },
-  formatInHeader: { width: OPTIONS_PANEL_WIDTH - 2 * SPACING.gutter },
+  formatInHeader: { width: CONTROLS_COLUMN_WIDTH - 2 * SPACING.gutter },
 });

@@ -45,6 +45,7 @@ export function PagePreview({ pageSize, pageCount = 1, caption, renderPage }: Pa
     openSheet({
       title: label,
       isScrollable: false,
+      isFullWidth: true,
       renderContent: () => <EnlargedPage pageSize={pageSize} pageIndex={pageIndex} renderPage={renderPage} />,
     });
   }

@@ -43,16 +43,18 @@ function KindPanel({ record, kind, shares }: KindPanelProps): ReactNode {
 }
 
 export function ShareScreen({ record }: { record: StoredRecord<Pattern> }): ReactNode {
-  const { isLarge } = useWindowClass();
+  const { isLarge, isLandscape } = useWindowClass();
+  const hasSidePicture = isLarge && isLandscape;
   const isOnline = useIsOnline();
   const [kind, setKind] = useState<Share['kind']>('link');
   const { shares: allShares, error, refetch } = useOwnShares();
   const shares = allShares?.filter((share) => share.patternId === record.id) ?? [];
   return (
-    <Screen width={isLarge ? 'wide' : 'form'}>
+    <Screen width={hasSidePicture ? 'wide' : 'form'}>
       <ScreenHeader title="Share" subtitle={record.document.name} />
-      <SplitLayout picture={isLarge && <PiecePictureCard pattern={record.document} />}>
+      <SplitLayout picture={hasSidePicture && <PiecePictureCard pattern={record.document} />}>
         <ScreenScroll>
+          {isLarge && !isLandscape && <PiecePictureCard pattern={record.document} style={styles.topPicture} />}
           {!isOnline && <Notice icon={CloudOff} message="You’re offline. Sharing needs a connection." />}
           {isOnline && error && (
             <Notice
@@ -96,6 +98,7 @@ export function ShareScreen({ record }: { record: StoredRecord<Pattern> }): Reac
 }
 
 const styles = StyleSheet.create({
+  topPicture: { flexGrow: 0, aspectRatio: 1.5 },
   skeleton: { height: 360 },
   listTitle: { marginTop: SPACING.small, marginLeft: SPACING.tiny },
 });
