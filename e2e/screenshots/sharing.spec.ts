@@ -59,6 +59,13 @@ test('sharing: a shared pattern, signed out @main', async ({ page }) => {
   await captureScreen(page, 'shared-preview');
 });
 
+test('sharing: a shared pattern is loading', async ({ page }) => {
+  await page.route(`${API_URL}/shares/code/*`, () => undefined);
+  await page.goto('/s/ABCDEFGH');
+  await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+  await captureScreen(page, 'shared-loading', { isLoading: true });
+});
+
 test('sharing: unavailable and failed shares', async ({ page, signIn }) => {
   await signIn();
   await page.goto('/s/ABCDEFGH');

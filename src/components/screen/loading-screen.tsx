@@ -5,12 +5,17 @@ import { SIZE, SPACING } from '@/lib/theme';
 
 import { Skeleton } from '../skeleton';
 import { Screen } from './screen';
+import { BackButton } from './screen-header';
 
-export function LoadingScreen(): ReactNode {
+/** Set `hasBackButton` if the wait depends on the network. */
+export function LoadingScreen({ hasBackButton = false }: { hasBackButton?: boolean }): ReactNode {
   return (
     <Screen width="wide">
       <View style={styles.content}>
-        <Skeleton style={styles.header} />
+        <View style={styles.header}>
+          {hasBackButton && <BackButton />}
+          <Skeleton style={styles.title} />
+        </View>
         <Skeleton style={styles.body} />
       </View>
     </Screen>
@@ -19,6 +24,7 @@ export function LoadingScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.gap, padding: SPACING.gutter },
-  header: { height: SIZE.target, width: '60%' },
+  header: { flexDirection: 'row', gap: SPACING.gap },
+  title: { height: SIZE.target, width: '60%' },
   body: { flex: 1 },
 });

@@ -20,7 +20,7 @@ export function ShareLoader({ children }: { children: (share: OpenedShare) => Re
   const opened = useOpenedShare(normalizeShareCode(code));
   const isOnline = useIsOnline();
   if (opened.status === 'ready') return children(opened.share);
-  if (opened.status === 'loading') return <LoadingScreen />;
+  if (opened.status === 'loading') return <LoadingScreen hasBackButton />;
   const validCode = parseOrNull(shareCodeSchema, code) ?? undefined;
   return (
     <Screen>
