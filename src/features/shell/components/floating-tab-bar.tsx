@@ -8,7 +8,7 @@ import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { createStyles } from '@/components/use-theme';
 import { useWindowClass } from '@/components/use-window-class';
-import { applyOpacity, RADIUS, SHADOW, SIZE, SPACING } from '@/lib/theme';
+import { RADIUS, SHADOW, SIZE, SPACING } from '@/lib/theme';
 
 import { TABS } from '../tabs';
 
@@ -44,9 +44,10 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, scheme }) => ({
   frame: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none' },
-  bar: { boxShadow: SHADOW.raised },
+  // In the dark theme, a shadow does not separate the bar from the cards below it.
+  bar: { boxShadow: SHADOW.raised, backgroundColor: scheme === 'dark' ? colors.surfaceMuted : colors.surface },
   tab: {
     height: SIZE.target,
     flexDirection: 'row',
@@ -57,5 +58,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  selected: { backgroundColor: colors.accentMuted, borderColor: applyOpacity(colors.accent, 0.55) },
+  selected: { backgroundColor: colors.accentMuted, borderColor: colors.accentBorder },
 }));
