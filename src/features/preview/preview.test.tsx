@@ -31,9 +31,13 @@ function stallNextRender() {
   });
 }
 
-test('the facts give the size of one earring and the beads of the pair', async () => {
+test('the size is that of one earring', async () => {
   await openPreview(parseRows(['AAB', 'AB.'], { pieceType: 'earrings' }));
   expect(screen.getByText('0.4 × 0.3 cm')).toBeOnTheScreen();
+});
+
+test('the bead count is that of a pair of earrings', async () => {
+  await openPreview(parseRows(['AAB', 'AB.'], { pieceType: 'earrings' }));
   expect(screen.getByText('2 × 5')).toBeOnTheScreen();
 });
 
@@ -92,6 +96,8 @@ test('a render that runs out of memory can be tried again', async () => {
   await layOutCanvas(/finished piece/);
   await pressControl('Try again');
   await layOutCanvas(/finished piece/);
-  await advanceTime(1000);
-  await expect(renderRegionSpy.mock.results[1].value).resolves.toHaveProperty('image');
+  await waitFor(() => expect(renderRegionSpy).toHaveBeenCalledTimes(2));
+  const onRendered = jest.fn();
+  void renderRegionSpy.mock.results[1].value.then(onRendered);
+  await waitFor(() => expect(onRendered).toHaveBeenCalledWith(expect.objectContaining({ image: expect.anything() })));
 });

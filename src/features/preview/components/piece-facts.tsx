@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/card';
 import { LabeledValue } from '@/components/labeled-value';
 import { getFinishedSize } from '@/domain/grid/positions';
-import { countBeads } from '@/domain/pattern/count-beads';
+import { countAllBeads, countBeads } from '@/domain/pattern/count-beads';
 import { formatSize } from '@/domain/pattern/labels';
 import type { Pattern } from '@/domain/pattern/types';
 import { formatNumber } from '@/domain/text';
@@ -13,14 +13,13 @@ import { useLengthUnit } from '@/stores/preferences';
 
 export function PieceFacts({ pattern }: { pattern: Pattern }): ReactNode {
   const lengthUnit = useLengthUnit();
-  const counts = [...countBeads(pattern).values()];
-  const beadCount = counts.reduce((sum, count) => sum + count, 0);
+  const beadCount = countAllBeads(pattern);
   const pairPrefix = pattern.pieceType === 'earrings' && beadCount > 0 ? '2 × ' : '';
   return (
     <Card style={styles.card}>
       <LabeledValue label="Size" value={formatSize(getFinishedSize(pattern), lengthUnit)} />
       <LabeledValue label="Beads" value={pairPrefix + formatNumber(beadCount)} />
-      <LabeledValue label="Colors" value={formatNumber(counts.length)} />
+      <LabeledValue label="Colors" value={formatNumber(countBeads(pattern).size)} />
     </Card>
   );
 }
