@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { RADIUS, SIZE, SPACING } from '@/lib/theme';
+import { MAX_FONT_SCALES, RADIUS, SIZE, SPACING } from '@/lib/theme';
 
 import { Icon, type IconComponent } from './icon';
 import { Text } from './text';
@@ -18,7 +18,13 @@ export function Chip({ icon, style, ...props }: ChipProps): ReactNode {
   return (
     <Touchable {...props} style={[styles.chip, props.isSelected && styles.selected, style]}>
       {icon && <Icon icon={icon} size={SIZE.iconSmall} color={color} />}
-      <Text variant="caption" weight="medium" color={color}>
+      <Text
+        variant="caption"
+        weight="medium"
+        color={color}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.button}
+        style={styles.label}
+      >
         {props.label}
       </Text>
     </Touchable>
@@ -34,10 +40,12 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.tiny,
     borderRadius: RADIUS.round,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1 },
   selected: { backgroundColor: colors.accentMuted, borderColor: colors.accentBorder },
 }));

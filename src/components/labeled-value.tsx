@@ -5,14 +5,16 @@ import { SPACING } from '@/lib/theme';
 
 import { Text } from './text';
 
+const MAX_FONT_SCALE = 1.2;
+
 /** One figure under its label. Several share a row in a card. */
 export function LabeledValue({ label, value }: { label: string; value: string }): ReactNode {
   return (
     <View style={styles.container}>
-      <Text variant="label" maxFontSizeMultiplier={1.3}>
+      <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </Text>
-      <Text variant="subheading" maxFontSizeMultiplier={1.3}>
+      <Text variant="subheading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {value}
       </Text>
     </View>

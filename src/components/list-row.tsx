@@ -48,7 +48,7 @@ export function ListRow({
     <>
       {icon && <Icon icon={icon} color={color} />}
       {leading}
-      <View style={[styles.labels, canWrap && { minWidth: MIN_LABEL_WIDTH * fontScale }]}>
+      <View style={[styles.labels, fontScale > 1 && { minWidth: MIN_LABEL_WIDTH * fontScale }]}>
         <Text weight="medium" color={color}>
           {label}
         </Text>
@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
   row: { minHeight: SIZE.row, flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, paddingVertical: 6 },
   wrapping: { flexWrap: 'wrap', alignContent: 'center', rowGap: SPACING.tiny },
   labels: { flex: 1 },
-  value: { maxWidth: '55%' },
+  value: { flexShrink: 1, maxWidth: '55%' },
 });

@@ -14,6 +14,7 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 const PICTURE_ASPECT_RATIO = 1.16;
+const MAX_DETAIL_FONT_SCALE = 1.3;
 const STATUS_ICON_SIZE = 13;
 
 interface PictureCardProps {
@@ -65,16 +66,22 @@ export function PictureCard({
               {title}
             </Text>
             <View style={styles.details}>
-              <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.detail}>
+              <Text
+                variant="caption"
+                color="textMuted"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}
+                style={styles.detail}
+              >
                 {detail}
               </Text>
               {status && (
-                <>
+                <View style={styles.status}>
                   <Icon icon={status.icon} size={STATUS_ICON_SIZE} color={status.color} />
-                  <Text variant="caption" color={status.color} maxFontSizeMultiplier={1.1}>
+                  <Text variant="caption" color={status.color} maxFontSizeMultiplier={MAX_DETAIL_FONT_SCALE}>
                     {status.label}
                   </Text>
-                </>
+                </View>
               )}
             </View>
           </View>
@@ -111,8 +118,9 @@ const styles = StyleSheet.create({
   badge: { position: 'absolute', top: SPACING.gap, left: SPACING.gap },
   caption: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: 14, paddingVertical: 10 },
   titleBesideMenu: { marginRight: SIZE.icon },
-  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
-  detail: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.tiny },
+  detail: { flexShrink: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny },
   menuLayer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
   menuButton: { alignSelf: 'flex-end', marginTop: -1 },
 });

@@ -8,6 +8,7 @@ import { Touchable } from './touchable';
 import { createStyles } from './use-theme';
 
 const SEGMENT_INSET = 3;
+const MAX_FONT_SCALE = 1.2;
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -44,14 +45,17 @@ export function SegmentedControl<Value>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
+              <View style={styles.spacer} />
               <Text
                 weight="medium"
                 color={isSelected ? 'text' : 'textMuted'}
-                align="center"
-                maxFontSizeMultiplier={1.3}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.label}
               >
                 {option.label}
               </Text>
+              <View style={styles.spacer} />
             </View>
           </Touchable>
         );
@@ -65,11 +69,15 @@ const useStyles = createStyles(({ colors }) => ({
   target: { flexGrow: 1, flexShrink: 1, minHeight: SIZE.target, minWidth: SIZE.target, padding: SEGMENT_INSET },
   segment: {
     flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.gap - SEGMENT_INSET,
     borderRadius: RADIUS.control - SEGMENT_INSET,
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  label: { flexShrink: 0 },
+  // Unlike padding, a spacer shrinks to make room for a larger label.
+  spacer: { flexShrink: 1, width: SPACING.gap - SEGMENT_INSET },
   selected: { backgroundColor: colors.surfaceRaised, borderColor: colors.border, boxShadow: SHADOW.resting },
 }));

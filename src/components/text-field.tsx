@@ -2,9 +2,9 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { scaleTextStyle } from '@/lib/font-scale';
-import { SIZE, SPACING } from '@/lib/theme';
+import { MAX_FONT_SCALES, SIZE, SPACING } from '@/lib/theme';
 
-import { getTextStyle, MAX_FONT_SCALE, Text, type TextVariant } from './text';
+import { getTextStyle, Text, type TextVariant } from './text';
 import { createStyles, useTheme } from './use-theme';
 
 interface ThemedTextInputProps extends Omit<TextInputProps, 'style'> {
@@ -21,11 +21,11 @@ export function ThemedTextInput({ variant = 'input', ...props }: ThemedTextInput
   return (
     <TextInput
       keyboardAppearance={scheme}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.accent}
       {...props}
-      style={scaleTextStyle([styles.input, { fontFamily, fontSize }], MAX_FONT_SCALE)}
+      style={scaleTextStyle([styles.input, { fontFamily, fontSize }], MAX_FONT_SCALES[variant])}
     />
   );
 }

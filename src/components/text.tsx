@@ -8,14 +8,12 @@ import {
 } from 'react-native';
 
 import { scaleTextStyle } from '@/lib/font-scale';
-import { type ColorToken, FONT_FAMILY, TYPOGRAPHY } from '@/lib/theme';
+import { type ColorToken, FONT_FAMILY, MAX_FONT_SCALES, TYPOGRAPHY } from '@/lib/theme';
 
 import { useTheme } from './use-theme';
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 type TextWeight = 'regular' | 'medium' | 'semibold';
-
-export const MAX_FONT_SCALE = 1.6;
 
 /** The fonts are Latin only. A phone falls back to its system font by itself; a browser needs it named. */
 const FALLBACK_FONTS = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
@@ -39,7 +37,7 @@ export function Text({
   weight,
   align,
   allowFontScaling = true,
-  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[variant],
   style,
   ...props
 }: TextProps): ReactNode {

@@ -13,7 +13,9 @@ export function Watermark(): ReactNode {
   return (
     <View style={styles.badge}>
       <PicotMark size={SIZE.iconSmall} />
-      <Text variant="tiny">Made with Picot</Text>
+      <Text variant="tiny" allowFontScaling={false}>
+        Made with Picot
+      </Text>
     </View>
   );
 }

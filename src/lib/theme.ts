@@ -106,6 +106,20 @@ export const TYPOGRAPHY = {
   tiny: { font: 'medium', fontSize: 11, lineHeight: 14 },
 } as const;
 
+/** The limit to which each style follows the user's text size. Text that is already large or wide grows less. */
+export const MAX_FONT_SCALES: Record<keyof typeof TYPOGRAPHY, number> = {
+  title: 1.2,
+  heading: 1.2,
+  subheading: 1.3,
+  large: 1.3,
+  input: 1.6,
+  body: 1.6,
+  caption: 1.6,
+  button: 1.3,
+  label: 1.4,
+  tiny: 1.2,
+};
+
 /** Appends an alpha channel to a `#RRGGBB` color. `opacity` runs from 0 to 1. */
 export function applyOpacity(hex: string, opacity: number): string {
   return `${hex}${Math.round(opacity * 255)

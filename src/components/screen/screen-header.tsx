@@ -33,7 +33,7 @@ export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeader
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
             {subtitle}
           </Text>
         ) : null}
@@ -47,7 +47,7 @@ export function ScreenHeader({ title, subtitle, onBack, children }: ScreenHeader
 export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.title}>
+      <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
       {children}

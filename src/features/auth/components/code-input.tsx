@@ -34,9 +34,7 @@ export function CodeInput({ code, onChange, onSubmit }: CodeInputProps): ReactNo
               isFocused && index === code.length && styles.active,
             ]}
           >
-            <Text variant="heading" maxFontSizeMultiplier={1.3}>
-              {code[index]}
-            </Text>
+            <Text variant="heading">{code[index]}</Text>
           </View>
         ))}
       </View>

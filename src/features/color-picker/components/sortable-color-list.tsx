@@ -146,7 +146,7 @@ export function SortableColorList({
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 0, flexShrink: 1 },
+  list: { flexGrow: 0, flexShrink: 1, marginVertical: SPACING.tiny },
   color: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   labels: { flex: 1 },
 });

@@ -81,5 +81,5 @@ export function CountsSummary({ pattern, pieceCount, onPieceCountChange, onEdit 
 const styles = StyleSheet.create({
   summary: { gap: SPACING.gap },
   card: { gap: SPACING.gap, paddingVertical: SPACING.gutter },
-  values: { flexDirection: 'row', gap: SPACING.gap },
+  values: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
 });

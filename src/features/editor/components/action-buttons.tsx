@@ -31,7 +31,7 @@ export function ActionLabelButton(props: ActionButtonProps): ReactNode {
   return (
     <Touchable {...useActionProps(props)} style={styles.labeled}>
       <Icon icon={props.action.icon} />
-      <Text variant="tiny" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text variant="tiny" numberOfLines={1}>
         {props.action.label}
       </Text>
     </Touchable>

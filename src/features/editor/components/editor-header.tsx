@@ -38,12 +38,7 @@ function EditorTitle({ context, isWide }: Pick<EditorHeaderProps, 'context' | 'i
   return (
     <Touchable label={`${name}, pattern menu`} onPress={() => openEditorMenu(context)} style={styles.title}>
       <View style={styles.nameRow}>
-        <Text
-          variant={isWide ? 'heading' : 'subheading'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={styles.name}
-        >
+        <Text variant={isWide ? 'heading' : 'subheading'} numberOfLines={1} style={styles.name}>
           {name}
         </Text>
         <Icon icon={ChevronDown} size={SIZE.iconSmall} />

@@ -8,10 +8,14 @@ import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { createStyles } from '@/components/use-theme';
+import { useFontScale } from '@/lib/font-scale';
 import { SPACING } from '@/lib/theme';
 import type { PaidPlan, PlanPrice } from '@/services/billing';
 
 import { PLAN_LABELS } from '../plan-labels';
+
+/** At the default text size. Options that do not fit side by side wrap. */
+const MIN_WIDTH = 145;
 
 const PLAN_SUMMARIES: Record<PaidPlan, string> = {
   pro: 'No limits, no ads, and your name on PDFs.',
@@ -27,13 +31,14 @@ interface PlanOptionProps {
 
 export function PlanOption({ plan, price, isSelected, onSelect }: PlanOptionProps): ReactNode {
   const styles = useStyles();
+  const flexBasis = MIN_WIDTH * useFontScale();
   const priceLabel = price && `${price.formattedAmount} a ${price.period}`;
   const label = priceLabel ? `${PLAN_LABELS[plan]}, ${priceLabel}` : PLAN_LABELS[plan];
   return (
-    <Touchable role="radio" label={label} isSelected={isSelected} onPress={onSelect} style={styles.fill}>
+    <Touchable role="radio" label={label} isSelected={isSelected} onPress={onSelect} style={{ flexGrow: 1, flexBasis }}>
       <Card style={[styles.card, isSelected && styles.selected]}>
         <View style={styles.header}>
-          <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.fill}>
+          <Text variant="heading" style={styles.fill}>
             {PLAN_LABELS[plan]}
           </Text>
           <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'accentText' : 'borderStrong'} />

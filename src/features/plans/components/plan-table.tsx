@@ -63,7 +63,7 @@ export function PlanTable({ selectedPlan }: { selectedPlan: Plan }): ReactNode {
                 weight="semibold"
                 color={plan === selectedPlan ? 'accentText' : 'text'}
                 numberOfLines={1}
-                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.1}
               >
                 {PLAN_LABELS[plan]}
               </Text>

@@ -89,7 +89,7 @@ export function PlansScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: 'row', gap: SPACING.gap },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
   actionRow: { flexDirection: 'row', gap: SPACING.gap },
   actionColumn: { gap: SPACING.tiny, marginBottom: -SPACING.small },
   mainAction: { flexGrow: 1 },

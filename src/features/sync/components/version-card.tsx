@@ -11,6 +11,9 @@ import { RADIUS, SIZE, SPACING } from '@/lib/theme';
 
 import { formatTimestamp } from '../format-time';
 
+/** Both cards keep two lines of detail, so that their pictures have the same height. */
+const MAX_FONT_SCALE = 1.1;
+
 interface VersionCardProps {
   title: string;
   source: string;
@@ -39,10 +42,22 @@ export function VersionCard({ title, source, side, children }: VersionCardProps)
         <Text role="heading" aria-level={2} variant="subheading">
           {title}
         </Text>
-        <Text variant="caption" color="textMuted">
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {source},
         </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="caption"
+          color="textMuted"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {side.updatedAt ? formatTimestamp(side.updatedAt) : `over ${DELETION_RETENTION_DAYS} days ago`}
         </Text>
       </View>

@@ -34,6 +34,7 @@ function RowPicker({ session, onSelect }: { session: WeaveSession; onSelect: (ro
     <>
       <TextField
         label="Row number"
+        placeholder="Type it, or choose below"
         inputMode="numeric"
         returnKeyType="go"
         value={text}

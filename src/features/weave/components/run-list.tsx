@@ -74,7 +74,7 @@ export function RunList({ runs, runIndex, colorsByIndex, onSelectRun }: RunListP
       />
       {hasHiddenRuns && (
         <View style={styles.moreBadge}>
-          <Text variant="caption" weight="semibold" color="accentText">
+          <Text variant="caption" weight="semibold" color="accentText" allowFontScaling={false}>
             More
           </Text>
           <Icon icon={ChevronDown} size={SIZE.iconSmall} color="accentText" />

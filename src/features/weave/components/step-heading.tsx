@@ -35,7 +35,7 @@ export function StepHeading({ session }: { session: WeaveSession }): ReactNode {
         style={styles.target}
       >
         <View style={styles.title}>
-          <Text variant="title" color={isDone ? 'success' : 'text'} maxFontSizeMultiplier={1.2}>
+          <Text variant="title" color={isDone ? 'success' : 'text'}>
             {title}
           </Text>
           <Text variant="caption" color="textMuted">

@@ -12,8 +12,9 @@ import { Watermark } from '@/components/watermark';
 import { mapColorsByIndex } from '@/domain/color/color-list';
 import { moveToRun } from '@/domain/weave/progress';
 import { formatStepNote } from '@/domain/weave/step-note';
+import { useFontScale } from '@/lib/font-scale';
 import { keepScreenAwake } from '@/lib/keep-awake';
-import { RADIUS, SIZE, SPACING } from '@/lib/theme';
+import { MAX_FONT_SCALES, RADIUS, SIZE, SPACING } from '@/lib/theme';
 
 import { DictationBar } from './dictation-bar';
 import { EmptyBeadsNotice } from './empty-beads-notice';
@@ -35,6 +36,8 @@ export function StepView({ session, hasWatermark, notice, onBack }: WeaveViewPro
   const colorsByIndex = mapColorsByIndex(pattern.colors);
   const { isLandscape } = useWindowClass();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.gutter);
+  // Larger text takes its room from the chart.
+  const bottomPaneFlex = Math.min(useFontScale(), MAX_FONT_SCALES.large);
   const isActive = useIsScreenActive();
   // `index` belongs to the rendered row, which a tap in the same frame may have left.
   const selectRun = (index: number): void =>
@@ -64,7 +67,7 @@ export function StepView({ session, hasWatermark, notice, onBack }: WeaveViewPro
           </Card>
         </View>
       </View>
-      <View style={[styles.pane, isLandscape ? styles.sidePane : styles.bottomPane]}>
+      <View style={[styles.pane, isLandscape ? styles.sidePane : [styles.bottomPane, { flex: bottomPaneFlex }]]}>
         <StepHeading session={session} />
         {stepNote !== null && <Notice icon={Info} message={stepNote} />}
         <Card style={styles.card}>
