@@ -9,6 +9,7 @@ import { RADIUS, SIZE } from '@/lib/theme';
 
 import { IconButton } from './icon-button';
 import { getTextStyle, Text } from './text';
+import { getSelectionProps } from './text-field';
 import { createStyles, useTheme } from './use-theme';
 
 const MAX_FONT_SCALE = 1.3;
@@ -77,7 +78,7 @@ export function Stepper({ label, value, min, max, step = 1, onChange, onInvalidI
           selectTextOnFocus
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          selectionColor={colors.accent}
+          {...getSelectionProps(colors.accent)}
           style={scaleTextStyle([styles.input, isInvalid && styles.invalid], MAX_FONT_SCALE)}
         />
         <IconButton

@@ -1,11 +1,19 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 
 import { scaleTextStyle } from '@/lib/font-scale';
-import { MAX_FONT_SCALES, SIZE, SPACING } from '@/lib/theme';
+import { applyOpacity, MAX_FONT_SCALES, SIZE, SPACING } from '@/lib/theme';
 
 import { getTextStyle, Text, type TextVariant } from './text';
 import { createStyles, useTheme } from './use-theme';
+
+const SELECTION_OPACITY = 0.4;
+
+/** Android paints the selection in the exact color, behind which text would be hard to read. iOS fades it itself. */
+export function getSelectionProps(color: string): TextInputProps {
+  if (Platform.OS !== 'android') return { selectionColor: color };
+  return { selectionColor: applyOpacity(color, SELECTION_OPACITY), cursorColor: color, selectionHandleColor: color };
+}
 
 interface ThemedTextInputProps extends Omit<TextInputProps, 'style'> {
   variant?: TextVariant;
@@ -23,7 +31,7 @@ export function ThemedTextInput({ variant = 'input', ...props }: ThemedTextInput
       keyboardAppearance={scheme}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       placeholderTextColor={colors.textMuted}
-      selectionColor={colors.accent}
+      {...getSelectionProps(colors.accent)}
       {...props}
       style={scaleTextStyle([styles.input, { fontFamily, fontSize }], MAX_FONT_SCALES[variant])}
     />
