@@ -1,2 +1,3 @@
 export { WeaveScreen } from './components/weave-screen';
+export { useProgressRecovery } from './recovery-copy';
 export { useWeaveProgress } from './use-weave-progress';

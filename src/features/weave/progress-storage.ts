@@ -25,6 +25,13 @@ async function readDeviceProgress(storageKey: string): Promise<WeaveProgress | u
   return json === null ? undefined : (parseOrNull(weaveProgressSchema, JSON.parse(json)) ?? undefined);
 }
 
+/** Keeps the done rows of both, and the position of `deviceProgress` unless its row was woven on another device. */
+function mergeDeviceProgress(recordProgress: WeaveProgress, deviceProgress: WeaveProgress): WeaveProgress {
+  const { currentRow, doneRows } = deviceProgress;
+  const isOutdated = recordProgress.doneRows.includes(currentRow) && !doneRows.includes(currentRow);
+  return isOutdated ? addDoneRows(recordProgress, doneRows) : addDoneRows(deviceProgress, recordProgress.doneRows);
+}
+
 /** Reads the record, after merging into it the progress that waits in device storage. */
 async function loadRecordProgress(database: UserDatabase, patternId: string): Promise<WeaveProgress> {
   let progress = (await findRecord(database, 'weaveProgress', patternId))?.document ?? INITIAL_PROGRESS;
@@ -32,7 +39,7 @@ async function loadRecordProgress(database: UserDatabase, patternId: string): Pr
     const storageKey = getStorageKey({ userId, patternId });
     const deviceProgress = await readDeviceProgress(storageKey);
     if (!deviceProgress) continue;
-    progress = addDoneRows(deviceProgress, alignProgress(progress, deviceProgress.stepHashes).doneRows);
+    progress = mergeDeviceProgress(alignProgress(progress, deviceProgress.stepHashes), deviceProgress);
     await saveRecord(database, 'weaveProgress', patternId, progress);
     await plainStorage.removeItem(storageKey);
   }

@@ -16,7 +16,7 @@ interface UnsavedProgress {
 
 const useUnsavedStore = create<Partial<Record<string, UnsavedProgress>>>(() => ({}));
 
-function getUnsaved(location: ProgressLocation): UnsavedProgress | undefined {
+export function getUnsaved(location: ProgressLocation): UnsavedProgress | undefined {
   return useUnsavedStore.getState()[getStorageKey(location)];
 }
 
@@ -60,10 +60,4 @@ let lastSave = Promise.resolve();
 /** Saves run one at a time, so all the changes made during one share the next. */
 export function saveProgress(location: ProgressLocation, onStored: (progress: WeaveProgress) => void): void {
   lastSave = lastSave.then(() => writeUnsaved(location, onStored));
-}
-
-/** Unlike a save, this writes synchronously. `loadProgress` merges the copy into the record. */
-export function writeRecoveryCopy(location: ProgressLocation): void {
-  const unsaved = getUnsaved(location);
-  if (unsaved) void storeProgress({ ...location, database: null }, unsaved.progress);
 }

@@ -8,7 +8,8 @@ import { getDatabaseQueryKey } from '@/services/database-query';
 import { useUser } from '@/stores/session';
 
 import { loadProgress } from './progress-storage';
-import { changeProgress, saveProgress, useUnsavedProgress, writeRecoveryCopy } from './unsaved-progress';
+import { writeRecoveryCopy } from './recovery-copy';
+import { changeProgress, saveProgress, useUnsavedProgress } from './unsaved-progress';
 import type { ProgressChange } from './weave-session';
 
 interface ProgressState {

@@ -11,7 +11,7 @@ import { getPauseDuration } from '@/domain/weave/dictation';
 import type { WeaveProgress } from '@/domain/weave/progress-schema';
 import { buildWeaveSteps } from '@/domain/weave/weave-steps';
 
-import { loadProgress } from './progress-storage';
+import { loadProgress, storeProgress } from './progress-storage';
 import { useWeaveSettings } from './store';
 import { moveToBackground } from '../../../test/app-state';
 import { CANVAS_SIZE, layOutCanvas, performTouch } from '../../../test/canvas-touch';
@@ -219,6 +219,25 @@ describe('saving', () => {
     const recoveryCopy = await loadProgress({ database: null, userId: app.user.id, patternId: app.id });
     await unblockWrite();
     expect(recoveryCopy).toMatchObject({ doneRows: [0] });
+  });
+
+  test('the next start saves a recovery copy without Weaving mode', async () => {
+    const app = await openWeaving();
+    failNextWrite(app);
+    await pressControl('Row done');
+    await moveToBackground();
+    screen.unmount();
+    await app.renderRoute('/');
+    await screen.findByRole('heading', { name: 'Patterns' });
+    expect(await app.readProgress()).toMatchObject({ doneRows: [0] });
+  });
+
+  test('a recovery copy does not return to a row that another device has woven', async () => {
+    const { database, user, seedPattern } = await createTestApp();
+    const location = { database, userId: user.id, patternId: await seedPattern(parseRows(ROWS)) };
+    await storeProgress({ ...location, database: null }, { currentRow: 1, doneRows: [0], runIndex: 0 });
+    await storeProgress(location, { currentRow: 3, doneRows: [0, 1, 2], runIndex: 0 });
+    expect(await loadProgress(location)).toMatchObject({ currentRow: 3 });
   });
 
   test('a failed save is shown', async () => {

@@ -7,12 +7,14 @@ import { Screen } from '@/components/screen/screen';
 import { useRecoveryCopy } from '@/features/editor';
 import { useLibraryRefresh, useOwnShares } from '@/features/sharing';
 import { OtherTabScreen } from '@/features/sync';
+import { useProgressRecovery } from '@/features/weave';
 import { DatabaseContext } from '@/services/database-context';
 
 import { ThemedStack } from './themed-stack';
 
 function SignedInStack(): ReactNode {
   useRecoveryCopy();
+  useProgressRecovery();
   // Each sync refreshes the stored copies of both Library lists, whichever screen is open.
   useLibraryRefresh();
   useOwnShares();
