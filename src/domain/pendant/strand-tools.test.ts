@@ -1,5 +1,6 @@
 import { changeStrandBeads } from './strand-edits';
 import { beginAnchorDrag, beginStrandStroke, findStrandBead } from './strand-tools';
+import { fillEmptyBeads } from '../color/pattern-color-edits';
 import { createEditor } from '../editor/create-editor';
 import type { Editor, Tool } from '../editor/types';
 import { getCellCenter } from '../grid/positions';
@@ -46,6 +47,13 @@ test('a fill stops at a strand bead of another color', () => {
   const editor = createEditor(changeStrandBeads(PENDANT, [4], { colorIndex: 2 }));
   editor.selectTool('fill');
   expect(paintStrand(editor, 1)).toBe('11112000000');
+});
+
+test('a global fill that starts on the strand recolors the body too', () => {
+  const editor = createEditor(fillEmptyBeads(PENDANT, 2));
+  editor.store.setState({ toolId: 'fill', isFillGlobal: true });
+  paintStrand(editor, 1);
+  expect(editor.store.getState().pattern).toEqual(fillEmptyBeads(PENDANT, 1));
 });
 
 test('the eyedropper picks the color of a strand bead', () => {

@@ -3,6 +3,7 @@ import { listEdgeBeads, setAnchor, type StrandEnd } from './anchors';
 import { changeStrandBeads, getStrandKind } from './strand-edits';
 import { findStrandPosition } from './strand-geometry';
 import { isAxisActive } from '../editor/symmetry';
+import { beginColorReplacement } from '../editor/tools/global-fill';
 import type { Editor, EditorState, Pointer, ToolGesture } from '../editor/types';
 import { isInsideOutline } from '../grid/grid-layout';
 import { findNearestPoint, measureDistance } from '../grid/points';
@@ -26,10 +27,14 @@ function addMirroredPositions({ pattern, symmetry }: EditorState, positions: num
   return isMirrored ? positions.flatMap((position) => [position, lastPosition - position]) : positions;
 }
 
-/** Paints each strand bead under the pointer. The eraser empties it, and the fill tool paints its whole run. */
-export function beginStrandStroke(editor: Editor): ToolGesture {
+/** Paints each strand bead under the pointer. The eraser empties it, and a fill takes its run or its whole color. */
+export function beginStrandStroke(editor: Editor, pointer: Pointer): ToolGesture {
   const state = editor.store.getState();
   const { layout, toolId } = state;
+  const pressedBead = findStrandBead(editor, pointer);
+  if (pressedBead && toolId === 'fill' && state.isFillGlobal) {
+    return beginColorReplacement(editor, pressedBead.colorIndex);
+  }
   const colorIndex = toolId === 'eraser' ? EMPTY_CELL : state.colorIndex;
   const beads = layoutStrand(state.pattern, layout);
   let { pattern } = state;

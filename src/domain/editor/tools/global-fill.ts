@@ -5,12 +5,9 @@ import { findCellAt } from '../../grid/positions';
 import { EMPTY_CELL } from '../../pattern/types';
 import type { Editor, Pointer, ToolGesture } from '../types';
 
-/** Recolors every bead of the color at `pointer`, connected or not, and those of a pendant's strand too. */
-export function beginGlobalFill(editor: Editor, pointer: Pointer): ToolGesture | null {
-  const { pattern, layout, colorIndex } = editor.store.getState();
-  const cell = findCellAt(layout, pointer);
-  if (!isInsideOutline(layout, cell)) return null;
-  const sourceIndex = pattern.cells[getCellIndex(layout, cell)];
+/** Recolors every bead of `sourceIndex`, connected or not, and those of a pendant's strand too. */
+export function beginColorReplacement(editor: Editor, sourceIndex: number): ToolGesture {
+  const { colorIndex } = editor.store.getState();
   return {
     movePointer: () => null,
     commitGesture: () =>
@@ -20,4 +17,11 @@ export function beginGlobalFill(editor: Editor, pointer: Pointer): ToolGesture |
           : replaceColor(current, sourceIndex, colorIndex),
       ),
   };
+}
+
+export function beginGlobalFill(editor: Editor, pointer: Pointer): ToolGesture | null {
+  const { pattern, layout } = editor.store.getState();
+  const cell = findCellAt(layout, pointer);
+  if (!isInsideOutline(layout, cell)) return null;
+  return beginColorReplacement(editor, pattern.cells[getCellIndex(layout, cell)]);
 }
