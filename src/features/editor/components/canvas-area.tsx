@@ -54,8 +54,8 @@ export function CanvasArea({
           <CanvasReadout editor={editor} />
         </View>
         {!panel && !hasHint && (
-          <View style={styles.optionRow}>
-            {hasFitButton && <FitButton controller={controller} style={styles.fitButton} />}
+          <View style={[styles.optionRow, Boolean(sidePane) && styles.leftAligned]}>
+            {hasFitButton && <FitButton controller={controller} style={!sidePane && styles.fitButton} />}
             <ToolOptions editor={editor} />
           </View>
         )}
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, paddingHorizontal: SPACING.gap, pointerEvents: 'box-none' },
   top: { flex: 1, gap: SPACING.small, paddingTop: RULER_HEIGHT + SPACING.small, pointerEvents: 'box-none' },
   optionRow: { minHeight: SIZE.target, pointerEvents: 'box-none' },
+  leftAligned: { flexDirection: 'row', gap: SPACING.small },
   fitButton: { position: 'absolute', left: 0 },
   controls: { maxHeight: '58%', gap: SPACING.small, paddingTop: SPACING.small, pointerEvents: 'box-none' },
 });
