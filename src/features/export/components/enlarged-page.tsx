@@ -50,6 +50,8 @@ const useStyles = createStyles(({ colors }) => ({
   frame: {
     flexShrink: 1,
     borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: applyOpacity(colors.text, 0.08),
     overflow: 'hidden',
   },
