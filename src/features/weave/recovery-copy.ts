@@ -6,7 +6,7 @@ import { plainStorage } from '@/lib/device-storage';
 import { useDatabase } from '@/services/database-context';
 
 import { loadProgress, type ProgressLocation, storeProgress } from './progress-storage';
-import { getUnsaved } from './unsaved-progress';
+import { getUnsavedProgress } from './unsaved-progress';
 
 /** Its value is the id of the pattern that has a recovery copy. */
 function getPatternIdKey(database: UserDatabase): string {
@@ -14,7 +14,7 @@ function getPatternIdKey(database: UserDatabase): string {
 }
 
 export function writeRecoveryCopy(location: ProgressLocation): void {
-  const unsaved = getUnsaved(location);
+  const unsaved = getUnsavedProgress(location);
   if (!unsaved) return;
   void storeProgress({ ...location, database: null }, unsaved.progress);
   if (location.database) plainStorage.setItem(getPatternIdKey(location.database), location.patternId);

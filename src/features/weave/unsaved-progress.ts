@@ -16,11 +16,11 @@ interface UnsavedProgress {
 
 const useUnsavedStore = create<Partial<Record<string, UnsavedProgress>>>(() => ({}));
 
-export function getUnsaved(location: ProgressLocation): UnsavedProgress | undefined {
+export function getUnsavedProgress(location: ProgressLocation): UnsavedProgress | undefined {
   return useUnsavedStore.getState()[getStorageKey(location)];
 }
 
-function setUnsaved(location: ProgressLocation, unsaved: UnsavedProgress | undefined): void {
+function setUnsavedProgress(location: ProgressLocation, unsaved: UnsavedProgress | undefined): void {
   useUnsavedStore.setState({ [getStorageKey(location)]: unsaved });
 }
 
@@ -34,12 +34,15 @@ export function changeProgress(
   storedProgress: WeaveProgress,
   applyChange: ProgressChange,
 ): void {
-  const unsaved = getUnsaved(location) ?? { progress: storedProgress, base: storedProgress, hasFailed: false };
-  setUnsaved(location, { ...unsaved, progress: applyChange(unsaved.progress) });
+  const unsaved = getUnsavedProgress(location) ?? { progress: storedProgress, base: storedProgress, hasFailed: false };
+  setUnsavedProgress(location, { ...unsaved, progress: applyChange(unsaved.progress) });
 }
 
-async function writeUnsaved(location: ProgressLocation, onStored: (progress: WeaveProgress) => void): Promise<void> {
-  const unsaved = getUnsaved(location);
+async function writeUnsavedProgress(
+  location: ProgressLocation,
+  onStored: (progress: WeaveProgress) => void,
+): Promise<void> {
+  const unsaved = getUnsavedProgress(location);
   if (!unsaved) return;
   try {
     // A sync may have merged in rows of another device since `base` was read.
@@ -47,11 +50,11 @@ async function writeUnsaved(location: ProgressLocation, onStored: (progress: Wea
     const mergedProgress = mergeWeaveProgress({ base: unsaved.base, local: unsaved.progress, remote });
     await storeProgress(location, mergedProgress);
     onStored(mergedProgress);
-    const { progress } = getUnsaved(location) ?? unsaved;
+    const { progress } = getUnsavedProgress(location) ?? unsaved;
     const hasNewerChanges = progress !== unsaved.progress;
-    setUnsaved(location, hasNewerChanges ? { progress, base: unsaved.progress, hasFailed: false } : undefined);
+    setUnsavedProgress(location, hasNewerChanges ? { progress, base: unsaved.progress, hasFailed: false } : undefined);
   } catch {
-    setUnsaved(location, { ...(getUnsaved(location) ?? unsaved), hasFailed: true });
+    setUnsavedProgress(location, { ...(getUnsavedProgress(location) ?? unsaved), hasFailed: true });
   }
 }
 
@@ -59,5 +62,5 @@ let lastSave = Promise.resolve();
 
 /** Saves run one at a time, so all the changes made during one share the next. */
 export function saveProgress(location: ProgressLocation, onStored: (progress: WeaveProgress) => void): void {
-  lastSave = lastSave.then(() => writeUnsaved(location, onStored));
+  lastSave = lastSave.then(() => writeUnsavedProgress(location, onStored));
 }
