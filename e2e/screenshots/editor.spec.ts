@@ -50,6 +50,13 @@ test('editor: selection', async ({ page, signIn }) => {
   await captureScreen(page, 'editor-paste');
 });
 
+test('editor: the whole chart above the fill options', async ({ page, signIn }) => {
+  await openEditor(page, await signIn(), createStartedBracelet());
+  await tapControl(page, 'Fill', 'radio');
+  await tapControl(page, 'Fit to screen');
+  await captureScreen(page, 'editor-fill');
+});
+
 test('editor: menus', async ({ page, signIn }) => {
   await openEditor(page, await signIn(), createStartedBracelet());
   await tapControl(page, 'Symmetry', 'checkbox');

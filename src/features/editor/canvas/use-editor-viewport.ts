@@ -7,12 +7,13 @@ import { isPendant } from '@/domain/pendant/strand-edits';
 import { getBoundsWithStrand } from '@/domain/pendant/strand-geometry';
 import { getLineRect } from '@/domain/shape/lines';
 import { getHandleInsets, useStrandGeometry } from '@/features/pendant';
-import { SPACING } from '@/lib/theme';
+import { SIZE, SPACING } from '@/lib/theme';
 import { useGridViewport } from '@/rendering/grid/use-grid-viewport';
 import { RULER_HEIGHT, RULER_WIDTH } from '@/rendering/grid/use-ruler-layer';
 import type { ViewportController } from '@/rendering/viewport/use-viewport';
 
 import type { PanelId } from '../actions';
+import { useHasToolOptions } from '../components/tool-options';
 
 /** The view reaches the outline and the strand. With the shape panel it also reaches the cells outside the outline. */
 export function useEditorViewport(editor: Editor, panelId: PanelId | null, coveredHeight: number): ViewportController {
@@ -30,11 +31,12 @@ export function useEditorViewport(editor: Editor, panelId: PanelId | null, cover
     () => getHandleInsets(layout, panelId ? null : strand, content),
     [layout, panelId, strand, content],
   );
+  const optionsHeight = useHasToolOptions(editor) && !panelId ? SIZE.target + SPACING.small : 0;
   const insets = {
     top: RULER_HEIGHT + SPACING.tiny + handleInsets.top,
     left: RULER_WIDTH + SPACING.small,
     right: SPACING.section,
-    bottom: coveredHeight + handleInsets.bottom,
+    bottom: coveredHeight + optionsHeight + handleInsets.bottom,
   };
   return useGridViewport(layout, insets, { content, isCentered, isTemporary: isShaping || panelId === 'repeat' });
 }

@@ -18,6 +18,10 @@ const TOOL_OPTIONS: Partial<Record<ToolId, ToolOption>> = {
   rectangle: { label: 'Rectangle style', field: 'isRectangleFilled', offLabel: 'Outline', onLabel: 'Filled' },
 };
 
+export function useHasToolOptions(editor: Editor): boolean {
+  return useStore(editor.store, (state) => state.toolId in TOOL_OPTIONS);
+}
+
 /** The two modes of the current tool, if it has any. */
 export function ToolOptions({ editor }: { editor: Editor }): ReactNode {
   const option = useStore(editor.store, (state) => TOOL_OPTIONS[state.toolId]);
