@@ -7,6 +7,9 @@ import { Button } from './button';
 import type { IconComponent } from './icon';
 import { PicotMark } from './picot-mark';
 import { Text } from './text';
+import { useWindowClass } from './use-window-class';
+
+const LOGO_SIZE = 88;
 
 interface EmptyStateProps {
   title: string;
@@ -18,9 +21,10 @@ interface EmptyStateProps {
 
 /** Fills a screen that is empty or failed: an illustration, one sentence and one action. */
 export function EmptyState({ title, message, illustration, action }: EmptyStateProps): ReactNode {
+  const { isShort } = useWindowClass();
   return (
     <View style={styles.container}>
-      {illustration ?? <PicotMark size={88} />}
+      {illustration ?? <PicotMark size={isShort ? LOGO_SIZE / 2 : LOGO_SIZE} />}
       <View style={styles.text}>
         <Text role="heading" aria-level={2} variant="heading" align="center">
           {title}
