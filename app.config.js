@@ -29,7 +29,7 @@ module.exports = ({ projectRoot }) => {
     name: 'Picot',
     slug: 'picot',
     description: 'Design, weave, print and share bead patterns.',
-    version: '1.0.0',
+    version: '1.1.0',
     scheme: 'picot',
     platforms: ['ios', 'android', 'web'],
     orientation: 'default',

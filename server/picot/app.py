@@ -59,7 +59,7 @@ def create_unconfigured_app() -> FastAPI:
     """Returns the routes without settings or services, which suffices to generate the OpenAPI document."""
     app = FastAPI(
         title="Picot",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=run_background_tasks,
         responses={"default": {"model": ErrorBody, "description": "An error."}},
         generate_unique_id_function=lambda route: route.name,
