@@ -22,6 +22,20 @@ interface VersionCardProps {
   children: ReactNode;
 }
 
+function CaptionLine({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Text
+      variant="caption"
+      color="textMuted"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    >
+      {children}
+    </Text>
+  );
+}
+
 export function VersionCard({ title, source, side, children }: VersionCardProps): ReactNode {
   return (
     <Card style={styles.card}>
@@ -42,24 +56,10 @@ export function VersionCard({ title, source, side, children }: VersionCardProps)
         <Text role="heading" aria-level={2} variant="subheading">
           {title}
         </Text>
-        <Text
-          variant="caption"
-          color="textMuted"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {source},
-        </Text>
-        <Text
-          variant="caption"
-          color="textMuted"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
+        <CaptionLine>{source},</CaptionLine>
+        <CaptionLine>
           {side.updatedAt ? formatTimestamp(side.updatedAt) : `over ${DELETION_RETENTION_DAYS} days ago`}
-        </Text>
+        </CaptionLine>
       </View>
     </Card>
   );
